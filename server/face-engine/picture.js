@@ -1,0 +1,17 @@
+import sharp from 'sharp';
+
+const LONG_SIDE = 640;
+
+/** Upright RGB pixels, at most 640 on the long side; null when the bytes are not a readable picture. */
+export async function decodePicture(bytes) {
+  try {
+    const { data, info } = await sharp(bytes, { limitInputPixels: 5e7, autoOrient: true })
+      .resize(LONG_SIDE, LONG_SIDE, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })
+      .removeAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    return { pixels: data, width: info.width, height: info.height };
+  } catch {
+    return null;
+  }
+}
