@@ -1,0 +1,23 @@
+import { tokenStore } from '../device/tokenStore';
+import { toUploadPart } from '../device/uploadPart';
+import { timekeeper } from '../offline/timekeeper';
+import { createClient } from './createClient';
+import { getServerAddress, loadServerAddress } from './serverAddress';
+
+export { ApiError } from './ApiError';
+export { getServerAddress, serverAddressIsFixed, setServerAddress } from './serverAddress';
+
+export const client = createClient({ serverAddress: getServerAddress, tokenStore, timekeeper, toUploadPart });
+export const { api, postFile, uploadFile, signOut } = client;
+
+/** Takes the reply of a sign-in route. */
+export const startSession = client.session.start;
+
+/** Calls back with `{ code, message, employeeId }` when the server ends the session. Returns the unsubscribe. */
+export const onSessionEnded = client.session.onEnded;
+
+/** Call once at launch, before any request. Needs no network. Gives the signed-in employee's id, or null. */
+export async function restoreSession() {
+  await Promise.all([loadServerAddress(), timekeeper.restore()]);
+  return client.session.restore();
+}

@@ -1,0 +1,1 @@
+export const builtInServerAddress = window.location.origin;
