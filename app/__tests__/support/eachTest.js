@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, configure } from '@testing-library/react-native';
+import { queryClient } from '../../services/queryClient';
+import { camera } from './fakes/camera';
+import { files } from './fakes/files';
+import { location } from './fakes/location';
+import { network } from './fakes/network';
+import { secrets } from './fakes/secureStore';
+import { server } from './fakes/server';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  [files, secrets].forEach((kept) => kept.clear());
+  [camera, location, network, server].forEach((fake) => fake.reset());
+});
+
+afterEach(() => {
+  cleanup();
+  // Their clean-up timers would keep jest running.
+  queryClient
+    .getMutationCache()
+    .getAll()
+    .forEach((mutation) => mutation.destroy());
+  queryClient.clear();
+});

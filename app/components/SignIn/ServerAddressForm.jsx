@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useServerAddressForm } from '../../hooks/useServerAddressForm';
+import { Button, Form, FormError, TextField } from '../common';
+
+export function ServerAddressForm({ onConnected }) {
+  const { t } = useTranslation();
+  const form = useServerAddressForm(onConnected);
+  return (
+    <Form form={form}>
+      <TextField
+        name="serverAddress"
+        label={t('auth.server.label')}
+        placeholder={t('auth.server.example')}
+        icon="server-outline"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <FormError />
+      <Button
+        large
+        variant="accent"
+        title={t('auth.server.connect')}
+        busy={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </Form>
+  );
+}

@@ -1,0 +1,21 @@
+import { Text } from 'react-native';
+import { TYPE } from '../../constants/theme';
+import { useInk } from '../../hooks/useInk';
+
+/** All text. `variant` is a key of TYPE; `color` is a theme colour, a tone or a literal. */
+export function AppText({ variant = 'body', color = 'text', center, tabular, style, ...rest }) {
+  const ink = useInk(color);
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[
+        TYPE[variant],
+        { color: ink },
+        center && { textAlign: 'center' },
+        tabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+import { CORNER, ICON_SIZE } from '../../constants/theme';
+import { useInk } from '../../hooks/useInk';
+import { useTheme } from '../../hooks/useTheme';
+
+/** Icons are decoration: what they mean is always also in words. */
+export function Icon({ name, size = 'md', color = 'text', style }) {
+  return (
+    <Ionicons aria-hidden name={name} size={ICON_SIZE[size] ?? size} color={useInk(color)} style={style} />
+  );
+}
+
+/** An icon on a tinted square. */
+export function IconTile({ icon, tone = 'neutral', size = 40, round }) {
+  const { tones } = useTheme();
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: round ? CORNER.round : size * 0.3,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: tones[tone].fill,
+      }}
+    >
+      <Icon name={icon} size={Math.round(size / 2)} color={tone === 'neutral' ? 'text' : tone} />
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { READABLE, SPACE } from '../../constants/theme';
+import { messageOf } from '../../utils/errors';
+import { Notice } from './Notice';
+import { LoadFailure, LoadingRows, Placeholder } from './Placeholder';
+import { useBottomInset, usePullToRefresh } from './Screen';
+
+const idOf = (item) => item.id;
+
+/**
+ * A long list fed by `usePagedQuery`, with its loading, empty and failed states. `renderItem(item)` draws one
+ * card, `empty` is a Placeholder's props, and `items` replaces the query's own when the caller adds to them.
+ */
+export function PagedList({ query, items = query.items, renderItem, keyOf = idOf, header, footer, empty }) {
+  const { t } = useTranslation();
+  const bottom = useBottomInset();
+  const refreshControl = usePullToRefresh(query.refetch);
+
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+  };
+  const retry = () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
+
+  let vacant = <Placeholder {...empty} />;
+  if (query.isPending) vacant = <LoadingRows />;
+  if (query.isError) vacant = <LoadFailure error={query.error} onRetry={retry} busy={query.isFetching} />;
+
+  const failure = query.isError && items.length > 0 && (
+    <Notice
+      tone="warning"
+      title={t('common.refreshFailed')}
+      message={messageOf(query.error)}
+      action={t('common.retry')}
+      onPress={retry}
+    />
+  );
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.slot}>{renderItem(item)}</View>}
+      // Otherwise a row added at the top would arrive out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+      onEndReached={loadMore}
+      ListHeaderComponent={
+        <View style={[styles.slot, styles.header, !header && !failure && styles.bare]}>
+          {header}
+          {!query.isFetchNextPageError && failure}
+        </View>
+      }
+      ListEmptyComponent={<View style={styles.slot}>{vacant}</View>}
+      ListFooterComponent={
+        <View style={[styles.slot, { paddingBottom: SPACE.md + bottom }]}>
+          {query.isFetchingNextPage && <ActivityIndicator aria-label={t('common.loading')} />}
+          {query.isFetchNextPageError && failure}
+          {footer}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { ...READABLE, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  header: { paddingTop: SPACE.sm },
+  bare: { paddingBottom: 0 },
+});

@@ -1,0 +1,9 @@
+import { useSelector } from 'react-redux';
+
+// A screen can draw once more between sign-out and its removal.
+const NOBODY = Object.freeze({});
+
+/** The signed-in employee, as last heard from the server. */
+export const useEmployee = () => useSelector((state) => state.session.employee ?? NOBODY);
+
+export const useIsHr = () => useEmployee().role === 'hr_admin';

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { fetchSignInOptions } from '../services/api/account';
+import { getServerAddress, setServerAddress } from '../services/api/client';
+import { useForm } from './useForm';
+
+/** Moves on only once the address answers, so that a typo is caught before a password is typed. */
+export function useServerAddressForm(onConnected) {
+  const { t } = useTranslation();
+  return useForm({
+    initialValues: { serverAddress: getServerAddress() ?? '' },
+    async onSubmit({ serverAddress }) {
+      await setServerAddress(serverAddress);
+      await fetchSignInOptions().catch((cause) => {
+        throw new Error(t('auth.server.unreachable', { problem: cause.message }), { cause });
+      });
+      onConnected();
+    },
+  });
+}

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { setPassword } from '../services/api/account';
+import { queryClient } from '../services/queryClient';
+import { showToast } from '../utils/toast';
+import { useForm } from './useForm';
+
+export function useSetPassword() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const leave = () => navigation.goBack();
+
+  const form = useForm({
+    initialValues: { password: '' },
+    async onSubmit({ password }) {
+      await setPassword({ password });
+      queryClient.invalidateQueries({ queryKey: ['me'] });
+      showToast({ title: t('auth.password.saved') });
+      leave();
+    },
+  });
+  return { form, leave };
+}

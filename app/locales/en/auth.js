@@ -1,0 +1,33 @@
+export default {
+  signIn: 'Sign in',
+  tagline: 'Attendance, pay slips and requests',
+  intro: {
+    password: 'Sign in with your company email.',
+    code: 'Enter your email and a one-time code.',
+    server: 'Enter the server address that HR gave you. You only do this once.',
+  },
+  email: 'Company email',
+  emailExample: 'name@company.com',
+  passwordField: 'Password',
+  code: 'One-time code',
+  codeHint: 'New here, or forgot your password? HR can give you a code.',
+  useCode: 'Use a one-time code',
+  usePassword: 'Use my password',
+  mailCode: 'Email me a code',
+  mailed: 'Code sent to {{email}}. It works for ten minutes.',
+  server: {
+    label: 'Server address',
+    example: 'hr.example.com',
+    connect: 'Connect',
+    change: '{{address}} · Change',
+    unreachable: '{{problem}} If it goes on, check the address with HR.',
+  },
+  password: {
+    title: 'Set a password',
+    heading: 'Sign in faster next time',
+    why: 'A one-time code works once. With a password you can sign in again without asking for another.',
+    new: 'New password',
+    save: 'Save password',
+    saved: 'Password saved',
+  },
+};

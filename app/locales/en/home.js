@@ -1,0 +1,3 @@
+export default {
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+};

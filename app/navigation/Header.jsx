@@ -1,0 +1,9 @@
+import { TitleBar } from '../components/common/TitleBar';
+
+export const renderHeader = ({ navigation, options, back }) => (
+  <TitleBar
+    title={options.title}
+    onBack={back && (() => navigation.goBack())}
+    right={options.headerRight?.({})}
+  />
+);

@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { AboveTabs } from '../components/common/Screen';
+import { renderHeader } from './Header';
+import { screenProps, TAB_SCREENS } from './screens';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export function Tabs() {
+  const { t } = useTranslation();
+  return (
+    <AboveTabs value>
+      <Tab.Navigator screenOptions={{ header: renderHeader }} tabBar={(props) => <TabBar {...props} />}>
+        {TAB_SCREENS.map((screen) => (
+          <Tab.Screen key={screen.name} {...screenProps(screen, t)} />
+        ))}
+      </Tab.Navigator>
+    </AboveTabs>
+  );
+}

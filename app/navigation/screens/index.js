@@ -1,0 +1,31 @@
+import core from './core';
+import requests from './requests';
+import review from './review';
+import sites from './sites';
+import slips from './slips';
+
+// Each subject lists its screens as `{name, component, title, options?}`. `title` is a text key, or a function
+// of the route's params that gives the text. A screen named here is a tab; the rest open above the tabs.
+export const TAB_ICONS = {
+  Home: 'home',
+  Attendance: 'calendar',
+  Slips: 'wallet',
+  Requests: 'file-tray-full',
+  Profile: 'person',
+};
+
+const SCREENS = [...core, ...slips, ...requests, ...sites, ...review];
+
+export const TAB_SCREENS = Object.keys(TAB_ICONS).flatMap((tab) =>
+  SCREENS.filter(({ name }) => name === tab),
+);
+export const STACK_SCREENS = SCREENS.filter(({ name }) => !(name in TAB_ICONS));
+
+export const screenProps = ({ name, component, title, options }, t) => ({
+  name,
+  component,
+  options: ({ route }) => ({
+    title: typeof title === 'function' ? title(route.params ?? {}, t) : t(title),
+    ...options,
+  }),
+});

@@ -1,0 +1,1 @@
+export { keyValueStore as profileStore } from './keyValueStore';
