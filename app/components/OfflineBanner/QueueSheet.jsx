@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { isWaiting } from '../../services/offline/punchEntry';
+import { formatShortDay } from '../../utils/dates';
+import { OUTCOME_TONES, outcomeOf } from '../../utils/queueSummary';
+import { AppText, Button, Chip, IconTile, Panel, Sheet, Stack } from '../common';
+
+const ICONS = { in: 'log-in-outline', out: 'log-out-outline' };
+
+function EntryCard({ entry, acknowledge, discard }) {
+  const { t } = useTranslation();
+  const outcome = outcomeOf(entry);
+  const tone = OUTCOME_TONES[outcome];
+  const { kind, date, localTime, message } = entry.record ?? entry;
+  const advice = t(`offline.advice.${outcome}`, { defaultValue: '' });
+  const explanation = outcome === 'accepted' ? '' : [message, advice].filter(Boolean).join(' ');
+
+  return (
+    <Panel>
+      <Stack row>
+        <IconTile icon={ICONS[kind] ?? 'help-outline'} tone={tone} />
+        <Stack grow gap="xs">
+          <AppText variant="label" tabular>
+            {kind
+              ? `${t(`offline.kind.${kind}`)} ${localTime} · ${formatShortDay(date)}`
+              : t('offline.kind.unknown')}
+          </AppText>
+          <Chip dot tone={tone} label={t(`offline.outcome.${outcome}`)} />
+        </Stack>
+      </Stack>
+      {explanation ? <AppText color="secondary">{explanation}</AppText> : null}
+      {entry.record && outcome !== 'accepted' && (
+        <Button variant="outline" title={t('offline.acknowledge')} onPress={() => acknowledge(entry)} />
+      )}
+      {!entry.record && !isWaiting(entry) && (
+        <Button variant="outline" title={t('offline.remove.action')} onPress={() => discard(entry)} />
+      )}
+    </Panel>
+  );
+}
+
+export function QueueSheet({ visible, onClose, entries, sending, sendNow, ...actions }) {
+  const { t } = useTranslation();
+  const count = entries.filter(isWaiting).length;
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title={t('offline.sheet.title')}
+      subtitle={count > 0 ? t('offline.sheet.waiting', { count }) : null}
+    >
+      {entries.map((entry) => (
+        <EntryCard key={entry.id} entry={entry} {...actions} />
+      ))}
+      {count > 0 && (
+        <Button
+          icon="cloud-upload-outline"
+          title={t('offline.sheet.sendNow')}
+          busy={sending}
+          onPress={sendNow}
+        />
+      )}
+    </Sheet>
+  );
+}
