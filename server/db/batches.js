@@ -1,0 +1,10 @@
+// Both engines limit the values in one statement, to about 32,000.
+const BATCH_ROWS = 500;
+
+export function* batches(rows) {
+  for (let start = 0; start < rows.length; start += BATCH_ROWS) yield rows.slice(start, start + BATCH_ROWS);
+}
+
+export async function insertAll(db, table, rows) {
+  for (const batch of batches(rows)) await db.insertInto(table).values(batch).execute();
+}

@@ -1,0 +1,29 @@
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+
+const WAIT_FOR_OTHER_WRITER_MS = 10_000;
+
+class WriteLockingDriver extends SqliteDriver {
+  // A plain BEGIN fails at its first write if another process, such as `hris admin`, wrote since.
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+class AtomicMigrationAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export function sqliteDialect(file) {
+  const database = new Database(file, { timeout: WAIT_FOR_OTHER_WRITER_MS });
+  database.pragma('journal_mode = WAL');
+  // An acknowledged punch must survive a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  return Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new WriteLockingDriver({ database }),
+    createAdapter: () => new AtomicMigrationAdapter(),
+  });
+}
