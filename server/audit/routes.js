@@ -1,0 +1,31 @@
+import { id, nullable, object, pageOf, pageQuery, string } from '../http/schema.js';
+import { listAudit } from './audit.js';
+
+const values = nullable({ type: 'object', additionalProperties: true });
+
+const entry = object({
+  id: string,
+  actorId: nullable(string),
+  entity: string,
+  entityId: string,
+  action: string,
+  before: values,
+  after: values,
+  reason: nullable(string),
+  at: string,
+});
+
+export function auditRoutes(api, parts) {
+  api.get(
+    '/audit',
+    {
+      config: { access: 'hr' },
+      schema: {
+        summary: 'Edits and decisions, newest first',
+        querystring: pageQuery({ entityId: id }),
+        response: { 200: pageOf(entry) },
+      },
+    },
+    ({ query }) => listAudit(parts, query),
+  );
+}

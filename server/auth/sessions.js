@@ -1,0 +1,67 @@
+import { iso, newId } from '../db/values.js';
+import { Refusal } from '../http/refusal.js';
+import { assertActive } from './access.js';
+import { REFRESH_TOKEN_MS } from './tokens.js';
+
+const sessionEnded = () => new Refusal(401, 'invalid_token', 'Your session has ended. Sign in again.');
+
+/** The employee behind a token, read afresh so that a new role or a deactivation counts at once. */
+export async function findSignedIn({ db }, claims) {
+  if (!claims) throw sessionEnded();
+  const caller = await db
+    .selectFrom('sessions')
+    .innerJoin('employees', 'employees.id', 'sessions.employeeId')
+    .selectAll('employees')
+    .select(['sessions.id as sessionId', 'generation', 'openedByCodeAt'])
+    .where('sessions.id', '=', claims.sid)
+    .executeTakeFirst();
+  if (!caller) throw sessionEnded();
+  return assertActive(caller);
+}
+
+/** Returns the new session's claims, for `findSignedIn`. */
+export async function openSession(trx, employee, { now, byCode = false }) {
+  const sid = newId();
+  await trx
+    .insertInto('sessions')
+    .values({
+      id: sid,
+      employeeId: employee.id,
+      generation: 0,
+      openedByCodeAt: byCode ? iso(now) : null,
+      expiresAt: iso(now + REFRESH_TOKEN_MS),
+    })
+    .execute();
+  if (!employee.firstSignInAt) {
+    await trx
+      .updateTable('employees')
+      .set({ firstSignInAt: iso(now) })
+      .where('id', '=', employee.id)
+      .execute();
+  }
+  return { sid };
+}
+
+/** A refresh token works until its successor is used, so a lost reply signs nobody out. */
+export async function refreshSession(parts, refreshToken) {
+  const claims = parts.tokens.read(refreshToken, 'refresh');
+  const caller = await findSignedIn(parts, claims);
+  if (claims.generation < caller.generation - 1) throw sessionEnded();
+
+  const generation = claims.generation + 1;
+  await parts.db
+    .updateTable('sessions')
+    .set({ generation, expiresAt: iso(parts.clock.now() + REFRESH_TOKEN_MS) })
+    .where('id', '=', claims.sid)
+    .where('generation', '<=', generation)
+    .execute();
+  return { ...caller, generation };
+}
+
+export async function endSession({ db, tokens }, refreshToken) {
+  const claims = tokens.read(refreshToken, 'refresh');
+  if (claims) await db.deleteFrom('sessions').where('id', '=', claims.sid).execute();
+}
+
+export const endOtherSessions = (trx, employeeId, keptSessionId) =>
+  trx.deleteFrom('sessions').where('employeeId', '=', employeeId).where('id', '<>', keptSessionId).execute();

@@ -1,0 +1,28 @@
+import { found } from '../http/refusal.js';
+
+export const getEmployee = async (db, id) =>
+  found(await db.selectFrom('employees').selectAll().where('id', '=', id).executeTakeFirst(), 'employee');
+
+export const findEmployeeByEmail = (db, email) =>
+  db.selectFrom('employees').selectAll().where('email', '=', email.trim().toLowerCase()).executeTakeFirst();
+
+/** Employees with the names of their supervisor and location. */
+export const selectEmployees = (db) =>
+  db
+    .selectFrom('employees')
+    .leftJoin('employees as supervisor', 'supervisor.id', 'employees.supervisorId')
+    .leftJoin('locations', 'locations.id', 'employees.locationId')
+    .selectAll('employees')
+    .select(['supervisor.fullName as supervisorName', 'locations.name as locationName']);
+
+/** A row as the API and the employee form know it. */
+export const presentEmployee = ({ passwordHash, ...row }) => ({
+  ...row,
+  active: row.active === 1,
+  hasPassword: passwordHash != null,
+});
+
+export const readEmployee = async (db, id) =>
+  presentEmployee(
+    found(await selectEmployees(db).where('employees.id', '=', id).executeTakeFirst(), 'employee'),
+  );

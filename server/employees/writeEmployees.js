@@ -1,0 +1,78 @@
+import { differences, recordAudit } from '../audit/audit.js';
+import { activeAdministrators, assertNotOwnCase, isHr } from '../auth/access.js';
+import { insertAll } from '../db/batches.js';
+import { iso, toFlag } from '../db/values.js';
+import { noteGalleryChanges } from '../faces/gallerySync.js';
+import { conflict, forbidden } from '../http/refusal.js';
+import { searchTextOf } from './directory.js';
+
+async function assertMayChange(trx, actor, before, changed) {
+  if (!actor) return;
+  if ('leaveBalanceDays' in changed) await assertNotOwnCase(trx, actor, before.id);
+  // Codes are mailed to that address, so changing it would open their account.
+  if ('email' in changed && isHr(before) && before.id !== actor.id) {
+    throw forbidden('An administrator’s email address is theirs alone to change.');
+  }
+}
+
+async function updateOne(trx, before, changed) {
+  const searchText = searchTextOf({ ...before, ...changed });
+  await trx
+    .updateTable('employees')
+    .set({ ...changed, ...('active' in changed && { active: toFlag(changed.active) }), searchText })
+    .where('id', '=', before.id)
+    .execute();
+  if ('email' in changed || changed.active === false) {
+    await trx
+      .deleteFrom('signInCodes')
+      .where('employeeId', '=', before.id)
+      .$if(changed.active !== false, (codes) => codes.where('kind', '=', 'mailed'))
+      .execute();
+  }
+}
+
+/**
+ * The one way employee records are written, one or thousands, in a transaction that holds the company lock.
+ * Each entry is `{id, before, values}`: the presented record or null for a new one, and checked form values.
+ * Only the fields that differ are written, and each change is audited.
+ */
+export async function writeEmployees(trx, change, entries) {
+  const added = entries.filter(({ before }) => !before);
+  const edited = entries
+    .filter(({ before }) => before)
+    .map(({ before, values }) => ({ before, difference: differences(before, values) }))
+    .filter(({ difference }) => difference);
+
+  for (const { before, difference } of edited) {
+    await assertMayChange(trx, change.actor, before, difference.after);
+    await updateOne(trx, before, difference.after);
+  }
+  const rows = added.map(({ id, values }) => ({
+    ...values,
+    id,
+    active: toFlag(values.active),
+    searchText: searchTextOf(values),
+    createdAt: iso(change.now),
+  }));
+  await insertAll(trx, 'employees', rows);
+
+  if (edited.some(({ before }) => isHr(before)) && (await activeAdministrators(trx)).length === 0) {
+    throw conflict('last_administrator', 'The last active administrator cannot be deactivated or demoted.');
+  }
+  const switched = edited.filter(({ difference }) => 'active' in difference.after);
+  await noteGalleryChanges(
+    trx,
+    switched.map(({ before }) => before.id),
+  );
+  await recordAudit(
+    trx,
+    change,
+    added.map(({ id, values }) => ({ entity: 'employee', entityId: id, action: 'created', after: values })),
+    edited.map(({ before, difference }) => ({
+      entity: 'employee',
+      entityId: before.id,
+      action: 'updated',
+      ...difference,
+    })),
+  );
+}

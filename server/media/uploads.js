@@ -1,0 +1,54 @@
+import { iso } from '../db/values.js';
+import { Refusal, tooFast } from '../http/refusal.js';
+import { newFileKey } from './fileStore.js';
+import { inspectFile } from './inspectFile.js';
+
+export const LARGEST_FILE_BYTES = 5 * 1024 * 1024;
+
+const DAY_MS = 86_400_000;
+const DAILY_UNATTACHED = { files: 2000, bytes: 200 * 1024 * 1024 };
+// Far longer than a phone waits between sending a frame and sending its punch.
+const UNATTACHED_LIFE_MS = 60 * DAY_MS;
+
+async function assertWithinQuota({ db, clock }, uploader) {
+  const waiting = await db
+    .selectFrom('media')
+    .select(({ fn }) => [fn.countAll().as('files'), fn.sum('size').as('bytes')])
+    .where('uploaderId', '=', uploader.id)
+    .where('purpose', 'is', null)
+    .where('createdAt', '>', iso(clock.now() - DAY_MS))
+    .executeTakeFirst();
+  if (waiting.files >= DAILY_UNATTACHED.files || waiting.bytes >= DAILY_UNATTACHED.bytes) {
+    throw tooFast('Too many files were uploaded today and not used. Try again later.', 3600);
+  }
+}
+
+/** Streams an upload to disk, so that slow senders hold no memory, then checks and records it. */
+export async function storeUpload(parts, uploader, stream) {
+  const { db, files, clock } = parts;
+  await assertWithinQuota(parts, uploader);
+  const key = newFileKey();
+  const measured = await files.write(key, stream);
+  try {
+    const contentType = await inspectFile(await files.read(key));
+    await db
+      .insertInto('media')
+      .values({ key, uploaderId: uploader.id, contentType, ...measured, createdAt: iso(clock.now()) })
+      .execute();
+    return { key, contentType, size: measured.size };
+  } catch (error) {
+    if (error instanceof Refusal) await files.remove(key);
+    throw error;
+  }
+}
+
+/** Removes uploads that no record ever used. */
+export async function sweepUnattached({ db, files, clock }) {
+  const swept = await db
+    .deleteFrom('media')
+    .where('purpose', 'is', null)
+    .where('createdAt', '<', iso(clock.now() - UNATTACHED_LIFE_MS))
+    .returning('key')
+    .execute();
+  for (const { key } of swept) await files.remove(key);
+}

@@ -1,0 +1,45 @@
+import { isTimeZone } from '../../rules/localTime.js';
+import { locationForm } from '../../rules/locationForm.js';
+import { mapPage, readPage } from '../db/paging.js';
+import { checkForm } from '../http/checkForm.js';
+import { found, refusedField } from '../http/refusal.js';
+import { presentPlace, savePlace } from './savePlace.js';
+
+export async function findLocation(db, id) {
+  const row = id && (await db.selectFrom('locations').selectAll().where('id', '=', id).executeTakeFirst());
+  return row ? presentPlace(row) : null;
+}
+
+export const getLocation = async (db, id) => found(await findLocation(db, id), 'location');
+
+export async function assertLocationExists(db, id) {
+  if (!(await findLocation(db, id)))
+    throw refusedField('locationId', 'invalid_location', 'Choose a location.');
+}
+
+/** Where an employee works, and the zone in which their days are counted. */
+export async function workplaceOf({ db, timeZone }, employee) {
+  const location = await findLocation(db, employee.locationId);
+  return { location: location?.active ? location : null, timeZone: location?.timeZone ?? timeZone };
+}
+
+export const listLocations = async ({ db }, page) =>
+  mapPage(await readPage(db.selectFrom('locations').selectAll(), page, { by: ['name', 'id'] }), presentPlace);
+
+/** Changes the location `existingId`, or adds one when that is null. */
+export function saveLocation({ db, clock, timeZone }, actor, existingId, { reason, ...fields }) {
+  return db.transaction().execute(async (trx) => {
+    const before = existingId == null ? null : await getLocation(trx, existingId);
+    const values = checkForm(locationForm, { ...before, ...fields });
+    values.timeZone ||= timeZone;
+    if (!isTimeZone(values.timeZone)) {
+      throw refusedField('timeZone', 'invalid_time_zone', 'Enter a time zone such as Asia/Jakarta.');
+    }
+    const id = await savePlace(
+      trx,
+      { actor, now: clock.now(), reason },
+      { entity: 'location', before, values },
+    );
+    return getLocation(trx, id);
+  });
+}

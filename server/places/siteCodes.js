@@ -1,0 +1,44 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import { REASON_MESSAGES } from '../../rules/reasons.js';
+import { readSiteCode, writeSiteCode } from '../../rules/siteCode.js';
+import { refused } from '../http/refusal.js';
+import { findSite } from './sites.js';
+
+// Half the digest keeps the printed code coarse enough to scan from a wall.
+const SIGNATURE_BYTES = 16;
+
+const signatureOf = (site, qrVersion) =>
+  createHmac('sha256', site.qrSecret)
+    .update(`${site.id}.${qrVersion}`)
+    .digest()
+    .toString('base64url', 0, SIGNATURE_BYTES);
+
+export const currentPayload = (site) =>
+  writeSiteCode({ siteId: site.id, qrVersion: site.qrVersion, signature: signatureOf(site, site.qrVersion) });
+
+/** `{problem, site, qrVersion, retiredAt}`. A code that we did not sign names no site. */
+export async function checkSiteCode(db, payload) {
+  const code = readSiteCode(payload);
+  const site = code && (await findSite(db, code.siteId));
+  const signed =
+    site && timingSafeEqual(Buffer.from(code.signature), Buffer.from(signatureOf(site, code.qrVersion)));
+  if (!signed) return { problem: 'qr_invalid' };
+
+  const { qrVersion } = code;
+  if (!site.active || qrVersion > site.qrVersion) return { problem: 'qr_invalid', site, qrVersion };
+  if (qrVersion === site.qrVersion) return { problem: null, site, qrVersion };
+
+  const { retiredAt } = await db
+    .selectFrom('retiredSiteCodes')
+    .select('retiredAt')
+    .where('siteId', '=', site.id)
+    .where('qrVersion', '=', qrVersion)
+    .executeTakeFirstOrThrow();
+  return { problem: 'qr_outdated', site, qrVersion, retiredAt: Date.parse(retiredAt) };
+}
+
+export async function verifySiteCode({ db }, payload) {
+  const { problem, site, qrVersion } = await checkSiteCode(db, payload);
+  if (problem) throw refused(problem, REASON_MESSAGES[problem]);
+  return { siteId: site.id, name: site.name, qrVersion };
+}
