@@ -1,3 +1,5 @@
+import { measureBetween } from './trustedTime.js';
+
 export const SELFIE_WINDOW_MS = 120_000;
 
 const SITE_CODE = /^HRIS1\.([0-9a-f-]{36})\.([1-9]\d{0,8})\.([\w-]{22})$/;
@@ -13,6 +15,6 @@ export function readSiteCode(payload) {
 
 /** Whether the selfie followed the scan in time, from two readings of the phone's elapsed clock. */
 export function isSelfieInTime(scanned, captured) {
-  const waitedMs = captured.elapsedMs - scanned.elapsedMs;
-  return scanned.bootId === captured.bootId && waitedMs >= 0 && waitedMs <= SELFIE_WINDOW_MS;
+  const waited = measureBetween(scanned, captured);
+  return waited != null && waited.ms >= 0 && waited.ms <= SELFIE_WINDOW_MS;
 }

@@ -1,0 +1,83 @@
+import { wallClockIn } from '../../rules/localTime.js';
+import { openNightShift, summariseDay } from '../../rules/workDay.js';
+import { isHr, maySeeWorkRecords } from '../auth/access.js';
+import { getEmployee } from '../employees/queries.js';
+import { getReference } from '../faces/references.js';
+import { forbidden } from '../http/refusal.js';
+import { findLocation, workplaceOf } from '../places/locations.js';
+import { isBlocked } from './blocking.js';
+import { getPunch, localTimeOf, presentPunch, punchesBetween, punchesUpTo } from './records.js';
+
+/** One day of one employee, from its punch rows. */
+export function describeDay(punches, now) {
+  const { clockIn, clockOut, status, hours, hoursAwaitingReview, missingClockOut } = summariseDay(
+    punches,
+    now,
+  );
+  const times = { in: localTimeOf(clockIn), out: localTimeOf(clockOut) };
+  return { date: punches[0].date, ...times, hours, hoursAwaitingReview, status, missingClockOut };
+}
+
+const dayWithRecords = (punches, now) => ({
+  ...describeDay(punches, now),
+  records: punches.map(presentPunch),
+});
+
+async function getVisibleEmployee(db, viewer, employeeId) {
+  const employee = employeeId === viewer.id ? viewer : await getEmployee(db, employeeId);
+  if (!maySeeWorkRecords(viewer, employee)) throw forbidden();
+  return employee;
+}
+
+/** A month's days, newest first. */
+export async function listMonth(parts, viewer, { month, employeeId = viewer.id }) {
+  const employee = await getVisibleEmployee(parts.db, viewer, employeeId);
+  const now = parts.clock.now();
+  month ??= wallClockIn(now, (await workplaceOf(parts, employee)).timeZone).date.slice(0, 7);
+  const punches = await punchesBetween(parts.db, employeeId, `${month}-01`, `${month}-31`);
+  const dates = [...new Set(punches.map(({ date }) => date))].sort().reverse();
+  const items = dates.map((day) =>
+    dayWithRecords(
+      punches.filter(({ date }) => date === day),
+      now,
+    ),
+  );
+  return { items, next: null };
+}
+
+/** What the phone needs, and keeps, to offer the next punch without a connection. */
+export async function describeToday(parts, employee) {
+  const now = parts.clock.now();
+  const { location, timeZone } = await workplaceOf(parts, employee);
+  const { date, utcOffsetMinutes } = wallClockIn(now, timeZone);
+  const punches = await punchesUpTo(parts.db, employee.id, date);
+  const today = punches.filter((punch) => punch.date === date);
+  const day = today.length ? dayWithRecords(today, now) : null;
+  const nightShift =
+    !day?.in &&
+    openNightShift(
+      punches.filter((punch) => punch.date !== date),
+      now,
+    );
+  return {
+    date,
+    timeZone,
+    utcOffsetMinutes,
+    location,
+    day,
+    openYesterday: nightShift ? { ...nightShift, in: localTimeOf(nightShift) } : null,
+    blocked: employee.workMode === 'head_office' && isBlocked(today),
+  };
+}
+
+export async function viewPunch({ db }, viewer, id) {
+  const punch = await getPunch(db, id);
+  const employee = await getVisibleEmployee(db, viewer, punch.employeeId);
+  const reference = isHr(viewer) && punch.faceReferenceId && (await getReference(db, punch.faceReferenceId));
+  return {
+    ...presentPunch(punch),
+    employeeName: employee.fullName,
+    location: await findLocation(db, punch.locationId),
+    referencePhotoKeys: reference ? reference.photoKeys : [],
+  };
+}

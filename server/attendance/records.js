@@ -1,0 +1,62 @@
+import { FACE_PROBLEM_MESSAGES } from '../../rules/faceQuality.js';
+import { shiftDate, wallClock } from '../../rules/localTime.js';
+import { REASON_MESSAGES } from '../../rules/reasons.js';
+import { fromFlag, fromJson } from '../db/values.js';
+import { found } from '../http/refusal.js';
+
+export const selectPunches = (db) =>
+  db
+    .selectFrom('attendance')
+    .leftJoin('locations', 'locations.id', 'attendance.locationId')
+    .leftJoin('sites', 'sites.id', 'attendance.siteId')
+    .selectAll('attendance')
+    .select(['locations.name as locationName', 'sites.name as siteName']);
+
+export const findPunch = (db, id) => selectPunches(db).where('attendance.id', '=', id).executeTakeFirst();
+
+export const getPunch = async (db, id) => found(await findPunch(db, id), 'punch');
+
+/** An employee's punches on the days from `first` to `last`, oldest first. */
+export const punchesBetween = (db, employeeId, first, last) =>
+  selectPunches(db)
+    .where('employeeId', '=', employeeId)
+    .where('date', '>=', first)
+    .where('date', '<=', last)
+    .orderBy('timestamp')
+    .orderBy('receivedAt')
+    .execute();
+
+/** The day before matters too, for a shift that runs past midnight. */
+export const punchesUpTo = (db, employeeId, date) =>
+  punchesBetween(db, employeeId, shiftDate(date, -1), date);
+
+export const localTimeOf = (punch) =>
+  punch ? wallClock(punch.timestamp, punch.utcOffsetMinutes).time : null;
+
+function explain(reason, { faceProblem }) {
+  return (reason === 'no_face' && FACE_PROBLEM_MESSAGES[faceProblem]) || REASON_MESSAGES[reason];
+}
+
+function messageFor(row, explanations) {
+  const clocked = `Clocked ${row.kind} ${localTimeOf(row)}`;
+  if (row.status === 'accepted') return clocked;
+  if (row.status === 'flagged') return `${clocked}. HR will review it`;
+  return row.decidedBy ? `Rejected by HR: ${row.decisionReason}` : explanations[0];
+}
+
+export function presentPunch(row) {
+  const reasons = fromJson(row.reasons);
+  const explanations = reasons.map((reason) => explain(reason, row));
+  return {
+    ...row,
+    reasons,
+    flagReason: explanations.map((sentence) => sentence.replace(/\.?$/, '.')).join(' ') || null,
+    message: messageFor(row, explanations),
+    localTime: localTimeOf(row),
+    liveness: fromJson(row.liveness),
+    livenessPassed: fromFlag(row.livenessPassed),
+    mocked: fromFlag(row.mocked),
+    offlineQueued: fromFlag(row.offlineQueued),
+    enteredByHr: row.enteredBy != null,
+  };
+}

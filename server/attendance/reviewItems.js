@@ -1,0 +1,39 @@
+import { endOfDay } from '../../rules/localTime.js';
+import { standingPunch, summariseDay } from '../../rules/workDay.js';
+import { insertAll } from '../db/batches.js';
+import { iso } from '../db/values.js';
+import { isBlocked } from './blocking.js';
+import { punchesBetween } from './records.js';
+
+const midnightAfter = ({ date, timeZone }) => iso(endOfDay(date, timeZone));
+
+function* doubtsIn(punches) {
+  const { clockIn, clockOut, paired } = summariseDay(punches);
+  for (const punch of punches) {
+    if (punch.status === 'flagged' || (punch === clockOut && !paired)) yield { type: 'flagged', punch };
+    else if (punch.status === 'rejected' && !punch.decidedBy && !standingPunch(punches, punch.kind)) {
+      yield { type: 'rejected', punch };
+    }
+  }
+  // These two appear and lapse by the clock, so no job has to run at midnight.
+  if (clockIn && !clockOut) {
+    yield { type: 'missing_clock_out', punch: clockIn, idSuffix: ':open', shownFrom: midnightAfter(clockIn) };
+  }
+  if (isBlocked(punches)) {
+    const punch = punches.findLast(({ strike }) => strike);
+    yield { type: 'blocked', punch, idSuffix: ':blocked', shownUntil: midnightAfter(punch) };
+  }
+}
+
+/** Derives one day's entries in HR's review list again, after any change to it. Returns the day's punches. */
+export async function rebuildReviewItems(trx, employeeId, date) {
+  const punches = await punchesBetween(trx, employeeId, date, date);
+  const items = [...doubtsIn(punches)].map(
+    ({ type, punch, idSuffix = '', shownFrom = null, shownUntil = null }) => {
+      return { id: punch.id + idSuffix, type, employeeId, date, recordId: punch.id, shownFrom, shownUntil };
+    },
+  );
+  await trx.deleteFrom('reviewItems').where('employeeId', '=', employeeId).where('date', '=', date).execute();
+  await insertAll(trx, 'reviewItems', items);
+  return punches;
+}
