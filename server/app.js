@@ -1,0 +1,80 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import Fastify from 'fastify';
+import { reviewRoutes } from './attendance/reviewRoutes.js';
+import { attendanceRoutes } from './attendance/routes.js';
+import { auditRoutes } from './audit/routes.js';
+import { requireSignIn } from './auth/requireSignIn.js';
+import { authRoutes } from './auth/routes.js';
+import { iso } from './db/values.js';
+import { profileRoutes } from './employees/profileRoutes.js';
+import { employeeRoutes } from './employees/routes.js';
+import { faceRoutes } from './faces/routes.js';
+import { healthRoutes } from './host/healthRoutes.js';
+import { answerError } from './http/errors.js';
+import { publishOpenApi } from './http/openApi.js';
+import { limitRates, RATE_LIMITS } from './http/rateLimits.js';
+import { notFound } from './http/refusal.js';
+import { CONTENT_SECURITY_POLICY, serveWebApp } from './http/webApp.js';
+import { mediaRoutes } from './media/routes.js';
+import { locationRoutes } from './places/locationRoutes.js';
+import { siteRoutes } from './places/siteRoutes.js';
+import { requestRoutes } from './requests/routes.js';
+import { sheetRoutes } from './sheets/routes.js';
+import { slipRoutes } from './slips/routes.js';
+
+const LARGEST_JSON_BYTES = 256 * 1024;
+const SLOWEST_REQUEST_MS = 120_000;
+
+const ROUTES = [
+  healthRoutes,
+  authRoutes,
+  profileRoutes,
+  employeeRoutes,
+  locationRoutes,
+  siteRoutes,
+  mediaRoutes,
+  faceRoutes,
+  attendanceRoutes,
+  reviewRoutes,
+  requestRoutes,
+  slipRoutes,
+  sheetRoutes,
+  auditRoutes,
+];
+
+/**
+ * The whole server, not yet listening.
+ * `parts` is `{db, files, faceCheck, gallery, mailer, tokens, clock, log, timeZone, allowBrowserClocking}`.
+ */
+export async function buildApp(parts, { https, webDir, rateLimits = RATE_LIMITS } = {}) {
+  const app = Fastify({
+    https,
+    loggerInstance: parts.log,
+    bodyLimit: LARGEST_JSON_BYTES,
+    requestTimeout: SLOWEST_REQUEST_MS,
+    // Coercion would turn a null latitude into 0.
+    ajv: { customOptions: { coerceTypes: false, allowUnionTypes: true } },
+    frameworkErrors: answerError,
+  });
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => Promise.reject(notFound('address')));
+  await app.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
+  if (webDir) await serveWebApp(app, webDir);
+
+  await app.register(async (api) => {
+    api.decorateRequest('arrivedAt', 0);
+    api.addHook('onRequest', async (request) => {
+      request.arrivedAt = parts.clock.now();
+    });
+    api.addHook('onSend', async (request, reply) => {
+      reply.headers({ 'cache-control': 'no-store', 'x-server-time': iso(parts.clock.now()) });
+    });
+    requireSignIn(api, parts);
+    await limitRates(api, rateLimits);
+    await api.register(multipart, { limits: { files: 1, fields: 20, fieldSize: 64 * 1024 } });
+    await publishOpenApi(api);
+    for (const addRoutes of ROUTES) addRoutes(api, parts);
+  });
+  return app;
+}

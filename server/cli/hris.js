@@ -1,0 +1,52 @@
+#!/usr/bin/env node
+import { readSettings } from '../host/settings.js';
+import { StartError } from '../host/startError.js';
+import { VERSION } from '../host/version.js';
+import { Refusal } from '../http/refusal.js';
+
+// Each is loaded when called, so that the small commands do not wait for the face engine.
+const COMMANDS = {
+  serve: {
+    does: 'Serve the API and the web app over TLS',
+    load: async () => (await import('./serve.js')).serve,
+  },
+  admin: {
+    takes: 'EMAIL',
+    does: 'Create or recover an HR administrator, and print a one-time code',
+    load: async () => (await import('./admin.js')).admin,
+  },
+};
+
+const USAGE = [
+  'Usage: hris COMMAND',
+  '',
+  ...Object.entries(COMMANDS).map(
+    ([name, { takes = '', does }]) => `  ${`${name} ${takes}`.padEnd(18)}${does}`,
+  ),
+  '',
+  'Settings are environment variables, such as HRIS_DATA_DIR and HRIS_PORT: see docs/running.md.',
+].join('\n');
+
+async function run([name, ...given]) {
+  if (['help', '--help', '-h'].includes(name) || given.includes('--help')) return console.log(USAGE);
+  if (name === '--version') return console.log(VERSION);
+  const command = Object.hasOwn(COMMANDS, name) && COMMANDS[name];
+  if (!command || given.length !== (command.takes ? 1 : 0)) throw new StartError(USAGE);
+
+  // Whatever the program writes is private to its user.
+  process.umask(0o077);
+  const perform = await command.load();
+  await perform(readSettings(process.env), ...given);
+}
+
+try {
+  await run(process.argv.slice(2));
+} catch (error) {
+  if (error.code === 'EADDRINUSE')
+    console.error(`Port ${error.port} is in use. Choose another with HRIS_PORT.`);
+  else
+    console.error(
+      error instanceof StartError || error instanceof Refusal || error.syscall ? error.message : error,
+    );
+  process.exit(1);
+}

@@ -1,0 +1,57 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { buildApp } from '../app.js';
+import { startFaceCheck } from '../faces/faceCheck.js';
+import { openGallery } from '../faces/gallerySync.js';
+import { loadCertificate } from './certificates.js';
+import { openDataFolder } from './dataFolder.js';
+import { tidyUp } from './housekeeping.js';
+import { createLog } from './log.js';
+import { createMailer } from './mailer.js';
+
+export const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
+
+const HOUSEKEEPING_MS = 6 * 3_600_000;
+
+/** The product as it runs: real parts, listening over TLS. `prepare(parts)` runs before the first request. */
+export async function startServer(settings, prepare) {
+  const log = createLog();
+  const stored = await openDataFolder(settings);
+  const https = await loadCertificate(settings);
+  const faceCheck = await startFaceCheck();
+  const parts = {
+    ...stored,
+    log,
+    faceCheck,
+    gallery: await openGallery({ ...stored, faceCheck }),
+    mailer: createMailer(settings, log),
+    allowBrowserClocking: settings.allowBrowserClocking,
+  };
+  const prepared = await prepare(parts);
+
+  const hasWebApp = existsSync(WEB_DIR);
+  const app = await buildApp(parts, { https, webDir: hasWebApp ? WEB_DIR : null });
+  await app.listen({ host: settings.host, port: settings.port });
+
+  async function keepHouse() {
+    app.server.setSecureContext(await loadCertificate(settings));
+    await tidyUp(parts);
+  }
+  const housekeeping = setInterval(
+    () => keepHouse().catch((error) => log.error({ err: error }, 'Housekeeping failed')),
+    HOUSEKEEPING_MS,
+  );
+
+  return {
+    prepared,
+    hasWebApp,
+    port: app.server.address().port,
+    /** Finishes the requests in flight first. */
+    async stop() {
+      clearInterval(housekeeping);
+      await app.close();
+      await faceCheck.close();
+      await parts.db.destroy();
+    },
+  };
+}

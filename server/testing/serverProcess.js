@@ -1,0 +1,93 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { authorityFile } from '../host/certificates.js';
+import { connectTo, createApiClient, expectSuccess } from './apiClient.js';
+import { openOffice } from './staffing.js';
+import { createTestDatabase } from './testDatabase.js';
+
+const HRIS = [process.execPath, fileURLToPath(new URL('../cli/hris.js', import.meta.url))];
+
+/** Settings for a new, empty installation: `{env, remove}`. */
+export async function createInstallation(settings) {
+  const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'hris-test-'));
+  const database = await createTestDatabase();
+  return {
+    folder,
+    env: {
+      HRIS_DATA_DIR: path.join(folder, 'data'),
+      HRIS_DATABASE_URL: database.url ?? '',
+      HRIS_PORT: '0',
+      HRIS_TIME_ZONE: 'Asia/Jakarta',
+      ...settings,
+    },
+    async remove() {
+      await database.drop();
+      await fs.rm(folder, { recursive: true });
+    },
+  };
+}
+
+/** Runs a command to its end. Rejects, with `stderr`, when it fails. */
+export const runHris = (env, ...words) =>
+  promisify(execFile)(HRIS[0], [HRIS[1], ...words], { env: { ...process.env, ...env } });
+
+/** Starts `hris serve` as a process of its own. `wrapper` is a command to run it under, such as taskset. */
+export async function startHris(env, { wrapper = [], program = HRIS, command = 'serve' } = {}) {
+  const [executable, ...words] = [...wrapper, ...program, command];
+  const child = spawn(executable, words, {
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const exited = once(child, 'exit');
+  let output = '';
+  const url = await new Promise((resolve, reject) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (chunk) => {
+        output += chunk;
+        const [, address] = /running at (https:\S+)\n/.exec(output) ?? [];
+        if (address) resolve(address);
+      });
+    }
+    exited.then(() => reject(new Error(`The server did not start:\n${output}`)), reject);
+  });
+  const ca = await fs.readFile(authorityFile(/Data folder: (.+)/.exec(output)[1]));
+  const send = connectTo(url, ca);
+
+  return {
+    url,
+    ca,
+    send,
+    pid: child.pid,
+    output: () => output,
+    clientFor: (accessToken) => createApiClient(send, () => accessToken),
+    /** Resolves to the exit code. */
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return (await exited)[0];
+    },
+  };
+}
+
+/** Signs in to a running server: the session's tokens and a client. */
+export async function signInWithCode(server, email, code) {
+  const session = expectSuccess(await server.clientFor().post('/auth/otp/verify', { email, code }));
+  return { ...session.employee, ...session, ...server.clientFor(session.accessToken) };
+}
+
+/** Signs in as a new server's first administrator and sets up an office: `{hr, office, hire, enrol}`. */
+export async function setUpCompany(server) {
+  const [, email, code] = /Email: (\S+)\s+Code:\s+(\S+)/.exec(server.output());
+  const hr = await signInWithCode(server, email, code);
+  const signIn = async (employee) =>
+    signInWithCode(
+      server,
+      employee.email,
+      expectSuccess(await hr.post(`/employees/${employee.id}/sign-in-code`)).code,
+    );
+  return { hr, ...(await openOffice(hr, signIn)) };
+}
