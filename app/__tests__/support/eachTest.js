@@ -7,13 +7,14 @@ import { location } from './fakes/location';
 import { network } from './fakes/network';
 import { secrets } from './fakes/secureStore';
 import { server } from './fakes/server';
+import { handedOver } from './fakes/sharing';
 
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
   await AsyncStorage.clear();
   [files, secrets].forEach((kept) => kept.clear());
-  [camera, location, network, server].forEach((fake) => fake.reset());
+  [camera, handedOver, location, network, server].forEach((fake) => fake.reset());
 });
 
 afterEach(() => {

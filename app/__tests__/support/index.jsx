@@ -16,7 +16,8 @@ export { camera } from './fakes/camera';
 export { files } from './fakes/files';
 export { location } from './fakes/location';
 export { network } from './fakes/network';
-export { reply, server } from './fakes/server';
+export { fileReply, reply, server } from './fakes/server';
+export { handedOver } from './fakes/sharing';
 
 export const EMPLOYEE = {
   id: 'employee-1',

@@ -39,3 +39,5 @@ jest.mock('expo-file-system', () => require('./fakes/files').fileSystem);
 jest.mock('expo-image-manipulator', () => require('./fakes/camera').imageManipulator);
 jest.mock('expo-camera', () => require('./fakes/camera').expoCamera);
 jest.mock('expo-location', () => require('./fakes/location').expoLocation);
+jest.mock('expo-sharing', () => require('./fakes/sharing').expoSharing);
+jest.mock('expo-print', () => require('./fakes/sharing').expoPrint);

@@ -1,1 +1,3 @@
-export default {};
+export default {
+  file: { saved: 'Saved', failed: 'Could not get the file' },
+};
