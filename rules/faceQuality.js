@@ -7,3 +7,43 @@ export const FACE_PROBLEM_MESSAGES = {
   not_facing_camera: 'Your head is turned too far. Look straight at the camera.',
   not_same_person: 'The photos do not seem to show the same person. Take all three again.',
 };
+
+// Each limit is set where recognition starts to suffer, well past what merely looks poor.
+const MIN_BRIGHTNESS = 28;
+const MIN_PIXELS_ACROSS = 56;
+const MIN_SHARE_OF_PICTURE = 0.15;
+const MIN_SHARPNESS = 0.225;
+const MAX_SECOND_FACE = 0.8;
+
+// An enrolment needs one photo that faces the camera. The others may be turned, short of a profile.
+const MAX_FACING_YAW = 28;
+const MAX_ENROLMENT_YAW = 58;
+const MIN_ENROLMENT_AGREEMENT = 0.87;
+
+/** What the person must put right in a picture that the face engine measured, or null. */
+export function faceProblem(face) {
+  if (face.brightness !== null && face.brightness < MIN_BRIGHTNESS) return 'too_dark';
+  if (!face.found) return 'no_face';
+  if (face.pixelsAcross < MIN_PIXELS_ACROSS || face.shareOfPicture < MIN_SHARE_OF_PICTURE) return 'too_far';
+  if (face.secondFace > MAX_SECOND_FACE) return 'two_faces';
+  if (face.sharpness < MIN_SHARPNESS) return 'blurred';
+  return null;
+}
+
+/** The first fault in an enrolment's measured photos as `{ problem, photo }`, or null. */
+export function enrolmentProblem(faces) {
+  const problems = faces.map(faceProblem);
+  const photo = problems.findIndex(Boolean);
+  if (photo >= 0) return { problem: problems[photo], photo };
+
+  const turns = faces.map(({ yaw }) => Math.abs(yaw));
+  const widest = Math.max(...turns);
+  if (widest > MAX_ENROLMENT_YAW || Math.min(...turns) > MAX_FACING_YAW) {
+    return { problem: 'not_facing_camera', photo: turns.indexOf(widest) };
+  }
+  return null;
+}
+
+/** `agreements` holds each enrolment photo's similarity to the others together. */
+export const showOnePerson = (agreements) =>
+  agreements.every((agreement) => agreement >= MIN_ENROLMENT_AGREEMENT);

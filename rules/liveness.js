@@ -1,11 +1,47 @@
+// Yaw is in degrees, and positive toward the person's own left.
 const DIRECTIONS = { left: 1, right: -1 };
-const width = ({ breadth, yaw }) => breadth / Math.cos((yaw * Math.PI) / 180);
+const MAX_FRONT_YAW = 15;
+const MIN_TURN = 17;
+const MIN_TURNED_YAW = 10;
 
+// A tilted print narrows far faster than a head that turns by as much, which keeps a ratio near 1.
+const MIN_WIDTH_RATIO = 0.95;
+
+// Similarities of a prompted frame to the person in the first. They are lower than the face score's, as a
+// turn hides part of the face.
+const SURE_BY_QUICK_MATCH = 0.955;
+const SAME_PERSON = 0.906;
+const OTHER_PERSON = 0.88;
+
+const facesCamera = ({ yaw }) => Math.abs(yaw) <= MAX_FRONT_YAW;
+const widthWhenStraight = ({ breadth, yaw }) => breadth / Math.cos((yaw * Math.PI) / 180);
+
+function isRealTurn(front, face, direction) {
+  return (
+    face.yaw * direction >= MIN_TURNED_YAW &&
+    (face.yaw - front.yaw) * direction >= MIN_TURN &&
+    widthWhenStraight(face) / widthWhenStraight(front) >= MIN_WIDTH_RATIO
+  );
+}
+
+/** Whether the measured `faces` show a real head doing each of `steps`, starting from `front`. */
 export function followsPrompts(front, steps, faces) {
-  return steps.every((step, index) => {
-    const face = faces[index];
-    if (!face) return false;
-    if (step === 'front') return Math.abs(face.yaw) <= 15;
-    return (face.yaw - front.yaw) * DIRECTIONS[step] >= 18 && width(face) / width(front) >= 0.92;
-  });
+  const answers = (step, face) =>
+    step === 'front' ? facesCamera(face) : isRealTurn(front, face, DIRECTIONS[step]);
+  return (
+    facesCamera(front) &&
+    steps.some((step) => step !== 'front') &&
+    faces.length === steps.length &&
+    faces.every((face, index) => face.found && answers(steps[index], face))
+  );
+}
+
+/** Whether the quick recogniser alone leaves no doubt about who is in a prompted frame. */
+export const isSurelySamePerson = ({ similarity, closestColleague }) =>
+  similarity >= Math.max(SURE_BY_QUICK_MATCH, closestColleague);
+
+/** Who is in a prompted frame, by both recognisers: 'same', 'doubt' or 'other'. */
+export function personInFrame({ similarity, closestColleague }) {
+  if (similarity >= Math.max(SAME_PERSON, closestColleague)) return 'same';
+  return similarity >= OTHER_PERSON ? 'doubt' : 'other';
 }

@@ -1,56 +1,47 @@
-import { cropPlanes } from './crop.js';
-import { blend, unit } from './descriptor.js';
+import { cropSquare } from './crop.js';
+import { unit } from './descriptor.js';
 import { fitPlacement } from './geometry.js';
 import { loadNetwork } from './network.js';
 
-const DLIB_SIZE = 150;
-const FACE_RES_SIZE = 224;
-
-// Where dlib's five points lie in its crop, as fractions of the side.
+// Where each point belongs in an aligned crop, from its centre, as a fraction of its side.
 const ALIGNMENT = {
-  leftEyeOuter: [0.7397, 0.309],
-  leftEyeInner: [0.5974, 0.3193],
-  rightEyeOuter: [0.2471, 0.3092],
-  rightEyeInner: [0.3894, 0.3194],
-  noseBase: [0.4934, 0.5852],
+  leftEyeOuter: [0.2397, -0.191],
+  leftEyeInner: [0.0974, -0.1807],
+  rightEyeOuter: [-0.2529, -0.1908],
+  rightEyeInner: [-0.1106, -0.1806],
+  noseBase: [-0.0066, 0.0852],
+  leftMouth: [0.1412, 0.1867],
+  rightMouth: [-0.1544, 0.1867],
 };
 
-const runDlib = await loadNetwork('dlib', DLIB_SIZE, { mean: [122.782, 117.001, 104.298], scale: 1 / 256 });
-const runFaceRes = await loadNetwork('faceRes', FACE_RES_SIZE, {
-  mean: [123.68, 116.779, 103.939],
-  blueFirst: true,
-});
+// `zoom` and `drop` frame the face as each recogniser does best with it.
+const DLIB = { size: 150, zoom: 1.05, drop: 0.012 };
+const FACE_RES = { size: 224, zoom: 0.88, drop: 0.09 };
 
-function alignedCrop(picture, points, size, { zoom = 1, drop = 0 } = {}) {
-  const cropPoints = Object.values(ALIGNMENT).map(([u, v]) => [
-    (0.5 + (u - 0.5) * zoom) * size,
-    (0.5 + drop + (v - 0.5) * zoom) * size,
+const runDlib = await loadNetwork('dlib', DLIB.size);
+const runFaceRes = await loadNetwork('faceRes', FACE_RES.size);
+
+function alignedCrop(picture, points, { size, zoom, drop }) {
+  const inCrop = Object.values(ALIGNMENT).map(([u, v]) => [
+    (0.5 + u * zoom) * size,
+    (0.5 + drop + v * zoom) * size,
   ]);
-  return cropPlanes(
-    picture,
-    fitPlacement(
-      cropPoints,
-      Object.keys(ALIGNMENT).map((name) => points[name]),
-    ),
-    size,
-  );
+  const inPicture = Object.keys(ALIGNMENT).map((name) => points[name]);
+  return cropSquare(picture, fitPlacement(inCrop, inPicture), size);
 }
 
-function mirror(planes, size) {
-  const mirrored = planes.slice();
-  for (let row = 0; row < mirrored.length; row += size) mirrored.subarray(row, row + size).reverse();
-  return mirrored;
+/** The face upright at a fixed size, as a picture. */
+export function portraitOf(picture, points) {
+  return { pixels: alignedCrop(picture, points, DLIB), width: DLIB.size, height: DLIB.size };
 }
 
-export async function describeFace(picture, points) {
-  const crop = alignedCrop(picture, points, DLIB_SIZE);
-  const [straight] = await runDlib(crop);
-  const [mirrored] = await runDlib(mirror(crop, DLIB_SIZE));
-  const [features] = await runFaceRes(
-    alignedCrop(picture, points, FACE_RES_SIZE, { zoom: 0.76, drop: 0.105 }),
-  );
-  return Float32Array.of(
-    ...blend([straight, mirrored]).map((x) => x * Math.sqrt(6 / 7)),
-    ...unit(features).map((x) => x * Math.sqrt(1 / 7)),
-  );
+export async function describeQuickly(portrait) {
+  const [features] = await runDlib(portrait.pixels);
+  return unit(features);
+}
+
+export async function describeDeeply(picture, points) {
+  const [features] = await runFaceRes(alignedCrop(picture, points, FACE_RES));
+  // The root keeps a few strong features from drowning the rest.
+  return unit(features.map(Math.sqrt));
 }

@@ -1,9 +1,10 @@
-import { cropPlanes } from './crop.js';
+import { cropSquare } from './crop.js';
 import { distance, place, placeSquare, scaleOf } from './geometry.js';
 import { loadNetwork, probability } from './network.js';
 
 const SIZE = 128;
 const MIN_CONFIDENCE = 0.5;
+const CLOSER_LOOK = 0.4;
 const NUMBERS_PER_ANCHOR = 16;
 
 function anchorGrid(cells, anchorsPerCell) {
@@ -15,7 +16,7 @@ function anchorGrid(cells, anchorsPerCell) {
 
 const ANCHORS = [...anchorGrid(16, 2), ...anchorGrid(8, 6)];
 
-const runBlazeFace = await loadNetwork('blazeFace', SIZE, { mean: [127.5, 127.5, 127.5], scale: 1 / 127.5 });
+const runBlazeFace = await loadNetwork('blazeFace', SIZE);
 
 function readCandidates(boxes, logits) {
   const candidates = [];
@@ -51,25 +52,37 @@ function groupByFace(candidates) {
   return groups;
 }
 
-/** The faces in a picture as squares `{ centre, side, angle, confidence }`, largest first. */
+async function detectWithin(picture, side) {
+  const placement = placeSquare({ centre: [picture.width / 2, picture.height / 2], side, angle: 0 }, SIZE);
+  const [boxes, logits] = await runBlazeFace(cropSquare(picture, placement, SIZE));
+  return groupByFace(readCandidates(boxes, logits)).map((group) => {
+    const total = group.reduce((sum, { confidence }) => sum + confidence, 0);
+    const average = (key) =>
+      group.reduce((sum, candidate) => sum + candidate[key] * candidate.confidence, 0) / total;
+    return {
+      centre: place(placement, average('x'), average('y')),
+      side: average('side') * scaleOf(placement),
+      angle: Math.atan2(average('rise'), average('run')),
+      confidence: group[0].confidence,
+    };
+  });
+}
+
+/** A face's size, less for being off centre or cut by the edge, as a passer-by's is. */
+function prominenceOf({ centre, side }, { width, height }) {
+  const shown = (middle, limit) =>
+    (Math.min(limit, middle + side / 2) - Math.max(0, middle - side / 2)) / side;
+  const offCentre = distance(centre, [width / 2, height / 2]) / Math.max(width, height);
+  return side * shown(centre[0], width) * shown(centre[1], height) * (1 - offCentre / 2);
+}
+
+/** The faces in a picture as squares `{ centre, side, angle, confidence, prominence }`, most prominent first. */
 export async function detectFaces(picture) {
-  const { width, height } = picture;
-  const placement = placeSquare(
-    { centre: [width / 2, height / 2], side: Math.max(width, height), angle: 0 },
-    SIZE,
-  );
-  const [boxes, logits] = await runBlazeFace(cropPlanes(picture, placement, SIZE, 2));
-  return groupByFace(readCandidates(boxes, logits))
-    .map((group) => {
-      const total = group.reduce((sum, { confidence }) => sum + confidence, 0);
-      const average = (key) =>
-        group.reduce((sum, candidate) => sum + candidate[key] * candidate.confidence, 0) / total;
-      return {
-        centre: place(placement, average('x'), average('y')),
-        side: average('side') * scaleOf(placement),
-        angle: Math.atan2(average('rise'), average('run')),
-        confidence: group[0].confidence,
-      };
-    })
-    .sort((a, b) => b.side - a.side);
+  const longSide = Math.max(picture.width, picture.height);
+  let faces = await detectWithin(picture, longSide);
+  // The detector misses small faces. A closer look tells "too far" from "nobody there".
+  if (faces.length === 0) faces = await detectWithin(picture, longSide * CLOSER_LOOK);
+  return faces
+    .map((face) => ({ ...face, prominence: prominenceOf(face, picture) }))
+    .sort((a, b) => b.prominence - a.prominence);
 }

@@ -1,16 +1,43 @@
 import { Piscina } from 'piscina';
 
-export const MODEL_VERSION = 'dlib-faceres-0';
+/** Change this with any change to weights, alignment or quantisation: stored templates are then recomputed. */
+export const MODEL_VERSION = 'dlib-faceres-int8-1';
 
+/** Pictures in, measurements out. A model run blocks its thread, so the work is done in worker threads. */
 export async function startFaceEngine(threads) {
-  // The runtime reads this from the process, so it must be set here and not in a worker.
+  // The runtime reads this from the process, which a worker's copy of the environment does not reach.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const pool = new Piscina({
     filename: new URL('./worker.js', import.meta.url).href,
+    name: 'measure',
     minThreads: threads,
     maxThreads: threads,
+    // While one picture is being decoded, off the thread, the models work on another.
+    concurrentTasksPerWorker: 2,
     execArgv: [],
   });
-  await Promise.all(Array.from({ length: threads }, () => pool.run(new Uint8Array())));
-  return { measure: (bytes) => pool.run(bytes), backlog: () => pool.queueSize, close: () => pool.close() };
+
+  const engine = {
+    /**
+     * `{ found, brightness }` for any bytes, and with a face: `sharpness`, `pixelsAcross`, `shareOfPicture`,
+     * `secondFace` (its prominence over the first's), `yaw`, `breadth`, `points` and `descriptor`.
+     */
+    measure: (bytes, { deep = false } = {}) => pool.run({ bytes, deep }),
+
+    /** The full descriptor of a face that was measured without its deep part. */
+    async deepen(bytes, { points, descriptor }) {
+      return { ...descriptor, deep: await pool.run({ bytes, points }, { name: 'deepen' }) };
+    },
+
+    waitingPerThread: () => pool.queueSize / threads,
+    close: () => pool.close(),
+  };
+
+  try {
+    await Promise.all(Array.from({ length: threads }, () => engine.measure(new Uint8Array())));
+  } catch (error) {
+    await pool.destroy();
+    throw error;
+  }
+  return engine;
 }

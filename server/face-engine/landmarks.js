@@ -1,4 +1,4 @@
-import { cropPlanes } from './crop.js';
+import { cropSquare } from './crop.js';
 import { place, placeSquare, scaleOf } from './geometry.js';
 import { loadNetwork, probability } from './network.js';
 
@@ -23,16 +23,15 @@ const POINTS = {
   rightMouth: 61,
   leftMouth: 291,
   forehead: 10,
-  noseTip: 4,
   noseBase: 2,
 };
 
-const runFaceMesh = await loadNetwork('faceMesh', SIZE, { scale: 1 / 255 });
+const runFaceMesh = await loadNetwork('faceMesh', SIZE);
 
 /** Named [x, y, depth] points of the face in a square, in picture pixels; null when it holds no face. */
 export async function findLandmarks(picture, square) {
   const placement = placeSquare({ ...square, side: square.side * MARGIN }, SIZE);
-  const [mesh, [presence]] = await runFaceMesh(cropPlanes(picture, placement, SIZE, 1));
+  const [mesh, [presence]] = await runFaceMesh(cropSquare(picture, placement, SIZE));
   if (probability(presence) < MIN_PRESENCE) return null;
   const pointAt = (index) => [
     ...place(placement, mesh[3 * index], mesh[3 * index + 1]),

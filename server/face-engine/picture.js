@@ -5,7 +5,11 @@ const LONG_SIDE = 640;
 /** Upright RGB pixels, at most 640 on the long side; null when the bytes are not a readable picture. */
 export async function decodePicture(bytes) {
   try {
-    const { data, info } = await sharp(bytes, { limitInputPixels: 5e7, autoOrient: true })
+    const { data, info } = await sharp(bytes, {
+      limitInputPixels: 5e7,
+      autoOrient: true,
+      failOn: 'truncated',
+    })
       .resize(LONG_SIDE, LONG_SIDE, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })
       .removeAlpha()
       .raw()

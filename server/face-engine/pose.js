@@ -7,7 +7,7 @@ function yawOf(points) {
   return degrees(Math.atan2(left[2] - right[2], distance(left, right)));
 }
 
-/** Width across the eyes, brows and cheeks, over the height from forehead to nose, which a smile leaves alone. */
+/** The face's widths over its height from forehead to nose, which neither a smile nor a turn changes. */
 function breadthOf(points) {
   const eyes = midpoint([points.rightEyeOuter, points.leftEyeOuter]);
   const mouth = midpoint([points.rightMouth, points.leftMouth]);
@@ -15,7 +15,8 @@ function breadthOf(points) {
   const width =
     distance(points.rightEyeOuter, points.leftEyeOuter) +
     distance(points.rightBrow, points.leftBrow) +
-    distance(points.rightCheek, points.leftCheek);
+    distance(points.rightCheek, points.leftCheek) +
+    2 * distance(points.rightEar, points.leftEar);
   return width / (downward(points.noseBase) - downward(points.forehead));
 }
 

@@ -1,16 +1,42 @@
 import sharp from 'sharp';
-import { describeFace } from './describe.js';
+import { measureBrightness, measureSharpness } from './clarity.js';
+import { describeDeeply, describeQuickly, portraitOf } from './describe.js';
 import { detectFaces } from './detector.js';
 import { findLandmarks } from './landmarks.js';
 import { decodePicture } from './picture.js';
 import { measurePose } from './pose.js';
 
+// Pictures are small and each is seen once, so sharp's own threads and cache only cost.
 sharp.concurrency(1);
 sharp.cache(false);
 
-export default async function measureFace(bytes) {
+const SURE_FACE = 0.7;
+
+export async function measure({ bytes, deep }) {
   const picture = await decodePicture(bytes);
-  const [square] = picture ? await detectFaces(picture) : [];
+  if (!picture) return { found: false, brightness: null };
+  const [square, ...others] = await detectFaces(picture);
   const points = square && (await findLandmarks(picture, square));
-  return points ? { ...measurePose(points), descriptor: await describeFace(picture, points) } : null;
+  if (!points) return { found: false, brightness: measureBrightness(picture) };
+
+  const portrait = portraitOf(picture, points);
+  const second = others.find(({ confidence }) => confidence >= SURE_FACE);
+  return {
+    found: true,
+    brightness: measureBrightness(portrait),
+    sharpness: measureSharpness(portrait),
+    pixelsAcross: square.side,
+    shareOfPicture: square.side / Math.max(picture.width, picture.height),
+    secondFace: second ? second.prominence / square.prominence : 0,
+    ...measurePose(points),
+    points,
+    descriptor: {
+      quick: await describeQuickly(portrait),
+      deep: deep ? await describeDeeply(picture, points) : null,
+    },
+  };
+}
+
+export async function deepen({ bytes, points }) {
+  return describeDeeply(await decodePicture(bytes), points);
 }

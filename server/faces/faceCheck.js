@@ -1,54 +1,103 @@
 import { availableParallelism } from 'node:os';
-import { scoreMatch } from '../../rules/faceScore.js';
-import { followsPrompts } from '../../rules/liveness.js';
-import { blend, similarity } from '../face-engine/descriptor.js';
+import { enrolmentProblem, faceProblem, showOnePerson } from '../../rules/faceQuality.js';
+import { DOUBT_SCORE, LOOK_ALIKE_SIMILARITY, scoreFace } from '../../rules/faceScore.js';
+import { followsPrompts, isSurelySamePerson, personInFrame } from '../../rules/liveness.js';
+import { blend, fromBytes, similarity, toBytes } from '../face-engine/descriptor.js';
 import { MODEL_VERSION, startFaceEngine } from '../face-engine/faceEngine.js';
+import { Gallery } from './gallery.js';
 
-const toTemplate = (faces) => Buffer.from(blend(faces.map((face) => face.descriptor)).buffer);
-const fromTemplate = (template) => new Float32Array(new Uint8Array(template).buffer);
+// About a second of work.
+const MAX_WAITING_PICTURES_PER_THREAD = 80;
 
-export async function startFaceCheck({ threads = Math.min(4, availableParallelism()) } = {}) {
-  const engine = await startFaceEngine(threads);
-  const gallery = new Map();
-  const measureAll = (pictures) => Promise.all(pictures.map(engine.measure));
+// The other half of the cores decodes pictures and answers requests.
+const defaultThreads = () => Math.min(8, Math.ceil(availableParallelism() / 2));
+
+export async function startFaceCheck({ threads = defaultThreads() } = {}) {
+  return createFaceCheck(await startFaceEngine(threads));
+}
+
+/** Enrols and judges faces with an engine's measurements. It keeps nothing but the approved templates. */
+export function createFaceCheck(engine) {
+  const gallery = new Gallery();
+  const measureDeeply = (picture) => engine.measure(picture, { deep: true });
+
+  function score(employeeId, enrolled, descriptor) {
+    return scoreFace({
+      similarity: similarity(descriptor, enrolled),
+      colleaguesToFace: gallery.compareWithSample(employeeId, descriptor),
+      colleaguesToTemplate: gallery.compareWithSample(employeeId, enrolled),
+      closestColleague: gallery.closestColleague(employeeId, descriptor).similarity,
+    });
+  }
+
+  /** Without this, the employee's photo followed by anyone's head turns would pass. */
+  async function identify(employeeId, references, frame, face) {
+    const match = (descriptor) => ({
+      similarity: Math.max(...references.map((reference) => similarity(descriptor, reference))),
+      closestColleague: gallery.closestColleague(employeeId, descriptor).similarity,
+    });
+    if (isSurelySamePerson(match(face.descriptor))) return 'same';
+    return personInFrame(match(await engine.deepen(frame, face)));
+  }
 
   return {
     modelVersion: MODEL_VERSION,
+
+    /** `{ template }`, or `{ problem, photo }` with the index of the photo at fault, if one is. */
     async enrol(photos) {
-      const faces = await measureAll(photos);
-      if (faces.includes(null)) return { problem: 'no_face', photo: faces.indexOf(null) };
-      if (faces.some((face) => similarity(face.descriptor, faces[0].descriptor) < 0.85))
-        return { problem: 'not_same_person', photo: null };
-      return { template: toTemplate(faces) };
-    },
-    async recompute(photos) {
-      const faces = (await measureAll(photos)).filter(Boolean);
-      return faces.length ? toTemplate(faces) : null;
-    },
-    setTemplate(employeeId, template) {
-      if (template) gallery.set(employeeId, fromTemplate(template));
-      else gallery.delete(employeeId);
-    },
-    findLookAlike(employeeId, template) {
-      const own = fromTemplate(template);
-      return (
-        [...gallery].find(([id, other]) => id !== employeeId && similarity(own, other) >= 0.93)?.[0] ?? null
+      const faces = await Promise.all(photos.map(measureDeeply));
+      const fault = enrolmentProblem(faces);
+      if (fault) return fault;
+      const descriptors = faces.map((face) => face.descriptor);
+      const agreements = descriptors.map((descriptor, index) =>
+        similarity(descriptor, blend(descriptors.toSpliced(index, 1))),
       );
+      if (!showOnePerson(agreements)) return { problem: 'not_same_person', photo: null };
+      return { template: toBytes(blend(descriptors)) };
     },
-    async judge({ template, front, steps, frames }) {
-      const [face, ...turned] = await measureAll([front, ...frames]);
-      if (!face)
-        return { problem: 'no_face', faceScore: null, livenessPassed: null, turnedFaceInDoubt: false };
-      const samePerson = () =>
-        turned.every(({ descriptor }) => similarity(descriptor, face.descriptor) >= 0.87);
+
+    /** The template of photos that HR has already approved, or null when none shows a face. */
+    async recompute(photos) {
+      const faces = (await Promise.all(photos.map(measureDeeply))).filter((face) => face.found);
+      return faces.length > 0 ? toBytes(blend(faces.map((face) => face.descriptor))) : null;
+    },
+
+    setTemplate(employeeId, template) {
+      gallery.set(employeeId, template && fromBytes(template));
+    },
+
+    findLookAlike(employeeId, template) {
+      const closest = gallery.closestColleague(employeeId, fromBytes(template));
+      return closest.similarity >= LOOK_ALIKE_SIMILARITY ? closest.id : null;
+    },
+
+    /** `frames[i]` answers `steps[i]`. With no steps, liveness is unknown: null. */
+    async judge({ employeeId, template, front, steps, frames }) {
+      const enrolled = fromBytes(template);
+      const [face, ...answers] = await Promise.all([
+        measureDeeply(front),
+        ...frames.map((frame) => engine.measure(frame)),
+      ]);
+      const problem = faceProblem(face);
+      const faceScore = problem ? null : score(employeeId, enrolled, face.descriptor);
+      const result = { problem, faceScore, livenessPassed: null, turnedFaceInDoubt: false };
+      if (problem || steps.length === 0) return result;
+      if (!followsPrompts(face, steps, answers)) return { ...result, livenessPassed: false };
+
+      // The first frame shares the others' light and hair; the template adds other days and angles.
+      const references =
+        faceScore >= DOUBT_SCORE ? [blend([enrolled, face.descriptor]), enrolled] : [face.descriptor];
+      const people = await Promise.all(
+        answers.map((answer, index) => identify(employeeId, references, frames[index], answer)),
+      );
       return {
-        problem: null,
-        faceScore: scoreMatch(similarity(face.descriptor, fromTemplate(template))),
-        livenessPassed: steps.length ? followsPrompts(face, steps, turned) && samePerson() : null,
-        turnedFaceInDoubt: false,
+        ...result,
+        livenessPassed: !people.includes('other'),
+        turnedFaceInDoubt: people.includes('doubt'),
       };
     },
-    isBusy: () => engine.backlog() > 64 * threads,
-    close: engine.close,
+
+    isBusy: () => engine.waitingPerThread() >= MAX_WAITING_PICTURES_PER_THREAD,
+    close: () => engine.close(),
   };
 }

@@ -1,4 +1,4 @@
-import { INPUT, OnnxGraph } from './onnxGraph.js';
+import { ByteGraph, byteRange } from './byteGraph.js';
 import { scaleOutputs, transpose } from './tensors.js';
 import { readWeightFile, unpackWeights } from './weightFiles.js';
 
@@ -12,38 +12,46 @@ const STAGES = [
   { blocks: 0, halving: 'conv256_down_out', pixels: 1 },
 ];
 
+const PIXELS = { mean: [122.782, 117.001, 104.298], scale: 1 / 256 };
+
+// Every layer was batch-normalised to a spread near 1, so fixed ranges do and no calibration photos are needed.
+const RECTIFIED = byteRange(0, 8);
+const SIGNED = byteRange(-8, 8);
+const SUMMED = byteRange(0, 14);
+
 /** dlib's 29-layer ResNet: an aligned face in, 128 numbers out. */
 export function buildDlibResnet(size) {
   const weights = unpackWeights(JSON.parse(readWeightFile('dlibManifest')), readWeightFile('dlib'));
-  const graph = new OnnxGraph();
-  const relu = (input) => graph.add('Relu', [input]);
+  const network = new ByteGraph();
 
-  function convolve(input, layer, stride = 1) {
-    const scale = weights[`${layer}/scale/weights`].data;
-    const shift = weights[`${layer}/scale/biases`].data;
-    return graph.convolve(input, {
-      filter: scaleOutputs(transpose(weights[`${layer}/conv/filters`], [3, 2, 0, 1]), scale),
-      bias: weights[`${layer}/conv/bias`].data.map((bias, channel) => bias * scale[channel] + shift[channel]),
+  function layer(name, stride) {
+    const scale = weights[`${name}/scale/weights`].data;
+    const shift = weights[`${name}/scale/biases`].data;
+    return {
+      filter: scaleOutputs(transpose(weights[`${name}/conv/filters`], [3, 2, 0, 1]), scale),
+      bias: weights[`${name}/conv/bias`].data.map((bias, channel) => bias * scale[channel] + shift[channel]),
       stride,
       padded: stride === 1,
-    });
+    };
   }
 
-  const branch = (input, block, stride) =>
-    convolve(relu(convolve(input, `${block}/conv1`, stride)), `${block}/conv2`);
-  const join = (first, second) => relu(graph.add('Add', [first, second]));
+  function branch(input, block, stride) {
+    const inner = network.convolve(input, layer(`${block}/conv1`, stride), RECTIFIED);
+    return network.convolve(inner, layer(`${block}/conv2`, 1), SIGNED);
+  }
 
-  let value = relu(convolve(INPUT, 'conv32_down', 2));
-  value = graph.add('MaxPool', [value], { kernel_shape: [3, 3], strides: [2, 2] });
+  let value = network.convolvePicture(PIXELS, layer('conv32_down', 2), RECTIFIED);
+  value = network.maxPool(value, { kernel_shape: [3, 3], strides: [2, 2] });
   for (const { name, blocks, halving, channels, pixels } of STAGES) {
     if (halving) {
-      const shortcut = graph.add('AveragePool', [value], { kernel_shape: [2, 2], strides: [2, 2] });
-      value = join(graph.grow(branch(value, halving, 2), { pixels }), graph.grow(shortcut, { channels }));
+      const halved = network.grow(branch(value, halving, 2), { pixels });
+      const shortcut = network.averagePool(value, { kernel_shape: [2, 2], strides: [2, 2] });
+      value = network.sum(halved, network.grow(shortcut, { channels }), SUMMED);
     }
-    for (let block = 1; block <= blocks; block++) value = join(branch(value, `${name}_${block}`), value);
+    for (let block = 1; block <= blocks; block++)
+      value = network.sum(branch(value, `${name}_${block}`, 1), value, SUMMED);
   }
-  const pooled = graph.add('Flatten', [graph.add('GlobalAveragePool', [value])]);
-  return graph.encode(size, [
-    graph.add('MatMul', [pooled, graph.constant(weights.fc.data, weights.fc.shape)]),
-  ]);
+  const { graph } = network;
+  const projection = graph.constant(weights.fc.data, weights.fc.shape);
+  return graph.encode(size, [graph.add('MatMul', [network.channelMeans(value), projection])]);
 }

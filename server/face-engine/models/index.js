@@ -10,5 +10,5 @@ const BUILDERS = {
   faceRes: buildFaceRes,
 };
 
-/** ONNX bytes of the named model, whose one input is a [1, 3, size, size] picture. */
+/** ONNX bytes of the named model, whose one input is the RGB bytes of a picture, [1, size, size, 3]. */
 export const buildModel = (name, size) => BUILDERS[name](size);

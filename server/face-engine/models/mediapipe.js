@@ -1,4 +1,4 @@
-import { INPUT, OnnxGraph } from './onnxGraph.js';
+import { OnnxGraph } from './onnxGraph.js';
 import { transpose } from './tensors.js';
 import { readTflite } from './tfliteFile.js';
 import { readWeightFile } from './weightFiles.js';
@@ -30,8 +30,6 @@ const TRANSLATIONS = {
   [OPERATOR.depthwise]: convolution([3, 0, 1, 2]),
   [OPERATOR.add]: (graph, { inputs: [first, second] }) => graph.add('Add', [first.value, second.value]),
   [OPERATOR.relu]: (graph, { inputs: [input] }) => graph.add('Relu', [input.value]),
-  [OPERATOR.pad]: (graph, { inputs: [input], output }) =>
-    graph.grow(input.value, { channels: output.shape[3] - input.shape[3] }),
   [OPERATOR.maxPool]: (graph, { inputs: [input] }) =>
     graph.add('MaxPool', [input.value], { kernel_shape: [2, 2], strides: [2, 2] }),
   [OPERATOR.concatenate]: (graph, { inputs, options }) =>
@@ -46,7 +44,13 @@ const TRANSLATIONS = {
       graph.integers(output.shape),
     ]),
 
-  // Written as slope·x + (1 − slope)·relu(x), because the runtime's own PRelu leaves its fast memory layout.
+  // The runtime's own Pad and PRelu leave its fast memory layout, so both are written as convolutions.
+  [OPERATOR.pad](graph, { inputs: [input], output }) {
+    const [from, to] = [input.shape[3], output.shape[3]];
+    const data = new Float32Array(to * from);
+    for (let channel = 0; channel < from; channel++) data[channel * from + channel] = 1;
+    return graph.convolve(input.value, { filter: { shape: [to, from, 1, 1], data } });
+  },
   [OPERATOR.prelu](graph, { inputs: [input, { data: slopes }] }) {
     const scale = (value, data) => graph.convolve(value, { filter: { shape: [data.length, 1, 1, 1], data } });
     const positive = scale(
@@ -57,10 +61,12 @@ const TRANSLATIONS = {
   },
 };
 
-function convert(start, end, size) {
+function convert([start, end], size, [darkest, brightest]) {
   const { input, outputs, operators } = readTflite(readWeightFile('mediapipe').subarray(start, end));
   const graph = new OnnxGraph();
-  input.value = INPUT;
+  const step = (brightest - darkest) / 255;
+  const scaled = graph.add('DequantizeLinear', [graph.picture(), graph.scalar(step)]);
+  input.value = darkest ? graph.add('Add', [scaled, graph.scalar(darkest)]) : scaled;
   for (const operator of operators) {
     if (operator.code === OPERATOR.dequantize) operator.output.data = operator.inputs[0].data;
     else operator.output.value = TRANSLATIONS[operator.code](graph, operator);
@@ -72,5 +78,5 @@ function convert(start, end, size) {
 }
 
 // The package's loader script lists where each file lies in its one packed asset.
-export const buildBlazeFace = (size) => convert(3757224, 3986256, size);
-export const buildFaceMesh = (size) => convert(2495952, 3737848, size);
+export const buildBlazeFace = (size) => convert([3757224, 3986256], size, [-1, 1]);
+export const buildFaceMesh = (size) => convert([2495952, 3737848], size, [0, 1]);
