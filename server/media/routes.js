@@ -1,6 +1,7 @@
 import { receiveFile } from '../http/multipart.js';
 import { found } from '../http/refusal.js';
 import { fileOf, id, integer, object, string } from '../http/schema.js';
+import { findSlipFile } from '../slips/slipFile.js';
 import { getReadable } from './attachments.js';
 import { JPEG, PDF } from './inspectFile.js';
 import { LARGEST_FILE_BYTES, storeUpload } from './uploads.js';
@@ -31,7 +32,8 @@ export function mediaRoutes(api, parts) {
       },
     },
     async ({ caller, params }, reply) => {
-      const { key, contentType } = await getReadable(parts.db, caller, params.key);
+      const { key, contentType } =
+        (await findSlipFile(parts, caller, params.key)) ?? (await getReadable(parts.db, caller, params.key));
       const bytes = found(await parts.files.read(key), 'file');
       return reply.type(contentType).send(bytes);
     },

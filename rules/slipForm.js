@@ -1,0 +1,69 @@
+import { array, number, object, string } from 'yup';
+import { requiredText } from './formFields.js';
+import { amountProblem, isCurrency, MOST_LINES } from './money.js';
+import { possibleValues, readWrittenNumber } from './writtenNumber.js';
+
+export const SLIP_TYPES = ['pay', 'holiday_bonus'];
+export const LINE_KINDS = ['earning', 'deduction'];
+export const LONGEST_LABEL = 100;
+
+const PERIODS = {
+  pay: [/^[12]\d{3}-(0[1-9]|1[0-2])$/, 'Give the month, like 2027-03'],
+  holiday_bonus: [/^[12]\d{3}$/, 'Give the year, like 2027'],
+};
+
+function valuesTyped(text) {
+  const written = readWrittenNumber(text);
+  return written && !written.unit ? possibleValues(written) : [];
+}
+
+const amountField = number()
+  .transform((value, typed) => {
+    if (typeof typed !== 'string') return value;
+    if (!typed.trim()) return undefined;
+    const values = valuesTyped(typed);
+    return values.length === 1 ? values[0] : NaN;
+  })
+  .typeError(({ originalValue }) =>
+    valuesTyped(String(originalValue)).length > 1
+      ? 'This can be read two ways. Leave out the thousands separator'
+      : 'Enter an amount, like 1200.50',
+  )
+  .required('Enter the amount')
+  .min(0, 'Enter the amount without a minus, and choose earning or deduction')
+  .test('fits-currency', (amount, { from, createError }) => {
+    // `from` holds the slip as it was typed.
+    const currency = from[1]?.value.currency?.trim().toUpperCase();
+    const message = amount != null && isCurrency(currency) && amountProblem(amount, currency);
+    return message ? createError({ message }) : true;
+  });
+
+/** What the slips of one period share. */
+export const slipPeriodForm = object({
+  type: string().required('Choose pay or holiday bonus').oneOf(SLIP_TYPES, 'Choose pay or holiday bonus'),
+  period: string()
+    .trim()
+    .required('Give the period')
+    .when('type', ([type], period) =>
+      SLIP_TYPES.includes(type) ? period.matches(...PERIODS[type]) : period,
+    ),
+  currency: string()
+    .trim()
+    .uppercase()
+    .required('Enter the currency')
+    .test('known', 'Use a three-letter code, like IDR or USD', (code) => !code || isCurrency(code)),
+});
+
+/** One employee's slip. An amount is a number in major units, or text such as "4.750.000,50". */
+export const slipForm = slipPeriodForm.shape({
+  lines: array(
+    object({
+      label: requiredText(LONGEST_LABEL, 'Name this line'),
+      amount: amountField,
+      kind: string().required('Choose earning or deduction').oneOf(LINE_KINDS, 'Choose earning or deduction'),
+    }),
+  )
+    .required('Add at least one line')
+    .min(1, 'Add at least one line')
+    .max(MOST_LINES, `A slip has at most ${MOST_LINES} lines`),
+});

@@ -1,0 +1,96 @@
+import { reasonForm } from '../../rules/decisionForms.js';
+import { toMinor } from '../../rules/money.js';
+import { slipForm } from '../../rules/slipForm.js';
+import { recordAudit } from '../audit/audit.js';
+import { batches, insertAll } from '../db/batches.js';
+import { lockCompany } from '../db/locks.js';
+import { iso, newId } from '../db/values.js';
+import { getEmployee } from '../employees/queries.js';
+import { checkForm } from '../http/checkForm.js';
+import { conflict, refusedField } from '../http/refusal.js';
+import { attachMedia, getAttachable } from '../media/attachments.js';
+import { newFileKey } from '../media/fileStore.js';
+import { PDF } from '../media/inspectFile.js';
+import { getSlip, presentSlip, selectCurrentSlips } from './queries.js';
+
+/** Lines as they are stored. Equal lines give equal text. */
+export const storedLines = (lines) =>
+  JSON.stringify(lines.map(({ label, kind, minor }) => ({ label, kind, minor })));
+
+/**
+ * The one way slips are written, in a transaction that holds the company lock. Each is
+ * `{employeeId, lines, ownFileKey?}`, with stored lines. Returns their ids. The audit holds no amounts.
+ */
+export async function writeSlips(trx, change, { type, period, currency }, slips) {
+  const rows = slips.map(({ employeeId, lines, ownFileKey = null }) => ({
+    id: newId(),
+    employeeId,
+    type,
+    period,
+    currency,
+    lines,
+    fileKey: ownFileKey ?? newFileKey(),
+    storedKey: ownFileKey,
+    publishedBy: change.actor.id,
+    publishedAt: iso(change.now),
+  }));
+  await insertAll(trx, 'slips', rows);
+  const published = rows.map(({ id, employeeId }) => ({
+    entity: 'slip',
+    entityId: id,
+    action: 'published',
+    after: { employeeId, type, period },
+  }));
+  await recordAudit(trx, change, published);
+  return rows.map(({ id }) => id);
+}
+
+export async function markWithdrawn(trx, change, ids) {
+  for (const batch of batches(ids)) {
+    await trx
+      .updateTable('slips')
+      .set({ withdrawnAt: iso(change.now), withdrawalReason: change.reason })
+      .where('id', 'in', batch)
+      .execute();
+  }
+  const difference = { before: { withdrawn: false }, after: { withdrawn: true } };
+  const withdrawn = ids.map((id) => ({ entity: 'slip', entityId: id, action: 'withdrawn', ...difference }));
+  await recordAudit(trx, change, withdrawn);
+}
+
+async function attachOwnPdf(trx, actor, key, ownerId) {
+  const use = { field: 'fileKey', purpose: 'slip', ownerId };
+  const file = await getAttachable(trx, actor, key, use);
+  if (file.contentType !== PDF) throw refusedField('fileKey', 'not_a_pdf', 'A slip’s file must be a PDF.');
+  await attachMedia(trx, [key], use);
+}
+
+export function publishSlip({ db, clock }, actor, { employeeId, fileKey, ...fields }) {
+  const slip = checkForm(slipForm, fields);
+  const lines = storedLines(
+    slip.lines.map((line) => ({ ...line, minor: toMinor(line.amount, slip.currency) })),
+  );
+  return db.transaction().execute(async (trx) => {
+    await lockCompany(trx);
+    const { fullName } = await getEmployee(trx, employeeId);
+    if (await selectCurrentSlips(trx, slip).where('employeeId', '=', employeeId).executeTakeFirst()) {
+      const message = `${fullName} already has a slip for this period. Withdraw it first.`;
+      throw conflict('already_published', message, { fields: { period: message } });
+    }
+    if (fileKey != null) await attachOwnPdf(trx, actor, fileKey, employeeId);
+    const change = { actor, now: clock.now() };
+    const [id] = await writeSlips(trx, change, slip, [{ employeeId, lines, ownFileKey: fileKey }]);
+    return presentSlip(await getSlip(trx, id));
+  });
+}
+
+export function withdrawSlip({ db, clock }, actor, id, fields) {
+  const { reason } = checkForm(reasonForm, fields);
+  return db.transaction().execute(async (trx) => {
+    await lockCompany(trx);
+    if ((await getSlip(trx, id)).withdrawnAt)
+      throw conflict('already_withdrawn', 'This slip is already withdrawn.');
+    await markWithdrawn(trx, { actor, now: clock.now(), reason }, [id]);
+    return presentSlip(await getSlip(trx, id));
+  });
+}

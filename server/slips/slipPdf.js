@@ -1,0 +1,53 @@
+import { format, parseISO } from 'date-fns';
+import { wallClockIn } from '../../rules/localTime.js';
+import { formatAmount, formatMoney } from '../../rules/money.js';
+import { INK, MUTED, printableWidth, renderPdf, RULE } from '../pdf/renderPdf.js';
+
+const TITLES = { pay: 'Pay slip', holiday_bonus: 'Holiday bonus slip' };
+const AMOUNT_WIDTH = 190;
+const PADDING = 6;
+
+const periodName = ({ type, period }) => (type === 'pay' ? format(parseISO(period), 'MMMM yyyy') : period);
+
+function drawRow(doc, label, amount, { font = 'regular', size = 10 } = {}) {
+  const [left, width] = [doc.page.margins.left, printableWidth(doc)];
+  const labelBox = { width: width - AMOUNT_WIDTH };
+  const height = doc.font(font).fontSize(size).heightOfString(label, labelBox) + 2 * PADDING;
+  if (doc.y + height > doc.page.maxY()) doc.addPage();
+  const top = doc.y;
+  doc.fillColor(INK).text(label, left, top + PADDING, labelBox);
+  doc.text(amount, left, top + PADDING, { width, align: 'right' });
+  doc.y = top + height;
+  doc
+    .moveTo(left, doc.y)
+    .lineTo(left + width, doc.y)
+    .lineWidth(0.5)
+    .stroke(RULE);
+}
+
+function drawTable(doc, { lines, currency }, kind, title, total) {
+  const own = lines.filter((line) => line.kind === kind);
+  if (!own.length) return;
+  doc.y += 20;
+  drawRow(doc, title, currency, { font: 'bold' });
+  for (const { label, amount } of own) drawRow(doc, label, formatAmount(amount, currency));
+  drawRow(doc, `Total ${title.toLowerCase()}`, formatAmount(total, currency), { font: 'bold' });
+}
+
+/** The PDF of a presented slip. */
+export function renderSlip(slip, employee, timeZone) {
+  const published = format(parseISO(wallClockIn(slip.publishedAt, timeZone).date), 'd MMMM yyyy');
+  return renderPdf(`${TITLES[slip.type]}, ${periodName(slip)}`, (doc) => {
+    doc.font('bold').fontSize(20).text(TITLES[slip.type]);
+    doc.font('regular').fontSize(12).fillColor(MUTED).text(periodName(slip)).moveDown(1.5);
+    doc.font('bold').fillColor(INK).text(employee.fullName, { lineGap: 3 });
+    doc.font('regular').fontSize(10).fillColor(MUTED);
+    doc.text([employee.employeeNo, employee.position, employee.department].filter(Boolean).join(' · '));
+
+    drawTable(doc, slip, 'earning', 'Earnings', slip.totalEarnings);
+    drawTable(doc, slip, 'deduction', 'Deductions', slip.totalDeductions);
+    doc.y += 20;
+    drawRow(doc, 'Net', formatMoney(slip.net, slip.currency), { font: 'bold', size: 13 });
+    doc.font('regular').fontSize(9).fillColor(MUTED).moveDown(2).text(`Published ${published}`);
+  });
+}
