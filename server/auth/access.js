@@ -22,9 +22,11 @@ export const activeAdministrators = (db) =>
     .where('active', '=', 1)
     .execute();
 
+export const ownCase = () => forbidden('Someone else must decide this, because it is your own.', 'own_case');
+
 /** Nobody decides their own case, except an administrator who has no colleague to ask. */
 export async function assertNotOwnCase(db, actor, employeeId) {
   if (actor.id !== employeeId) return;
   if (isHr(actor) && (await activeAdministrators(db)).length === 1) return;
-  throw forbidden('Someone else must decide this, because it is your own.', 'own_case');
+  throw ownCase();
 }

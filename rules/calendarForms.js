@@ -1,0 +1,33 @@
+import { array, number, object, string } from 'yup';
+import { requiredText } from './formFields.js';
+import { shiftDate } from './localTime.js';
+import { WEEKDAYS } from './workingDays.js';
+
+export const FIRST_DATE = '2000-01-01';
+export const LAST_DATE = '2099-12-31';
+
+/** `Date` reads 30 February as a day in March, so a real date is one that reads back the same. */
+export const isCalendarDate = (date) =>
+  /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(date) && shiftDate(date, 0) === date;
+
+export const dateField = (whenMissing) =>
+  string()
+    .required(whenMissing)
+    .test({
+      message: 'Choose a date from 2000 to 2099',
+      params: { code: 'invalid_date' },
+      test: (date) => !date || isCalendarDate(date),
+    });
+
+export const holidayForm = object({
+  date: dateField('Choose the date'),
+  name: requiredText(100, 'Enter the holiday’s name'),
+});
+
+const NO_WORKING_DAY = 'Choose at least one working day';
+
+export const workWeekForm = object({
+  workWeek: array(number().oneOf(WEEKDAYS, 'Use 1 for Monday to 7 for Sunday'))
+    .required(NO_WORKING_DAY)
+    .min(1, NO_WORKING_DAY),
+});

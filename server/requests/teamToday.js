@@ -1,0 +1,69 @@
+import { shiftDate, wallClockIn } from '../../rules/localTime.js';
+import { openNightShift } from '../../rules/workDay.js';
+import { describeDay } from '../attendance/history.js';
+import { localTimeOf } from '../attendance/records.js';
+import { mapPage, readPage } from '../db/paging.js';
+import { STANDING } from './queries.js';
+import { inTeamOf } from './team.js';
+
+const readPunches = (db, employeeIds, first) =>
+  db
+    .selectFrom('attendance')
+    .selectAll()
+    .where('employeeId', 'in', employeeIds)
+    .where('date', '>=', first)
+    .orderBy('timestamp')
+    .orderBy('receivedAt')
+    .execute();
+
+/** Approved ones come first. */
+const readAbsences = (db, employeeIds, first, last) =>
+  db
+    .selectFrom('requests')
+    .select(['id', 'employeeId', 'type', 'status', 'startDate', 'endDate'])
+    .where('employeeId', 'in', employeeIds)
+    .where('status', 'in', STANDING)
+    .where('type', '<>', 'overtime')
+    .where('endDate', '>=', first)
+    .where('startDate', '<=', last)
+    .orderBy('status')
+    .orderBy('id')
+    .execute();
+
+function describeMember(employee, date, now, punches, absences) {
+  const punchesOn = (day) => punches.filter((punch) => punch.date === day);
+  const day = punchesOn(date).length ? describeDay(punchesOn(date), now) : null;
+  const nightShift = !day?.in && openNightShift(punchesOn(shiftDate(date, -1)), now);
+  return {
+    employee,
+    date,
+    day,
+    openYesterday: nightShift ? { date: nightShift.date, in: localTimeOf(nightShift) } : null,
+    absence: absences.find(({ startDate, endDate }) => startDate <= date && date <= endDate) ?? null,
+  };
+}
+
+/** A page of the viewer's team by name, each on the date that it is at their own workplace. */
+export async function listTeamToday({ db, clock, timeZone: companyZone }, viewer, page) {
+  const team = db
+    .selectFrom('employees')
+    .leftJoin('locations', 'locations.id', 'employees.locationId')
+    .select(['employees.id', 'fullName', 'position', 'searchText', 'locations.timeZone'])
+    .where('employees.active', '=', 1)
+    .where(inTeamOf(viewer));
+  const members = await readPage(team, page, { by: ['employees.searchText', 'employees.id'] });
+  if (!members.items.length) return members;
+
+  const now = clock.now();
+  const zones = [...new Set(members.items.map(({ timeZone }) => timeZone))];
+  const todayIn = new Map(zones.map((zone) => [zone, wallClockIn(now, zone ?? companyZone).date]));
+  const dates = [...todayIn.values()].sort();
+  const ids = members.items.map(({ id }) => id);
+  const punches = await readPunches(db, ids, shiftDate(dates[0], -1));
+  const absences = await readAbsences(db, ids, dates[0], dates.at(-1));
+
+  return mapPage(members, (employee) => {
+    const theirs = (rows) => rows.filter(({ employeeId }) => employeeId === employee.id);
+    return describeMember(employee, todayIn.get(employee.timeZone), now, theirs(punches), theirs(absences));
+  });
+}
