@@ -5,6 +5,7 @@ import { camera } from './fakes/camera';
 import { files } from './fakes/files';
 import { location } from './fakes/location';
 import { network } from './fakes/network';
+import { pickers } from './fakes/pickers';
 import { secrets } from './fakes/secureStore';
 import { server } from './fakes/server';
 import { handedOver } from './fakes/sharing';
@@ -14,7 +15,7 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeEach(async () => {
   await AsyncStorage.clear();
   [files, secrets].forEach((kept) => kept.clear());
-  [camera, handedOver, location, network, server].forEach((fake) => fake.reset());
+  [camera, handedOver, location, network, pickers, server].forEach((fake) => fake.reset());
 });
 
 afterEach(() => {

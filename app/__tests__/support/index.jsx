@@ -16,6 +16,7 @@ export { camera } from './fakes/camera';
 export { files } from './fakes/files';
 export { location } from './fakes/location';
 export { network } from './fakes/network';
+export { pickers } from './fakes/pickers';
 export { fileReply, reply, server } from './fakes/server';
 export { handedOver } from './fakes/sharing';
 

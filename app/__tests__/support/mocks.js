@@ -41,3 +41,5 @@ jest.mock('expo-camera', () => require('./fakes/camera').expoCamera);
 jest.mock('expo-location', () => require('./fakes/location').expoLocation);
 jest.mock('expo-sharing', () => require('./fakes/sharing').expoSharing);
 jest.mock('expo-print', () => require('./fakes/sharing').expoPrint);
+jest.mock('expo-document-picker', () => require('./fakes/pickers').documentPicker);
+jest.mock('expo-image-picker', () => require('./fakes/pickers').imagePicker);

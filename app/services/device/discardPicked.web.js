@@ -1,0 +1,1 @@
+export const discardPicked = ({ uri }) => URL.revokeObjectURL(uri);
