@@ -15,6 +15,15 @@ const COMMANDS = {
     does: 'Create or recover an HR administrator, and print a one-time code',
     load: async () => (await import('./admin.js')).admin,
   },
+  backup: {
+    takes: 'DIR',
+    does: 'Copy the database, files and keys to a new folder, also while serving',
+    load: async () => (await import('./backup.js')).backup,
+  },
+  'move-to-postgres': {
+    does: 'Move the company from SQLite to the empty database at HRIS_DATABASE_URL',
+    load: async () => (await import('./moveToPostgres.js')).moveToPostgres,
+  },
 };
 
 const USAGE = [

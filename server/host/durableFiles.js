@@ -4,11 +4,14 @@ import path from 'node:path';
 
 export const makePrivateFolder = (folder) => fs.mkdir(folder, { recursive: true, mode: 0o700 });
 
-/** A new name survives a power cut only once its folder is flushed. Windows cannot open a folder to do so. */
-async function flushFolder(folder) {
-  if (process.platform === 'win32') return;
-  const handle = await fs.open(folder);
+export async function flushFile(file, flags = 'r+') {
+  const handle = await fs.open(file, flags);
   await handle.sync().finally(() => handle.close());
+}
+
+/** A new name survives a power cut only once its folder is flushed. Windows cannot open a folder to do so. */
+export async function flushFolder(folder) {
+  if (process.platform !== 'win32') await flushFile(folder, 'r');
 }
 
 /** Writes a new private file, from bytes or a stream: whole and on disk when this returns, or absent. */
