@@ -26,7 +26,6 @@ if (!fs.existsSync(STAMP) || fs.readFileSync(STAMP, 'utf8') !== fingerprint) {
   execSync('npm run --silent build:web', {
     cwd: path.resolve('app'),
     stdio: ['ignore', process.stderr, 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   for (const file of filesUnder('web').filter((name) => COMPRESSIBLE.test(name))) {
     const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };

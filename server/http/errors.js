@@ -34,7 +34,7 @@ function asRefusal(error) {
 
 export function answerError(error, request, reply) {
   const { status, code, message, details, retryAfterS } = asRefusal(error);
-  if (status >= 500 && !retryAfterS)
+  if (status >= 500 && !(error instanceof Refusal))
     request.log.error({ err: error, route: request.routeOptions?.url }, code);
   if (retryAfterS) reply.header('retry-after', retryAfterS);
   return reply

@@ -10,7 +10,7 @@ export function createFileStore(root) {
   // 4,096 folders keep each one small at ten million files.
   const pathOf = (key) => path.join(root, key.slice(0, 3), key);
   return {
-    pathOf,
+    root,
 
     /** Saves a stream, or an array of buffers. */
     async write(key, chunks) {

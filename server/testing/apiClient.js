@@ -62,3 +62,6 @@ export function createApiClient(send, getToken = () => null) {
     upload: async (bytes) => expectSuccess(await call('POST', '/media', formWithFile(bytes))).key,
   };
 }
+
+/** A refusal in one line, such as '409 already_taken'. */
+export const refusalOf = ({ status, body }) => `${status} ${body?.code}`;

@@ -1,0 +1,20 @@
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
+
+/** A local SMTP server for the test `t`: its `url`, and the `mails` that it took, each `{to, text}`. */
+export async function mailboxFor(t) {
+  const mails = [];
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, { envelope }, done) {
+      mails.push({ to: envelope.rcptTo[0].address, text: (await stream.toArray()).join('') });
+      done();
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  const stop = () => new Promise((resolve) => smtp.close(resolve));
+  t.after(stop);
+  return { url: `smtp://127.0.0.1:${smtp.server.address().port}`, mails, stop };
+}

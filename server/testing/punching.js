@@ -1,0 +1,44 @@
+import { expectSuccess } from './apiClient.js';
+import { freshPicture, honestPunch, uploadCapture } from './samples.js';
+import { companyFor } from './testCompany.js';
+
+/** Fields that make a punch late: queued, and sent ten minutes after it was made. */
+export const LATE = { offlineQueued: true, sentAfterMs: 600_000 };
+
+/** A company with one worker, whose `punch(fields)` sends an honest punch now and returns its record. */
+async function withWorker(company, worker, uploadProof) {
+  const draft = async (fields = {}) =>
+    honestPunch(company.clock.now() - (fields.sentAfterMs ?? 0), { ...(await uploadProof()), ...fields });
+  const punch = async (fields) => expectSuccess(await worker.post('/attendance', await draft(fields)));
+  const month = async (name = '2027-03') =>
+    expectSuccess(await worker.get(`/attendance?month=${name}`)).items;
+  const review = async () => expectSuccess(await company.hr.get('/attendance/review')).items;
+  return { ...company, worker, draft, punch, month, review };
+}
+
+export async function headOfficeFor(t, { enrolment = 'approved', ...options } = {}) {
+  const company = await companyFor(t, options);
+  const worker = await company.hire();
+  if (enrolment) await company.enrol(worker, { approve: enrolment === 'approved' });
+  return withWorker(company, worker, () => uploadCapture(worker));
+}
+
+export async function siteFor(t, options) {
+  const company = await companyFor(t, options);
+  const worker = await company.hire({ workMode: 'operational', locationId: null });
+  const site = expectSuccess(
+    await company.hr.post('/sites', { name: 'North Yard', locationId: company.office.id }),
+  );
+  const { payload, qrVersion } = expectSuccess(await company.hr.get(`/sites/${site.id}/qr`));
+  const uploadProof = async () => ({
+    siteId: site.id,
+    qrVersion,
+    qrPayload: payload,
+    photoKey: await worker.upload(freshPicture()),
+  });
+  return { ...(await withWorker(company, worker, uploadProof)), site, payload };
+}
+
+/** A record's verdict in one line, such as 'flagged: mock_location'. */
+export const verdictOf = ({ status, reasons }) =>
+  reasons.length ? `${status}: ${reasons.join(', ')}` : status;
