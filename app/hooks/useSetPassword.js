@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { newPasswordForm } from '../../rules/signInForms.js';
 import { setPassword } from '../services/api/account';
 import { queryClient } from '../services/queryClient';
 import { showToast } from '../utils/toast';
@@ -12,6 +13,7 @@ export function useSetPassword() {
 
   const form = useForm({
     initialValues: { password: '' },
+    schema: newPasswordForm,
     async onSubmit({ password }) {
       await setPassword({ password });
       queryClient.invalidateQueries({ queryKey: ['me'] });

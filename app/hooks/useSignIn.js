@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { codeSignInForm, passwordSignInForm } from '../../rules/signInForms.js';
 import {
   fetchSignInOptions,
   requestMailedCode,
@@ -18,6 +19,7 @@ export function useSignIn({ method, setMethod }) {
 
   const form = useForm({
     initialValues: { email: '', password: '', code: '' },
+    schema: byCode ? codeSignInForm : passwordSignInForm,
     onSubmit: async ({ email, password, code }) =>
       enterSession(
         await (byCode ? signInWithCode({ email, code }) : signInWithPassword({ email, password })),

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Panel, Screen, Stack } from '../components/common';
+import { OfflineBanner } from '../components/OfflineBanner';
 import { AppMark } from '../components/SignIn/AppMark';
 import { CredentialsForm } from '../components/SignIn/CredentialsForm';
 import { ServerAddressForm } from '../components/SignIn/ServerAddressForm';
@@ -14,7 +15,15 @@ export function SignIn() {
   const [step, setStep] = useState(getServerAddress() ? 'password' : 'server');
 
   return (
-    <Screen headerless centered>
+    <Screen
+      headerless
+      centered
+      footer={
+        <View style={styles.banner}>
+          <OfflineBanner />
+        </View>
+      }
+    >
       <Stack gap="xxl" style={styles.column}>
         <Stack center>
           <AppMark size={64} />
@@ -52,5 +61,7 @@ export function SignIn() {
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: 420, alignSelf: 'center', paddingBottom: SPACE.xxxl },
+  column: { width: '100%', maxWidth: 420, alignSelf: 'center', paddingBottom: SPACE.sm },
+  // The banner brings its own margins.
+  banner: { marginHorizontal: -SPACE.lg, marginVertical: -SPACE.md },
 });

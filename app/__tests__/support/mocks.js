@@ -31,6 +31,11 @@ jest.mock('react-native-maps', () => ({
   Marker: 'MapMarker',
 }));
 jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: {},
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 jest.mock('@react-native-community/netinfo', () => require('./fakes/network').netInfo);

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { reasonForm } from '../../../rules/decisionForms.js';
 import { useForm } from '../../hooks/useForm';
 import { Button } from './Button';
 import { Form, FormError } from './Form';
@@ -9,6 +10,7 @@ function ReasonForm({ label, placeholder, confirmLabel, danger, onSubmit, onClos
   const { t } = useTranslation();
   const form = useForm({
     initialValues: { reason: '' },
+    schema: reasonForm,
     async onSubmit({ reason }) {
       await onSubmit(reason);
       onClose();

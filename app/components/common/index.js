@@ -12,6 +12,7 @@ export { DateField, TimeField } from './MomentField';
 export { Monogram } from './Monogram';
 export { MonthStepper } from './MonthStepper';
 export { Notice } from './Notice';
+export { Outcome } from './Outcome';
 export { PagedList } from './PagedList';
 export { Divider, GroupTitle, Panel } from './Panel';
 export { Bone, Loaded, LoadFailure, LoadingRows, Placeholder } from './Placeholder';

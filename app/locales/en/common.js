@@ -23,6 +23,10 @@ export default {
   photoFailed: 'Photo did not load. Tap to retry',
   checkFields: 'Check the fields marked in red.',
   unexpected: 'Something went wrong. Try again.',
+  unknown: 'Unknown',
+  metres: '{{value}} m',
+  kilometres: '{{value}} km',
+  duration: '{{hours}}h {{minutes}}m',
   discard: {
     title: 'Discard your changes?',
     message: 'What you typed here has not been saved.',

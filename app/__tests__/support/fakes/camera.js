@@ -16,14 +16,18 @@ export const camera = {
 };
 
 function CameraView({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({
-    getAvailableLensesAsync: async () => [],
-    async takePictureAsync() {
-      if (camera.failure) throw camera.failure;
-      camera.shots += 1;
-      return newPicture({ width: 3000, height: 4000 });
-    },
-  }));
+  useImperativeHandle(
+    ref,
+    () => ({
+      getAvailableLensesAsync: async () => [],
+      async takePictureAsync() {
+        if (camera.failure) throw camera.failure;
+        camera.shots += 1;
+        return newPicture({ width: 3000, height: 4000 });
+      },
+    }),
+    [],
+  );
   useEffect(() => {
     camera.props = props;
   });

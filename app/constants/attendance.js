@@ -1,0 +1,15 @@
+/** The tone of a punch's or a day's status. Their words are under `attendance.status`. */
+export const STATUS_TONES = {
+  accepted: 'success',
+  completed: 'success',
+  open: 'info',
+  flagged: 'warning',
+  rejected: 'error',
+  waiting: 'neutral',
+  refused: 'error',
+};
+
+export const KIND_LOOKS = {
+  in: { icon: 'log-in-outline', tone: 'success' },
+  out: { icon: 'log-out-outline', tone: 'info' },
+};

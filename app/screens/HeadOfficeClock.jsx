@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { TitleBar } from '../components/common/TitleBar';
+import { FaceStep } from '../components/HeadOfficeClock/FaceStep';
+import { WhereStep } from '../components/HeadOfficeClock/WhereStep';
+import { PunchResult } from '../components/Punch/PunchResult';
+import { useHeadOfficeClock } from '../hooks/useHeadOfficeClock';
+
+export function HeadOfficeClock({ route }) {
+  const { t } = useTranslation();
+  const clock = useHeadOfficeClock(route.params?.kind);
+
+  if (clock.step === 'result')
+    return <PunchResult punch={clock.punch} kind={clock.kind} onRetry={clock.retry} onDone={clock.leave} />;
+  if (clock.step === 'face') return <FaceStep beginCapture={clock.beginCapture} onBack={clock.toMap} />;
+  return (
+    <>
+      <TitleBar title={t(`attendance.kind.${clock.kind}`)} onBack={clock.leave} />
+      <WhereStep
+        today={clock.today}
+        tracking={clock.tracking}
+        fence={clock.fence}
+        canContinue={clock.canContinue}
+        onContinue={clock.toCamera}
+      />
+    </>
+  );
+}
