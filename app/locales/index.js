@@ -4,11 +4,13 @@ import attendance from './en/attendance';
 import auth from './en/auth';
 import clock from './en/clock';
 import common from './en/common';
+import directory from './en/directory';
 import employees from './en/employees';
 import faces from './en/faces';
 import home from './en/home';
 import locations from './en/locations';
 import offline from './en/offline';
+import profile from './en/profile';
 import requests from './en/requests';
 import sites from './en/sites';
 import slips from './en/slips';
@@ -18,11 +20,13 @@ const en = {
   auth,
   clock,
   common,
+  directory,
   employees,
   faces,
   home,
   locations,
   offline,
+  profile,
   requests,
   sites,
   slips,

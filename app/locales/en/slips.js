@@ -1,3 +1,72 @@
 export default {
+  type: { pay: 'Pay', holiday_bonus: 'Holiday bonus' },
+  name: { pay: 'Pay slip', holiday_bonus: 'Holiday bonus slip' },
+  detailTitle: 'Slip',
+  chooseEmployee: 'Whose slips?',
+  empty: 'No slips published yet',
+  emptyOwn: {
+    pay: 'Your pay slips appear here when HR publishes them.',
+    holiday_bonus: 'Your holiday bonus slips appear here when HR publishes them.',
+  },
+  emptyOther: 'Tap Publish a slip to give {{name}} the first one.',
+  published: 'Published {{date}}',
+  withdrawn: 'Withdrawn',
+  withdrawnOn: 'Withdrawn {{date}}',
+  net: 'Net total',
+  save: 'Save PDF',
+  share: 'Share PDF',
+  lines: {
+    earning: {
+      title: 'Earnings',
+      total: 'Total earnings',
+      one: 'Earning {{number}}',
+      example: 'For example, Base salary',
+      add: 'Add an earning',
+    },
+    deduction: {
+      title: 'Deductions',
+      total: 'Total deductions',
+      one: 'Deduction {{number}}',
+      example: 'For example, Income tax',
+      add: 'Add a deduction',
+    },
+  },
+  lock: {
+    prompt: 'Unlock your slip',
+    unlock: 'Unlock',
+    device: {
+      title: 'This slip is locked',
+      message: 'Confirm with your face, fingerprint or passcode to see it.',
+    },
+    failed: { title: 'Could not confirm it is you', message: 'Try again, or use your phone’s passcode.' },
+    no_lock: {
+      title: 'Set a screen lock first',
+      message:
+        'Slips open only on a phone with a passcode or biometrics. Add one in your phone’s security settings, then tap Unlock.',
+    },
+    password: 'Enter your password to see it.',
+    noPassword: 'In a browser, slips open with your password. You have not set one yet.',
+  },
+  withdraw: {
+    action: 'Withdraw this slip',
+    title: 'Withdraw this slip?',
+    message:
+      'The employee will no longer see it. It stays on record, and you can then publish a corrected one.',
+    confirm: 'Withdraw',
+    done: 'Slip withdrawn',
+  },
+  form: {
+    title: 'Publish a slip',
+    month: 'Month',
+    year: 'Year',
+    currency: 'Currency',
+    currencyHint: 'A three-letter code, like IDR or USD',
+    amountOf: '{{name}} amount',
+    remove: 'Remove {{name}}',
+    pdf: 'Attach your own PDF',
+    pdfHint: 'Optional. Otherwise one is made from these lines.',
+    publish: 'Publish',
+    done: 'Slip published',
+  },
   file: { saved: 'Saved', failed: 'Could not get the file' },
 };

@@ -4,7 +4,7 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 /** On Android the receiving app may read the file well after the share sheet has closed. */
-export const KEEP_SHARED_MS = 60_000;
+const KEEP_SHARED_MS = 60_000;
 
 const root = () => new Directory(Paths.cache, 'shared-files');
 const isCancellation = (error) => /CANCEL|INCOMPLETE/i.test(error?.code ?? '');
@@ -41,11 +41,19 @@ export const shareFile = (file) =>
 
 export const printFile = (file) => lend(file, (uri) => printAsync({ uri }));
 
+/** iOS refuses a name that is taken, and the person's own file must not be replaced. */
+function freeName(folder, name) {
+  const taken = new Set(folder.list().map((entry) => entry.name));
+  let candidate = name;
+  for (let copy = 2; taken.has(candidate); copy += 1) candidate = name.replace(/(\.\w+)?$/, ` ${copy}$1`);
+  return candidate;
+}
+
 /** Writes the file to a folder that the person chooses. True when it was saved there. */
 export async function saveFile({ name, type, bytes }) {
   try {
     const folder = await Directory.pickDirectoryAsync();
-    folder.createFile(name, type).write(new Uint8Array(bytes));
+    folder.createFile(freeName(folder, name), type).write(new Uint8Array(bytes));
     return true;
   } catch (error) {
     if (isCancellation(error)) return false;

@@ -1,5 +1,5 @@
 /** The browser reads the address only once the person has chosen where to save. */
-export const KEEP_SHARED_MS = 60_000;
+const KEEP_SHARED_MS = 60_000;
 
 const lent = new Set();
 

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { openAppSettings, openLocationSettings } from '../../services/device/systemSettings';
+import { formatLongDay } from '../../utils/dates';
+import { formatAccuracy } from '../../utils/measures';
+import { StepDots } from '../Camera/StepDots';
+import { Button, MediaPhoto, Notice, Panel, Row, Screen } from '../common';
+import { TitleBar } from '../common/TitleBar';
+
+const WAY_OUT = { denied: openAppSettings, approximate: openAppSettings, services_off: openLocationSettings };
+
+function NoPositionNotice({ status }) {
+  const { t } = useTranslation();
+  const openSettings = WAY_OUT[status];
+  return (
+    <Notice
+      tone="warning"
+      title={t(`clock.position.${status}.title`)}
+      message={t('sites.confirm.noPosition')}
+      {...(openSettings && { action: t('common.openSettings'), onPress: openSettings })}
+    />
+  );
+}
+
+export function ConfirmStep({ clock }) {
+  const { t } = useTranslation();
+  const { scan, selfie, takenAt, submitted } = clock;
+  const { position, status } = clock.place;
+  const unavailable = !position && status !== 'waiting';
+
+  let whereabouts = t(unavailable ? 'attendance.unavailable' : 'clock.why.waiting');
+  if (position) whereabouts = t('sites.confirm.found', { accuracy: formatAccuracy(position.accuracyM) });
+
+  const footer = (
+    <>
+      <Button
+        large
+        variant="accent"
+        title={t('sites.confirm.submit')}
+        busy={submitted}
+        onPress={clock.submit}
+      />
+      <Button variant="plain" title={t('sites.confirm.retake')} disabled={submitted} onPress={clock.retake} />
+    </>
+  );
+
+  return (
+    <>
+      <TitleBar
+        title={t(`sites.confirm.title.${clock.kind}`)}
+        onBack={submitted ? undefined : clock.retake}
+      />
+      <Screen footer={footer}>
+        <StepDots count={3} done={2} />
+        {unavailable && <NoPositionNotice status={status} />}
+        {scan.doubt === 'wasInactive' && <Notice tone="warning" message={t('sites.confirm.wasInactive')} />}
+        <MediaPhoto
+          uri={selfie.uri}
+          label={t('sites.confirm.photo')}
+          style={{ width: 150, alignSelf: 'center' }}
+        />
+        <Panel rows>
+          <Row
+            icon="business-outline"
+            title={scan.name ?? t('sites.unknownSite')}
+            subtitle={t(scan.doubt ? 'sites.confirm.checkedLater' : 'sites.confirm.checked')}
+          />
+          <Row icon="time-outline" title={takenAt.localTime} subtitle={formatLongDay(takenAt.date)} />
+          <Row icon="location-outline" title={t('attendance.location')} subtitle={whereabouts} />
+        </Panel>
+      </Screen>
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsHr } from '../../hooks/useEmployee';
+import { useOpenSlip } from '../../hooks/useOpenSlip';
+import { hasShareSheet } from '../../services/device/shareFile';
+import { formatDate } from '../../utils/dates';
+import { Button, Loaded, Notice, ReasonSheet, Screen, Stack } from '../common';
+import { SlipFigures } from './SlipFigures';
+
+const HALF = { flex: 1 };
+
+function Withdrawal({ onWithdraw }) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        variant="tinted"
+        tone="error"
+        icon="arrow-undo-outline"
+        title={t('slips.withdraw.action')}
+        onPress={() => setAsking(true)}
+      />
+      <ReasonSheet
+        danger
+        visible={asking}
+        title={t('slips.withdraw.title')}
+        subtitle={t('slips.withdraw.message')}
+        confirmLabel={t('slips.withdraw.confirm')}
+        onSubmit={onWithdraw}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+export function OpenSlip({ id }) {
+  const { t } = useTranslation();
+  const isHr = useIsHr();
+  const { query, saveButton, shareButton, withdraw } = useOpenSlip(id);
+
+  const buttons = (
+    <Stack row gap="sm">
+      <Button
+        large
+        variant={hasShareSheet ? 'outline' : 'filled'}
+        icon="download-outline"
+        title={t('slips.save')}
+        style={HALF}
+        {...saveButton}
+      />
+      {hasShareSheet && (
+        <Button large icon="share-outline" title={t('slips.share')} style={HALF} {...shareButton} />
+      )}
+    </Stack>
+  );
+
+  return (
+    <Screen footer={query.data && buttons}>
+      <Loaded query={query}>
+        {(slip) => (
+          <>
+            {slip.withdrawn && (
+              <Notice
+                tone="error"
+                title={t('slips.withdrawnOn', { date: formatDate(slip.withdrawnAt) })}
+                message={slip.withdrawalReason}
+              />
+            )}
+            <SlipFigures slip={slip} />
+            {isHr && !slip.withdrawn && <Withdrawal onWithdraw={withdraw} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

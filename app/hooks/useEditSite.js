@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { siteForm } from '../../rules/locationForm.js';
+import { changeSite, createSite } from '../services/api/sites';
+import { queryClient } from '../services/queryClient';
+import { showToast } from '../utils/toast';
+import { useScreenForm } from './useForm';
+import { useLocationOptions } from './useLocationOptions';
+
+/** Changes `site`, or adds one and then shows its code. */
+export function useEditSite(site) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name = '', locationId = '', active = true } = site ?? {};
+
+  const form = useScreenForm({
+    initialValues: { name, locationId, active },
+    schema: siteForm,
+    async onSubmit(fields) {
+      const { id } = await (site ? changeSite(site.id, fields) : createSite(fields));
+      queryClient.invalidateQueries({ queryKey: ['sites'] });
+      showToast({ title: t('sites.form.saved') });
+      if (site) navigation.goBack();
+      else navigation.replace('SiteDetail', { id });
+    },
+  });
+
+  return {
+    form,
+    locations: useLocationOptions(locationId),
+    addLocation: () => navigation.navigate('EditLocation'),
+  };
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addUp, formatMoney, isCurrency, toMajor, toMinor } from '../../rules/money.js';
+import { slipForm } from '../../rules/slipForm.js';
+import { uploadFile } from '../services/api/client';
+import { publishSlip } from '../services/api/slips';
+import { discardPicked, pickFile } from '../services/device/pickFile';
+import { queryClient } from '../services/queryClient';
+import { formatPeriod } from '../utils/dates';
+import { messageOf } from '../utils/errors';
+import { currentPeriodOf } from '../utils/slipPeriod';
+import { showToast } from '../utils/toast';
+import { useScreenForm } from './useForm';
+import { useNoScreenshots } from './useNoScreenshots';
+
+/** The net total as the typed amounts will be read, or null while one of them cannot be. */
+function netOf(values) {
+  const { currency, lines } = slipForm.cast(values, { assert: false });
+  if (!isCurrency(currency)) return null;
+  const exact = lines.map(({ kind, amount = 0 }) => ({ kind, minor: toMinor(amount, currency) }));
+  if (exact.some(({ minor }) => minor == null)) return null;
+  return formatMoney(toMajor(addUp(exact).net, currency), currency);
+}
+
+export function useNewSlip({ employeeId, name, type = 'pay', currency = '' }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  useNoScreenshots();
+
+  const form = useScreenForm({
+    initialValues: {
+      type,
+      period: currentPeriodOf(type),
+      currency,
+      lines: [{ label: '', amount: '', kind: 'earning' }],
+      pdf: null,
+    },
+    schema: slipForm,
+    async onSubmit({ pdf, ...slip }) {
+      await publishSlip({ ...slip, employeeId, fileKey: pdf && (await uploadFile(pdf)) });
+      queryClient.invalidateQueries({ queryKey: ['slips'] });
+      showToast({
+        title: t('slips.form.done'),
+        message: `${name} · ${t(`slips.name.${slip.type}`)} · ${formatPeriod(slip.period)}`,
+      });
+      navigation.goBack();
+    },
+  });
+
+  const { pdf } = form.values;
+  useEffect(() => () => void (pdf && discardPicked(pdf)), [pdf]);
+
+  async function pickPdf() {
+    try {
+      const picked = await pickFile(['application/pdf']);
+      if (picked) form.setFieldValue('pdf', picked);
+    } catch (error) {
+      showToast({ tone: 'error', title: t('slips.file.failed'), message: messageOf(error) });
+    }
+  }
+
+  return {
+    form,
+    net: netOf(form.values),
+    pdfSlot: { file: pdf, onPick: pickPdf, onRemove: () => form.setFieldValue('pdf', null) },
+  };
+}

@@ -1,0 +1,50 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { fetchSiteWithCode, rotateSiteCode, siteSheetUrl } from '../services/api/sites';
+import { queryClient } from '../services/queryClient';
+import { messageOf } from '../utils/errors';
+import { showToast } from '../utils/toast';
+import { useConfirm } from './useConfirm';
+import { useFileAction } from './useFileAction';
+
+export function useSiteDetail(id) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const queryKey = ['sites', id];
+  const query = useQuery({ queryKey, queryFn: () => fetchSiteWithCode(id) });
+
+  const rotation = useMutation({
+    mutationFn: () => rotateSiteCode(id),
+    onSuccess: () => showToast({ title: t('sites.rotate.done'), message: t('sites.rotate.next') }),
+    onError: (error) =>
+      showToast({ tone: 'error', title: t('sites.rotate.failed'), message: messageOf(error) }),
+    // A lost reply may still have rotated the code.
+    onSettled: () => queryClient.invalidateQueries({ queryKey }),
+  });
+
+  async function rotate() {
+    const agreed = await confirm({
+      title: t('sites.rotate.title'),
+      message: t('sites.rotate.message', { name: query.data.name }),
+      confirmLabel: t('sites.rotate.confirm'),
+      danger: true,
+    });
+    if (agreed) rotation.mutate();
+  }
+
+  const sheetButton = ({ run, busy }) => ({
+    busy,
+    onPress: () =>
+      run({
+        url: siteSheetUrl(id),
+        title: t('sites.sheetName', { name: query.data.name, qrVersion: query.data.qrVersion }),
+      }),
+  });
+
+  return {
+    query,
+    rotateButton: { busy: rotation.isPending, onPress: rotate },
+    printButton: sheetButton(useFileAction('print')),
+    shareButton: sheetButton(useFileAction('share')),
+  };
+}

@@ -1,0 +1,45 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { announce, buzzOutcome } from '../services/device/feedback';
+import { prepareQrReader } from '../services/device/qrReader';
+import { timekeeper } from '../services/offline/timekeeper';
+import { checkScan } from '../services/siteScan';
+
+/**
+ * Turns the camera's stream of sightings into one `onFound(scan)`, or one refusal for each bad code.
+ * `onFound` must be stable, because a browser's scanner keeps the first callback that it is given.
+ */
+export function useSiteScanner(onFound) {
+  const { t } = useTranslation();
+  const [checking, setChecking] = useState(false);
+  const [refusal, setRefusal] = useState(null);
+  const latched = useRef(false);
+  const refused = useRef(new Map());
+
+  useEffect(() => {
+    prepareQrReader().catch(() => setRefusal(t('sites.scan.readerFailed')));
+  }, [t]);
+
+  const onSighting = useCallback(
+    async ({ data: qrPayload }) => {
+      if (latched.current) return;
+      if (refused.current.has(qrPayload)) return setRefusal(refused.current.get(qrPayload));
+      latched.current = true;
+      setChecking(true);
+
+      const scanned = timekeeper.read();
+      const answer = await checkScan(qrPayload);
+      buzzOutcome(answer.site ? 'success' : 'error');
+      if (answer.site) return onFound({ ...answer.site, qrPayload, scanned });
+
+      refused.current.set(qrPayload, answer.refusal);
+      announce(answer.refusal);
+      setRefusal(answer.refusal);
+      setChecking(false);
+      latched.current = false;
+    },
+    [onFound],
+  );
+
+  return { checking, refusal, onSighting };
+}

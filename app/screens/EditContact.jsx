@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Panel, TextField } from '../components/common';
+import { FormPage } from '../components/common/FormPage';
+import { useContactForm } from '../hooks/useProfileForms';
+
+export function EditContact() {
+  const { t } = useTranslation();
+  const form = useContactForm();
+
+  return (
+    <FormPage form={form}>
+      <Panel>
+        <TextField
+          name="phone"
+          label={t('profile.contact.phone')}
+          icon="call-outline"
+          inputMode="tel"
+          autoComplete="tel"
+        />
+        <TextField
+          name="emergencyContact"
+          label={t('profile.contact.emergency')}
+          hint={t('profile.contact.emergencyHint')}
+          icon="medkit-outline"
+          onSubmitEditing={form.submit}
+        />
+      </Panel>
+    </FormPage>
+  );
+}

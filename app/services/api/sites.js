@@ -1,0 +1,14 @@
+import { api } from './client';
+
+/** `params` are `cursor` and `limit`. */
+export const fetchSites = async (params) => (await api.get('/sites', { params })).data;
+export const createSite = async (fields) => (await api.post('/sites', fields)).data;
+export const changeSite = async (id, fields) => (await api.patch(`/sites/${id}`, fields)).data;
+export const siteSheetUrl = (id) => `/sites/${id}/sheet`;
+
+// Both give the site with the `payload` of its current code.
+export const fetchSiteWithCode = async (id) => (await api.get(`/sites/${id}/qr`)).data;
+export const rotateSiteCode = async (id) => (await api.post(`/sites/${id}/rotate`, {})).data;
+
+export const verifySiteCode = async (payload, config) =>
+  (await api.post('/sites/verify', { payload }, config)).data;

@@ -1,0 +1,9 @@
+import { api } from './client';
+
+/** `params` are `type`, `cursor` and, for HR, `employeeId`. A list holds no amounts. */
+export const fetchSlips = async (params) => (await api.get('/slips', { params })).data;
+export const fetchSlip = async (id) => (await api.get(`/slips/${id}`)).data;
+export const publishSlip = (fields) => api.post('/slips', fields);
+export const withdrawSlip = async (id, reason) =>
+  (await api.patch(`/slips/${id}`, { withdrawn: true, reason })).data;
+export const slipFileUrl = ({ fileKey }) => `/media/${encodeURIComponent(fileKey)}`;

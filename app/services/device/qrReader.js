@@ -1,0 +1,2 @@
+/** A phone's reader is built in. */
+export const prepareQrReader = async () => {};

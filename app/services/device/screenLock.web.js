@@ -1,0 +1,2 @@
+/** A browser cannot ask for the device's lock, so the account's password stands in. */
+export const askForScreenLock = null;

@@ -1,0 +1,2 @@
+/** A page cannot stop screenshots. */
+export const blockScreenshots = () => undefined;
