@@ -1,11 +1,67 @@
-import { Screen } from '../components/common';
+import { useTranslation } from 'react-i18next';
+import { Notice, Screen } from '../components/common';
+import { ClockActions } from '../components/Home/ClockActions';
 import { GreetingPanel } from '../components/Home/GreetingPanel';
-import { useEmployee } from '../hooks/useEmployee';
+import { SummaryPanel } from '../components/Home/SummaryPanel';
+import { TilePanel } from '../components/Home/TilePanel';
+import { TodayPanel } from '../components/Home/TodayPanel';
+import { useHome } from '../hooks/useHome';
+
+const workplaceTiles = ({ leadsTeam, byFace }) =>
+  [
+    { screen: 'Attendance', icon: 'time-outline' },
+    leadsTeam && { screen: 'Team', icon: 'people-outline' },
+    { screen: 'Directory', icon: 'id-card-outline' },
+    byFace && { screen: 'FaceEnrolment', icon: 'scan-outline' },
+  ].filter(Boolean);
+
+const hrTiles = ({ reviewCounts }) => [
+  { screen: 'FlagReview', icon: 'flag-outline', count: reviewCounts?.review },
+  { screen: 'FaceApproval', icon: 'happy-outline', count: reviewCounts?.faceApprovals },
+  { screen: 'EditEmployee', icon: 'person-add-outline' },
+  { screen: 'StaffImport', icon: 'cloud-upload-outline' },
+  { screen: 'Locations', icon: 'location-outline' },
+  { screen: 'Sites', icon: 'qr-code-outline' },
+  { screen: 'WorkCalendar', icon: 'calendar-outline' },
+  { screen: 'PublishSlips', icon: 'receipt-outline' },
+  { screen: 'AttendanceExport', icon: 'download-outline' },
+];
 
 export function Home() {
+  const { t } = useTranslation();
+  const home = useHome();
+  const blocked = home.isHr ? home.reviewCounts?.blocked : 0;
+
   return (
-    <Screen headerless>
-      <GreetingPanel employee={useEmployee()} />
+    <Screen headerless onRefresh={home.refresh}>
+      <GreetingPanel employee={home.employee} />
+      {blocked > 0 && (
+        <Notice
+          tone="error"
+          icon="lock-closed"
+          title={t('home.blockedPeople', { count: blocked })}
+          onPress={() => home.open('FlagReview')}
+        />
+      )}
+      <TodayPanel today={home.today}>
+        <ClockActions home={home} />
+      </TodayPanel>
+      {home.isHr && (
+        <TilePanel
+          title={t('home.hrTools')}
+          icon="briefcase-outline"
+          tone="accent"
+          tiles={hrTiles(home)}
+          open={home.open}
+        />
+      )}
+      <SummaryPanel home={home} />
+      <TilePanel
+        title={t('home.workplace')}
+        icon="business-outline"
+        tiles={workplaceTiles(home)}
+        open={home.open}
+      />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ export { FileSlot } from './FileSlot';
 export { Captioned, Form, FormError } from './Form';
 export { Icon, IconTile } from './Icon';
 export { Input } from './Input';
+export { LoadedScreen } from './LoadedScreen';
 export { MediaPhoto } from './MediaPhoto';
 export { DateField, TimeField } from './MomentField';
 export { Monogram } from './Monogram';

@@ -1,1 +1,62 @@
-export default {};
+export default {
+  title: 'Face enrolment',
+  heading: 'Clock in with your face',
+  intro: 'Take three photos once. Each time you clock in or out, the app checks that it is you.',
+  consent: {
+    kept: {
+      title: 'What is kept',
+      text: 'These photos, measurements made from them, and the photos of each punch. You cannot delete them.',
+    },
+    seen: {
+      title: 'Where it goes',
+      text: 'Only to your company’s own server. HR can see all of it; your supervisor can see your punches.',
+    },
+    choice: {
+      title: 'Your choice',
+      text: 'If you cannot or would rather not use the face check, ask HR to record your time.',
+    },
+  },
+  agree: 'I agree, take photos',
+  agreeAgain: 'I agree, take new photos',
+  progress: 'Photo {{number}} of {{count}}',
+  photo: 'Photo {{number}}',
+  pose: {
+    front: { title: 'Look straight ahead', advice: 'Face the light, with no mask or dark glasses.' },
+    left: { title: 'Turn a little to your left', advice: 'Keep your eyes on the screen.' },
+    right: { title: 'Turn a little to your right', advice: 'Keep your eyes on the screen.' },
+  },
+  take: 'Take photo',
+  review: 'Check your photos',
+  reviewAdvice: 'Your face should be sharp, well lit and alone in each one.',
+  send: 'Send for approval',
+  retakeAll: 'Take all again',
+  retakeOne: 'Retake photo {{number}}',
+  pending: {
+    title: 'Pending approval',
+    message: 'HR will check your photos. You can clock in meanwhile; HR reviews those punches.',
+    replacing: 'HR will check your new photos. The approved ones are used until then.',
+  },
+  rejected: { title: 'HR did not approve your photos', message: 'Take new ones, or ask HR why.' },
+  approved: {
+    title: 'Your face is approved',
+    message: 'Take new photos only if you are often not recognised.',
+  },
+  approval: {
+    title: 'Face approval',
+    intro: 'Approve only when you know that the photos show the person named.',
+    empty: 'No faces to approve',
+    emptyAdvice: 'Photos appear here when head office staff enrol.',
+    sent: '{{number}} · {{when}}',
+    lookAlike: 'Looks like {{name}}',
+    lookAlikeAdvice:
+      'This face is already enrolled for another employee, or is very like theirs. Check before you approve.',
+    approve: 'Approve',
+    approveAnyway: 'Approve anyway',
+    reject: 'Reject',
+    rejectTitle: 'Reject these photos?',
+    rejectAdvice: '{{name}} will see your reason and can take new photos.',
+    rejectConfirm: 'Reject photos',
+    approved: 'Approved {{name}}',
+    rejected: 'Rejected the photos of {{name}}',
+  },
+};

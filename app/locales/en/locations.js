@@ -1,1 +1,26 @@
-export default {};
+export default {
+  title: 'Locations',
+  add: 'Add location',
+  edit: 'Edit location',
+  empty: 'No locations yet',
+  emptyAdvice: 'Add the office first, so that staff can clock in there.',
+  summary: '{{radius}} radius · {{zone}}',
+  inactive: 'Inactive',
+  name: 'Name',
+  nameExample: 'Head office',
+  centre: 'Centre and radius',
+  useMyPosition: 'Use my position',
+  located: 'Position taken, accurate to {{accuracy}}.',
+  locatedRoughly:
+    'This position is only accurate to {{accuracy}}. Try again outdoors, or type the coordinates from a map.',
+  latitude: 'Latitude',
+  longitude: 'Longitude',
+  radius: 'Radius in metres',
+  radiusHint: '50 to 500. Cover the whole building.',
+  timeZone: 'Time zone',
+  timeZoneExample: 'Asia/Jakarta',
+  timeZoneHint: 'Decides which day a punch belongs to. Leave it empty for the company’s zone.',
+  active: 'Active',
+  activeHint: 'Punches at an inactive location go to HR for review.',
+  saved: 'Saved {{name}}',
+};

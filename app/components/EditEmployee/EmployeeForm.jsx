@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { useEmployeeForm } from '../../hooks/useEmployeeForm';
+import { Button, Form, FormError, Outcome, Panel, Row, Screen, Sheet } from '../common';
+import { EmployeeFields } from './EmployeeFields';
+import { SignInCode } from './SignInCode';
+
+function Added({ employee, code, onDone }) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      {!code.data && (
+        <Button
+          large
+          variant="accent"
+          icon="key-outline"
+          title={t('employees.code.issue')}
+          busy={code.isPending}
+          onPress={() => code.mutate()}
+        />
+      )}
+      <Button variant={code.data ? 'filled' : 'outline'} title={t('common.done')} onPress={onDone} />
+    </>
+  );
+  return (
+    <Screen centered footer={footer}>
+      <Outcome
+        tone="success"
+        icon="checkmark"
+        title={t('employees.code.added')}
+        message={code.data ? null : t('employees.code.addedAdvice', { name: employee.fullName })}
+      />
+      {code.data ? (
+        <Panel>
+          <SignInCode code={code.data} employee={employee} />
+        </Panel>
+      ) : null}
+    </Screen>
+  );
+}
+
+export function EmployeeForm({ employee }) {
+  const { t } = useTranslation();
+  const { form, locations, added, code, save, leave, openRecords } = useEmployeeForm(employee);
+  if (added) return <Added employee={added} code={code} onDone={leave} />;
+
+  const footer = (
+    <>
+      <FormError summary />
+      <Button large title={t('common.save')} busy={form.isSubmitting} onPress={save} />
+    </>
+  );
+
+  return (
+    <Form form={form}>
+      <Screen footer={footer}>
+        {employee && (
+          <Panel rows>
+            {employee.active && (
+              <Row
+                icon="key-outline"
+                tone="accent"
+                title={t('employees.code.issue')}
+                subtitle={t('employees.code.advice')}
+                disabled={code.isPending}
+                onPress={() => code.mutate()}
+              />
+            )}
+            <Row
+              icon="calendar-outline"
+              tone="accent"
+              title={t('employees.attendance')}
+              onPress={() => openRecords('EmployeeAttendance')}
+            />
+            <Row
+              icon="file-tray-full-outline"
+              tone="accent"
+              title={t('employees.requests')}
+              onPress={() => openRecords('EmployeeRequests')}
+            />
+          </Panel>
+        )}
+        <EmployeeFields employee={employee} values={form.values} locations={locations} />
+      </Screen>
+      <Sheet sticky visible={Boolean(code.data)} title={t('employees.code.title')} onClose={code.reset}>
+        <SignInCode code={code.data} employee={employee} />
+        <Button title={t('common.done')} onPress={code.reset} />
+      </Sheet>
+    </Form>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { fetchLatestSlip, fetchRequestCounts, fetchReviewCounts } from '../services/api/overview';
+import { useEmployee, useIsHr } from './useEmployee';
+import { useFreshProfile } from './useFreshProfile';
+import { useRefetchOnReturn } from './useRefetchOnReturn';
+import { useToday } from './useToday';
+
+/** HR learns from these counts that someone is blocked, so they are kept current while Home stays open. */
+const REVIEW_POLL_MS = 60_000;
+
+export function useHome() {
+  const navigation = useNavigation();
+  const employee = useEmployee();
+  const isHr = useIsHr();
+  const profile = useFreshProfile();
+  const today = useToday();
+  const requests = useQuery({ queryKey: ['requests', 'counts'], queryFn: fetchRequestCounts });
+  const slip = useQuery({ queryKey: ['slips', 'latest'], queryFn: fetchLatestSlip });
+  const review = useQuery({
+    queryKey: ['attendance', 'review-counts'],
+    queryFn: fetchReviewCounts,
+    enabled: isHr,
+    refetchInterval: REVIEW_POLL_MS,
+  });
+
+  const summaries = [today, requests, slip, ...(isHr ? [review] : [])];
+  const refetchAll = (queries) =>
+    Promise.all(queries.map((query) => query.refetch({ cancelRefetch: false })));
+  useRefetchOnReturn(() => refetchAll(summaries));
+
+  const byFace = employee.workMode === 'head_office';
+  return {
+    employee,
+    isHr,
+    byFace,
+    leadsTeam: isHr || employee.role === 'supervisor' || Boolean(employee.hasReports),
+    mustEnrol: byFace && employee.faceStatus !== 'approved' && !employee.facePending,
+    today,
+    requestCounts: requests.data,
+    latestSlip: slip.data,
+    reviewCounts: review.data,
+    refresh: () => refetchAll([profile, ...summaries]),
+    open: (screen, params) => navigation.navigate(screen, params),
+    clock: (kind) => navigation.navigate(byFace ? 'HeadOfficeClock' : 'OperationalClock', { kind }),
+  };
+}
