@@ -1,7 +1,9 @@
-import { boolean, id, idParams, integer, object, string, text } from '../http/schema.js';
+import { boolean, fileOf, id, idParams, integer, object, string, text } from '../http/schema.js';
+import { PDF } from '../media/inspectFile.js';
 import { addPlaceRoutes } from './placeRoutes.js';
 import { currentPayload, verifySiteCode } from './siteCodes.js';
 import { getSite, listSites, rotateSite, saveSite } from './sites.js';
+import { renderSiteSheet } from './siteSheet.js';
 
 const fields = { name: text, locationId: id, active: boolean };
 // Replies hold only these fields, so `qrSecret` stays on the server.
@@ -32,6 +34,18 @@ export function siteRoutes(api, parts) {
     '/sites/:id/rotate',
     codeRoute('Replace the code, outdating every print'),
     async ({ caller, params }) => withPayload(await rotateSite(parts, caller, params.id)),
+  );
+
+  api.get(
+    '/sites/:id/sheet',
+    {
+      config: { access: 'hr' },
+      schema: { summary: 'The code as a page to print', params: idParams, response: { 200: fileOf(PDF) } },
+    },
+    async ({ params }, reply) => {
+      const sheet = await renderSiteSheet(await getSite(parts.db, params.id));
+      return reply.type(PDF).send(sheet);
+    },
   );
 
   api.post(

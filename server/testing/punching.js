@@ -6,7 +6,7 @@ import { companyFor } from './testCompany.js';
 export const LATE = { offlineQueued: true, sentAfterMs: 600_000 };
 
 /** A company with one worker, whose `punch(fields)` sends an honest punch now and returns its record. */
-async function withWorker(company, worker, uploadProof) {
+function withWorker(company, worker, uploadProof) {
   const draft = async (fields = {}) =>
     honestPunch(company.clock.now() - (fields.sentAfterMs ?? 0), { ...(await uploadProof()), ...fields });
   const punch = async (fields) => expectSuccess(await worker.post('/attendance', await draft(fields)));
@@ -23,20 +23,24 @@ export async function headOfficeFor(t, { enrolment = 'approved', ...options } = 
   return withWorker(company, worker, () => uploadCapture(worker));
 }
 
-export async function siteFor(t, options) {
-  const company = await companyFor(t, options);
-  const worker = await company.hire({ workMode: 'operational', locationId: null });
-  const site = expectSuccess(
-    await company.hr.post('/sites', { name: 'North Yard', locationId: company.office.id }),
-  );
-  const { payload, qrVersion } = expectSuccess(await company.hr.get(`/sites/${site.id}/qr`));
-  const uploadProof = async () => ({
+/** A site at the office. `uploadProof(person)` gives a punch's fields for a scan of its code and a selfie. */
+export async function openSite({ hr, office }) {
+  const site = expectSuccess(await hr.post('/sites', { name: 'North Yard', locationId: office.id }));
+  const { payload, qrVersion } = expectSuccess(await hr.get(`/sites/${site.id}/qr`));
+  const uploadProof = async (person) => ({
     siteId: site.id,
     qrVersion,
     qrPayload: payload,
-    photoKey: await worker.upload(freshPicture()),
+    photoKey: await person.upload(freshPicture()),
   });
-  return { ...(await withWorker(company, worker, uploadProof)), site, payload };
+  return { site, payload, uploadProof };
+}
+
+export async function siteFor(t, options) {
+  const company = await companyFor(t, options);
+  const worker = await company.hire({ workMode: 'operational', locationId: null });
+  const { site, payload, uploadProof } = await openSite(company);
+  return { ...withWorker(company, worker, () => uploadProof(worker)), site, payload };
 }
 
 /** A record's verdict in one line, such as 'flagged: mock_location'. */

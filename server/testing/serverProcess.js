@@ -91,3 +91,19 @@ export async function setUpCompany(server) {
     );
   return { hr, ...(await openOffice(hr, signIn)) };
 }
+
+/** A running server on a new installation, both of which last as long as the test `t`. */
+export async function serverFor(t, settings) {
+  const installation = await createInstallation(settings);
+  const servers = [];
+  t.after(async () => {
+    await Promise.all(servers.map((server) => server.stop('SIGKILL')));
+    await installation.remove();
+  });
+  /** Another server, on the same installation unless `changed` settings say otherwise. */
+  async function start(changed, options) {
+    servers.push(await startHris({ ...installation.env, ...changed }, options));
+    return servers.at(-1);
+  }
+  return { ...installation, start, server: await start() };
+}
