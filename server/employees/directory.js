@@ -5,7 +5,7 @@ import { presentEmployee, readEmployee, selectEmployees } from './queries.js';
 
 const MOST_SEARCH_WORDS = 8;
 
-const folded = (text) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+export const folded = (text) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 
 /** What the directory searches and sorts by: without case or accents, and the name first. */
 export const searchTextOf = ({ fullName, department }) => folded(`${fullName}\n${department}`);

@@ -6,7 +6,10 @@ import { noteGalleryChanges } from '../faces/gallerySync.js';
 import { conflict, forbidden } from '../http/refusal.js';
 import { searchTextOf } from './directory.js';
 
-async function assertMayChange(trx, actor, before, changed) {
+export const lastAdministrator = () =>
+  conflict('last_administrator', 'The last active administrator cannot be deactivated or demoted.');
+
+export async function assertMayChange(trx, actor, before, changed) {
   if (!actor) return;
   if ('leaveBalanceDays' in changed) await assertNotOwnCase(trx, actor, before.id);
   // Codes are mailed to that address, so changing it would open their account.
@@ -57,7 +60,7 @@ export async function writeEmployees(trx, change, entries) {
   await insertAll(trx, 'employees', rows);
 
   if (edited.some(({ before }) => isHr(before)) && (await activeAdministrators(trx)).length === 0) {
-    throw conflict('last_administrator', 'The last active administrator cannot be deactivated or demoted.');
+    throw lastAdministrator();
   }
   const switched = edited.filter(({ difference }) => 'active' in difference.after);
   await noteGalleryChanges(

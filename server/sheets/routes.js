@@ -1,1 +1,105 @@
-export function sheetRoutes() {}
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { receiveFile } from '../http/multipart.js';
+import { malformed } from '../http/refusal.js';
+import { fileOf, month, object, oneOf } from '../http/schema.js';
+import { PDF } from '../media/inspectFile.js';
+import { BOM, csvFields, LINE_END, sendCsv } from './csvFile.js';
+import { exportAttendance } from './exportAttendance.js';
+import { importSlips } from './payroll/importSlips.js';
+import { LARGEST_SHEET_BYTES } from './reader/limits.js';
+import { createSheetReader } from './reader/readSheet.js';
+import { decimalMark, flag, slipsReport, slipsUpload, staffReport, staffUpload } from './schemas.js';
+import { TEMPLATE_HEADINGS } from './staff/columns.js';
+import { importStaff } from './staff/importStaff.js';
+import { printSignInCodes } from './staff/signInSheet.js';
+
+/** The text fields that `form` lists. One that is sent several times is a list. */
+function readFields(sent, form) {
+  const fields = {};
+  for (const [name, { enum: allowed }] of Object.entries(form.properties)) {
+    if (name === 'file' || !sent[name]) continue;
+    const values = [sent[name]].flat().map(({ value }) => value);
+    const value = values.length > 1 ? values : values[0];
+    fields[name] = typeof value === 'string' ? value : JSON.stringify(value);
+    if (allowed && !allowed.includes(fields[name]))
+      throw malformed(`${name} must be ${allowed.map((one) => `“${one}”`).join(' or ')}.`);
+  }
+  return fields;
+}
+
+export function sheetRoutes(api, parts) {
+  const reader = createSheetReader();
+  api.addHook('onClose', reader.close);
+
+  function addImport(url, { summary, form, report, run }) {
+    // Any other query is refused, so that a misspelt dryRun cannot apply a sheet.
+    const querystring = {
+      type: 'object',
+      properties: { dryRun: oneOf('true', 'false', '1', '0') },
+      propertyNames: oneOf('dryRun'),
+    };
+    const schema = { summary, querystring, response: { 200: report } };
+    api.post(url, { config: { access: 'hr', multipart: form }, schema }, async (request) => {
+      const upload = await receiveFile(request, LARGEST_SHEET_BYTES);
+      const bytes = await buffer(upload.chunks);
+      const fields = readFields(upload.fields, form);
+      const table = await reader.read(bytes, fields.worksheet);
+      const dryRun = ['true', '1'].includes(request.query.dryRun);
+      return run(parts, request.caller, { table, fields, dryRun, filename: upload.filename || 'a sheet' });
+    });
+  }
+
+  addImport('/employees/import', {
+    summary: 'Add and update employees from a sheet, all or nothing. dryRun previews',
+    form: staffUpload,
+    report: staffReport,
+    run: importStaff,
+  });
+
+  addImport('/slips/import', {
+    summary: 'Publish a period’s slips from the payroll sheet, all or nothing. dryRun previews',
+    form: slipsUpload,
+    report: slipsReport,
+    run: importSlips,
+  });
+
+  api.get(
+    '/employees/import/template',
+    {
+      config: { access: 'hr' },
+      schema: { summary: 'The staff sheet’s headings', response: { 200: fileOf('text/csv') } },
+    },
+    (request, reply) => sendCsv(reply, 'staff-template', BOM + csvFields(TEMPLATE_HEADINGS) + LINE_END),
+  );
+
+  api.post(
+    '/employees/sign-in-codes',
+    {
+      config: { access: 'hr' },
+      schema: {
+        summary: 'New codes to print, for everyone who has never signed in. They replace earlier ones',
+        response: { 200: fileOf(PDF) },
+      },
+    },
+    async ({ caller }, reply) => reply.type(PDF).send(await printSignInCodes(parts, caller)),
+  );
+
+  api.get(
+    '/attendance/export',
+    {
+      config: { access: 'hr' },
+      schema: {
+        summary: 'A month’s attendance, leave, sickness and overtime, for payroll',
+        querystring: object({ month, decimalMark, keepZeros: flag }, ['month']),
+        response: { 200: fileOf('text/csv') },
+      },
+    },
+    ({ query }, reply) =>
+      sendCsv(
+        reply,
+        `attendance-${query.month}`,
+        Readable.from(exportAttendance(parts, query), { objectMode: false }),
+      ),
+  );
+}

@@ -1,0 +1,208 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import iconv from 'iconv-lite';
+import { formWithFile } from '../../testing/apiClient.js';
+import { readPdf } from '../../testing/readPdf.js';
+import { csv, errorsOf, sendStaff, workbook } from '../../testing/sheets.js';
+import { companyFor } from '../../testing/testCompany.js';
+
+const STAFF = [
+  [
+    'Employee No',
+    'Full Name',
+    'Email',
+    'Phone',
+    'Work Mode',
+    'Role',
+    'Supervisor No',
+    'Location',
+    'Leave Balance Days',
+  ],
+  [
+    '00417',
+    'José Muñoz',
+    'jose@company.example',
+    '',
+    'head_office',
+    'employee',
+    '00419',
+    'Head Office',
+    '12.5',
+  ],
+  ['00418', '=1+1 <b>', 'odd@company.example', '0812 345', 'operational', '', '', '', '3'],
+  [
+    '00419',
+    'Sari Wulandari',
+    'sari@company.example',
+    '+62 811',
+    'head_office',
+    'supervisor',
+    '',
+    'Head Office',
+    '0',
+  ],
+];
+const NEW = 'Employee No,Full Name,Email,Work Mode';
+
+const countsOf = ({ body }) => [body.created, body.updated, body.unchanged];
+const find = async (hr, employeeNo) => (await hr.get(`/employees?q=${employeeNo}`)).body.items[0];
+const auditOf = async (hr) => (await hr.get('/audit')).body.items;
+
+test('a blank phone and a supervisor defined further down: all linked, and a repeat changes nothing', async (t) => {
+  const { hr, office } = await companyFor(t);
+  const preview = await sendStaff(hr, csv(STAFF), { dryRun: true });
+  assert.deepEqual([...countsOf(preview), preview.body.rows, preview.body.errors], [3, 0, 0, 3, []]);
+  assert.equal(await find(hr, '00417'), undefined);
+
+  assert.deepEqual((await sendStaff(hr, csv(STAFF), { filename: 'staff.csv' })).body, preview.body);
+  const jose = await find(hr, '00417');
+  assert.deepEqual(
+    [jose.fullName, jose.phone, jose.supervisorName, jose.locationId, jose.leaveBalanceDays, jose.active],
+    ['José Muñoz', '', 'Sari Wulandari', office.id, 12.5, true],
+  );
+  assert.equal((await find(hr, '00418')).fullName, '=1+1 <b>');
+  const audit = await auditOf(hr);
+  assert.equal(audit.filter(({ reason }) => reason === 'Imported from staff.csv').length, 4);
+
+  assert.deepEqual(countsOf(await sendStaff(hr, csv(STAFF))), [0, 0, 3]);
+  assert.deepEqual(await auditOf(hr), audit);
+});
+
+test('other spellings of the same sheet change nothing', async (t) => {
+  const { hr } = await companyFor(t);
+  await sendStaff(hr, csv(STAFF));
+  const respelt = csv(STAFF, { delimiter: ';', newline: '\r\n' })
+    .replace(
+      /^.*/,
+      'employeeNo;FULL NAME;E-mail;phone;work_mode;role;supervisorNo;LOCATION;Leave balance (days)',
+    )
+    .replaceAll('Head Office', 'HEAD OFFICE')
+    .replaceAll('head_office', 'Head Office')
+    .replace('supervisor;', 'Supervisor;')
+    .replace('jose@', 'Jose@')
+    .replace('12.5', '12,5');
+  const numbered = STAFF.map((row) =>
+    row.map((cell) => (/^004/.test(cell) ? { t: 'n', v: Number(cell), z: '00000' } : cell)),
+  );
+  for (const file of [iconv.encode(respelt, 'windows-1252'), workbook({ Staff: numbered })]) {
+    const reply = await sendStaff(hr, file);
+    assert.deepEqual([countsOf(reply), reply.body.warnings], [[0, 0, 3], []]);
+  }
+});
+
+test('an absent column and an empty cell leave their field alone', async (t) => {
+  const { hr, hire } = await companyFor(t);
+  await hire({ employeeNo: 'E1', phone: '0811', role: 'supervisor', department: 'Sales' });
+  const reply = await sendStaff(hr, 'Employee No,Phone,Role,Active,Department,Shoe size\ne1,,,,Finance,42');
+  assert.deepEqual(reply.body.changes, [{ column: 'Department', count: 1 }]);
+  assert.match(reply.body.warnings[0].message, /“Shoe size”.*left out/);
+  const { phone, role, active, department, leaveBalanceDays } = await find(hr, 'E1');
+  assert.deepEqual(
+    [phone, role, active, department, leaveBalanceDays],
+    ['0811', 'supervisor', true, 'Finance', 12],
+  );
+});
+
+test('each error names its cell and cause, and nothing is imported', async (t) => {
+  const { hr, hire } = await companyFor(t);
+  await hire({ employeeNo: '00500', email: 'taken@company.example' });
+  const good = 'G1,Good Row,good@company.example,Operational';
+  const withColumn = (heading, value) =>
+    `${NEW},${heading}\n${good}\n7,Ana,ana@company.example,Operational,${value}`;
+  for (const [file, cell, cause] of [
+    [`${NEW}\n${good}\n7,Ana,not-an-address,Operational`, 'C3', /valid email/],
+    [`${NEW}\n${good}\n7,Ana,ana@company.example,Remote`, 'D3', /Head Office or Operational/],
+    [`${NEW}\n${good}\n7,,ana@company.example,Operational`, 'B3', /needs a value under “Full Name”/],
+    [`${NEW}\n${good}\n,Ana,ana@company.example,Operational`, 'A3', /Enter the employee number/],
+    [`${NEW}\n${good}\ng1,Ana,ana@company.example,Operational`, 'A3', /in row 2 too/],
+    [`${NEW}\n${good}\n7,Ana,GOOD@company.example,Operational`, 'C3', /in row 2 too/],
+    [`${NEW}\n${good}\n7,Ana,taken@company.example,Operational`, 'C3', /\(00500\) already has/],
+    [`${NEW}\n${good}\n500,Ana,ana@company.example,Operational`, 'A3', /leading zeros/],
+    [`${NEW}\n${good}\n3.17E+15,Ana,ana@company.example,Operational`, 'A3', /Format the column as text/],
+    [`${NEW}\n${good}\n7,JosÃ© Luis,ana@company.example,Operational`, 'B3', /garbled/],
+    [
+      iconv.encode(`${NEW}\n${good}\n7,Дарья,ana@company.example,Operational`, 'windows-1251'),
+      'B3',
+      /garbled/,
+    ],
+    [`${NEW}\n${good}\n7,Ana,ana@company.example,Operational,spare`, 'E3', /no heading/],
+    [withColumn('Supervisor No', 'X9'), 'E3', /No employee has the number “X9”/],
+    [withColumn('Supervisor No', '7'), 'E3', /own supervisor/],
+    [withColumn('Location', 'Moon'), 'E3', /No location is called “Moon”/],
+    [withColumn('Leave Balance', '1.234'), 'E3', /could be 1.234 or 1234/],
+    [withColumn('Active', 'maybe'), 'E3', /Yes or No/],
+    [withColumn('Name', 'Ana'), 'E1', /Column B has this heading too/],
+  ]) {
+    const [preview, applied] = [await sendStaff(hr, file, { dryRun: true }), await sendStaff(hr, file)];
+    assert.deepEqual(
+      [preview.status, applied.status, Object.keys(errorsOf(preview))],
+      [200, 422, [cell]],
+      String(cause),
+    );
+    assert.match(errorsOf(preview)[cell], cause);
+    assert.deepEqual(applied.body.errors, preview.body.errors);
+  }
+  assert.equal(await find(hr, 'G1'), undefined);
+});
+
+test('a sheet cannot do to administrators what the form cannot', async (t) => {
+  const { hr, hire } = await companyFor(t);
+  const previewOf = async (file) => errorsOf(await sendStaff(hr, file, { dryRun: true }));
+  assert.match((await previewOf('Employee No,Role\nHR1,Employee'))[2], /last active administrator/);
+  await hire({ employeeNo: 'HR2', role: 'hr_admin' });
+  assert.match((await previewOf('Employee No,Email\nHR2,mine@company.example'))[2], /theirs alone/);
+  assert.match((await previewOf('Employee No,Leave Balance\nHR1,99'))[2], /your own/);
+});
+
+test('the same sheet sent twice at once adds everyone once', async (t) => {
+  const { hr } = await companyFor(t);
+  const replies = await Promise.all([sendStaff(hr, csv(STAFF)), sendStaff(hr, csv(STAFF))]);
+  assert.deepEqual(replies.map(countsOf).sort(), [
+    [0, 0, 3],
+    [3, 0, 0],
+  ]);
+});
+
+test('a file over 10 MB, a misspelt dryRun and anyone but HR are refused', async (t) => {
+  const { hr, hire } = await companyFor(t);
+  const large = await sendStaff(hr, Buffer.alloc(10 * 1024 * 1024 + 1, 'a'));
+  assert.deepEqual([large.status, large.body.message], [413, 'A file can be at most 10 MB.']);
+  assert.equal((await hr.post('/employees/import?dryrun=true', formWithFile(csv(STAFF)))).status, 400);
+  assert.equal((await sendStaff(await hire(), csv(STAFF))).status, 403);
+  assert.equal(await find(hr, '00417'), undefined);
+});
+
+test('the template, filled in, imports with no warning', async (t) => {
+  const { hr } = await companyFor(t);
+  const template = (await hr.get('/employees/import/template')).bytes.toString();
+  const row =
+    '7,Ana,ana@company.example,0811,Budi 0812,Sales,Clerk,Head Office,Employee,HR1,Head Office,No,12';
+  assert.deepEqual((await sendStaff(hr, template + row)).body.warnings, []);
+  const { emergencyContact, position, supervisorId, active } = await find(hr, '7');
+  assert.deepEqual([emergencyContact, position, supervisorId, active], ['Budi 0812', 'Clerk', hr.id, false]);
+});
+
+test('printed codes sign in, and are only for active staff who never have', async (t) => {
+  const { hr, nobody } = await companyFor(t);
+  assert.equal((await hr.post('/employees/sign-in-codes')).body.code, 'nobody_waiting');
+  const people = Array.from(
+    { length: 12 },
+    (_, n) => `N${n},Nguyễn ${n},n${n}@company.example,Operational,,`,
+  );
+  const others = [
+    'A,Admin,a@company.example,Head Office,HR Admin,',
+    'L,Left,l@company.example,Head Office,,No',
+  ];
+  await sendStaff(hr, [`${NEW},Role,Active`, ...people, ...others].join('\n'));
+  async function print() {
+    const text = await readPdf((await hr.post('/employees/sign-in-codes')).bytes);
+    return [...text.matchAll(/(\w{4}(?:-\w{4}){3})\s+(\S+@\S+)/g)].map(([, code, email]) => ({
+      email,
+      code,
+    }));
+  }
+  const strips = await print();
+  assert.deepEqual(strips.map(({ email }) => email).sort(), people.map((row) => row.split(',')[2]).sort());
+  assert.equal((await nobody.post('/auth/otp/verify', strips.at(-1))).status, 200);
+  assert.equal((await print()).length, 11);
+});

@@ -1,0 +1,98 @@
+import { ValidationError } from 'yup';
+import { employeeForm } from '../../../rules/employeeForm.js';
+import { possibleValues, readWrittenNumber } from '../../../rules/writtenNumber.js';
+import { damagedCode, employeeNoReader } from '../employeeNumbers.js';
+import { mapInSlices } from '../inSlices.js';
+import { isBlank, keyOf, quoted, textOf } from '../reader/cells.js';
+
+// What text looks like after it has been through the wrong encoding.
+const GARBLED = /\uFFFD|[À-ÿ]{5}|Ã[¡-¿]|â€|\p{L}\?+\p{L}|\?\?/u;
+
+const spelt = (value, ...keys) => keys.map((key) => [key, value]);
+
+function choice(advice, ...spellings) {
+  const values = new Map(spellings.flat());
+  return (cell) => {
+    const value = values.get(keyOf(textOf(cell)));
+    return value == null
+      ? { problem: `${quoted(textOf(cell))} is not understood. Write ${advice}` }
+      : { value };
+  };
+}
+
+function code(cell) {
+  const problem = damagedCode(cell);
+  return problem ? { problem } : { value: textOf(cell) };
+}
+
+function words(cell) {
+  const value = textOf(cell);
+  if (!GARBLED.test(value)) return { value };
+  return { problem: `${quoted(value)} looks garbled. Save the file as “CSV UTF-8” or .xlsx` };
+}
+
+function days(cell) {
+  if (cell.number != null) return { value: cell.number };
+  const written = readWrittenNumber(textOf(cell));
+  if (!written || !/^(days?)?$/i.test(written.unit ?? ''))
+    return { problem: `${quoted(textOf(cell))} is not a number of days` };
+  const [value, other] = possibleValues(written);
+  return other == null
+    ? { value }
+    : { problem: `${quoted(textOf(cell))} could be ${value} or ${other}. Write it plainly` };
+}
+
+const READERS = {
+  phone: code,
+  supervisorNo: code,
+  leaveBalanceDays: days,
+  workMode: choice(
+    'Head Office or Operational',
+    spelt('head_office', 'headoffice'),
+    spelt('operational', 'operational'),
+  ),
+  role: choice(
+    'Employee, Supervisor or HR Admin',
+    spelt('employee', 'employee'),
+    spelt('supervisor', 'supervisor'),
+    spelt('hr_admin', 'hradmin', 'hradministrator'),
+  ),
+  active: choice(
+    'Yes or No',
+    spelt(true, 'yes', 'y', 'true', '1', 'active'),
+    spelt(false, 'no', 'n', 'false', '0', 'inactive'),
+  ),
+};
+
+/** A filled cell as `{value}` or `{problem}`, by the same rules as the Edit employee form. */
+function readField(field, cell) {
+  if (cell.problem) return cell;
+  const read = (READERS[field] ?? words)(cell);
+  if (read.problem || !employeeForm.fields[field]) return read;
+  try {
+    return { value: employeeForm.fields[field].validateSync(read.value) };
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return { problem: `${quoted(textOf(cell))} cannot be used. ${error.message}` };
+  }
+}
+
+/** Each row as `{number, given, refused}`: the values of its filled cells, and the fields of its bad ones. */
+export async function readRows(table, columns, findings) {
+  const employeeNos = employeeNoReader(table, findings);
+  const rows = await mapInSlices(table.rows, (row) => {
+    if (!employeeNos.read(row)) return null;
+    const [given, refused] = [{}, []];
+    for (const column of Object.values(columns)) {
+      const cell = row.cells[column.index];
+      if (isBlank(cell)) continue;
+      const { value, problem } = readField(column.field, cell);
+      if (problem) {
+        findings.error(row.number, column, problem);
+        refused.push(column.field);
+      } else given[column.field] = value;
+    }
+    return { number: row.number, given, refused };
+  });
+  return rows.filter((row) => row?.given.employeeNo);
+}
