@@ -13,7 +13,11 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   updates: { enabled: false },
-  ios: { bundleIdentifier: HRIS_APP_ID },
+  ios: {
+    bundleIdentifier: HRIS_APP_ID,
+    // Only Metro, on the local network, may be reached without TLS; the app itself refuses an http: server.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: HRIS_APP_ID,
     allowBackup: false,

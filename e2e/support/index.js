@@ -6,9 +6,11 @@ import { expectSuccess } from '../../server/testing/apiClient.js';
 import { MONDAY_MORNING, NO_RATE_LIMITS, startTestCompany } from '../../server/testing/testCompany.js';
 import { chromiumPath, launchChromium } from './chromium.js';
 import { openPhone } from './phone.js';
-import { signInWithCode, skipToHome } from './steps.js';
+import { signInWithPassword, skipToHome } from './steps.js';
 
-export { clockAtHeadOffice, posesOf, signInWithCode, skipToHome } from './steps.js';
+export { clockAtHeadOffice, posesOf, signInWithCode, signInWithPassword, skipToHome } from './steps.js';
+
+export const PASSWORD = 'a password for tests';
 
 const root = fileURLToPath(new URL('../..', import.meta.url));
 export const webDir = path.resolve(root, process.env.HRIS_TEST_WEB_DIR || 'web');
@@ -74,11 +76,15 @@ export async function companyInBrowser(
   return {
     ...company,
     newPhone,
-    /** A phone on which `person` has signed in and reached Home. */
-    async phoneOf(person, phoneOptions) {
-      const { code } = expectSuccess(await company.hr.post(`/employees/${person.id}/sign-in-code`));
+    /**
+     * A phone on which `person` has signed in and reached Home. It gives them a password, unless they have
+     * `password` already, because signing in by HR's code would end the session of their API client.
+     */
+    async phoneOf(person, { password = PASSWORD, ...phoneOptions } = {}) {
+      const { hasPassword } = expectSuccess(await person.get('/me'));
+      if (!hasPassword) expectSuccess(await person.put('/me/password', { password }));
       const phone = await newPhone(phoneOptions);
-      await signInWithCode(phone, { email: person.email, code });
+      await signInWithPassword(phone, { email: person.email, password });
       await skipToHome(phone);
       return phone;
     },

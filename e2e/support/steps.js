@@ -9,6 +9,12 @@ export async function signInWithCode(phone, { email, code }) {
   await phone.press('Sign in');
 }
 
+export async function signInWithPassword(phone, { email, password }) {
+  await phone.type('Company email', email);
+  await phone.type('Password', password);
+  await phone.press('Sign in');
+}
+
 /** Goes past the offers of a password and a face enrolment, whichever are made, to Home. */
 export async function skipToHome(phone) {
   const home = phone.find('tab', 'Home');

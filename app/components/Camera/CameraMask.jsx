@@ -8,7 +8,7 @@ const CORNER_ARM = 24;
 /** Each guide, centred on (x, y) and as large as `room` allows: the hole in the mask and the line round it. */
 const GUIDES = {
   oval(x, y, room) {
-    const ry = Math.min(room.height / 2, room.width * 0.5, 220);
+    const ry = Math.min(room.height / 2, room.width * 0.44, 200);
     const rx = ry * 0.76;
     const hole = `M${x} ${y - ry}a${rx} ${ry} 0 0 1 0 ${2 * ry}a${rx} ${ry} 0 0 1 0 ${-2 * ry}Z`;
     return { hole, line: hole };

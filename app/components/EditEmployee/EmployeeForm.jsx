@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useEmployeeForm } from '../../hooks/useEmployeeForm';
-import { Button, Form, FormError, Outcome, Panel, Row, Screen, Sheet } from '../common';
+import { Button, FormPage, Outcome, Panel, Row, Screen, Sheet } from '../common';
 import { EmployeeFields } from './EmployeeFields';
 import { SignInCode } from './SignInCode';
 
@@ -43,48 +43,46 @@ export function EmployeeForm({ employee }) {
   const { form, locations, added, code, save, leave, openRecords } = useEmployeeForm(employee);
   if (added) return <Added employee={added} code={code} onDone={leave} />;
 
-  const footer = (
-    <>
-      <FormError summary />
-      <Button large title={t('common.save')} busy={form.isSubmitting} onPress={save} />
-    </>
-  );
-
   return (
-    <Form form={form}>
-      <Screen footer={footer}>
-        {employee && (
-          <Panel rows>
-            {employee.active && (
-              <Row
-                icon="key-outline"
-                tone="accent"
-                title={t('employees.code.issue')}
-                subtitle={t('employees.code.advice')}
-                disabled={code.isPending}
-                onPress={() => code.mutate()}
-              />
-            )}
+    <FormPage summary form={{ ...form, submit: save }}>
+      {employee && (
+        <Panel rows>
+          {employee.active && (
             <Row
-              icon="calendar-outline"
+              icon="key-outline"
               tone="accent"
-              title={t('employees.attendance')}
-              onPress={() => openRecords('EmployeeAttendance')}
+              title={t('employees.code.issue')}
+              subtitle={t('employees.code.advice')}
+              disabled={code.isPending}
+              onPress={() => code.mutate()}
             />
-            <Row
-              icon="file-tray-full-outline"
-              tone="accent"
-              title={t('employees.requests')}
-              onPress={() => openRecords('EmployeeRequests')}
-            />
-          </Panel>
-        )}
-        <EmployeeFields employee={employee} values={form.values} locations={locations} />
-      </Screen>
+          )}
+          <Row
+            icon="calendar-outline"
+            tone="accent"
+            title={t('employees.attendance')}
+            onPress={() => openRecords('EmployeeAttendance')}
+          />
+          <Row
+            icon="file-tray-full-outline"
+            tone="accent"
+            title={t('employees.requests')}
+            onPress={() => openRecords('EmployeeRequests')}
+          />
+          <Row
+            icon="wallet-outline"
+            tone="accent"
+            title={t('employees.slips')}
+            onPress={() => openRecords('EmployeeSlips')}
+          />
+        </Panel>
+      )}
+      <EmployeeFields employee={employee} values={form.values} locations={locations} />
+
       <Sheet sticky visible={Boolean(code.data)} title={t('employees.code.title')} onClose={code.reset}>
         <SignInCode code={code.data} employee={employee} />
         <Button title={t('common.done')} onPress={code.reset} />
       </Sheet>
-    </Form>
+    </FormPage>
   );
 }

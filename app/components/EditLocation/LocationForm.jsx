@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { useLocationForm } from '../../hooks/useLocationForm';
 import { platformMap } from '../../services/device/map';
 import { formatAccuracy } from '../../utils/measures';
-import { Button, Form, FormError, Notice, Panel, Screen, Stack, SwitchField, TextField } from '../common';
+import { Button, FormPage, Notice, Panel, Stack, SwitchField, TextField } from '../common';
 import { GeofenceMap } from '../Geofence/GeofenceMap';
 import { PositionObstacle } from '../Geofence/PositionObstacle';
 
@@ -27,67 +27,59 @@ function FoundNotice({ accuracyM }) {
 export function LocationForm({ location }) {
   const { t } = useTranslation();
   const { form, here, preview } = useLocationForm(location);
-  const footer = (
-    <>
-      <FormError summary />
-      <Button large title={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
-    </>
-  );
 
   return (
-    <Form form={form}>
-      <Screen footer={footer}>
-        <Panel>
-          <TextField
-            name="name"
-            label={t('locations.name')}
-            placeholder={t('locations.nameExample')}
-            icon="business-outline"
-          />
-          <TextField
-            name="timeZone"
-            label={t('locations.timeZone')}
-            placeholder={t('locations.timeZoneExample')}
-            hint={t('locations.timeZoneHint')}
-            icon="globe-outline"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-          {location && (
-            <SwitchField name="active" label={t('locations.active')} hint={t('locations.activeHint')} />
-          )}
-        </Panel>
-        <Panel icon="location-outline" title={t('locations.centre')}>
-          <Button
-            variant="tinted"
-            icon="locate"
-            title={t('locations.useMyPosition')}
-            busy={here.busy}
-            onPress={here.locate}
-          />
-          <PositionObstacle {...here.tracking} />
-          {here.found && <FoundNotice {...here.found} />}
-          <Stack row style={{ alignItems: 'flex-start' }}>
-            {['latitude', 'longitude'].map((name) => (
-              <TextField
-                key={name}
-                name={name}
-                label={t(`locations.${name}`)}
-                keyboardType={SIGNED_NUMBER}
-                style={{ flex: 1 }}
-              />
-            ))}
-          </Stack>
-          <TextField
-            name="radiusM"
-            label={t('locations.radius')}
-            hint={t('locations.radiusHint')}
-            icon="radio-button-on-outline"
-            inputMode="numeric"
-          />
-          {preview && platformMap && <GeofenceMap location={preview} />}
-        </Panel>
-      </Screen>
-    </Form>
+    <FormPage summary form={form}>
+      <Panel>
+        <TextField
+          name="name"
+          label={t('locations.name')}
+          placeholder={t('locations.nameExample')}
+          icon="business-outline"
+        />
+        <TextField
+          name="timeZone"
+          label={t('locations.timeZone')}
+          placeholder={t('locations.timeZoneExample')}
+          hint={t('locations.timeZoneHint')}
+          icon="globe-outline"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        {location && (
+          <SwitchField name="active" label={t('locations.active')} hint={t('locations.activeHint')} />
+        )}
+      </Panel>
+      <Panel icon="location-outline" title={t('locations.centre')}>
+        <Button
+          variant="tinted"
+          icon="locate"
+          title={t('locations.useMyPosition')}
+          busy={here.busy}
+          onPress={here.locate}
+        />
+        <PositionObstacle {...here.tracking} />
+        {here.found && <FoundNotice {...here.found} />}
+        <Stack row style={{ alignItems: 'flex-start' }}>
+          {['latitude', 'longitude'].map((name) => (
+            <TextField
+              key={name}
+              name={name}
+              label={t(`locations.${name}`)}
+              keyboardType={SIGNED_NUMBER}
+              style={{ flex: 1 }}
+            />
+          ))}
+        </Stack>
+        <TextField
+          name="radiusM"
+          label={t('locations.radius')}
+          hint={t('locations.radiusHint')}
+          icon="radio-button-on-outline"
+          inputMode="numeric"
+        />
+        {preview && platformMap && <GeofenceMap location={preview} />}
+      </Panel>
+    </FormPage>
   );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { READABLE, SPACE } from '../../constants/theme';
@@ -7,7 +7,7 @@ import { Notice } from './Notice';
 
 function ToastNotice(props) {
   return (
-    <View style={[READABLE, { paddingHorizontal: SPACE.lg }]}>
+    <View style={[READABLE, styles.holder]}>
       <Notice {...props} style={useTheme().lift} />
     </View>
   );
@@ -19,3 +19,6 @@ const KINDS = { notice: ({ props, isVisible }) => isVisible && <ToastNotice {...
 export function Toasts() {
   return <Toast type="notice" config={KINDS} topOffset={useSafeAreaInsets().top + SPACE.sm} />;
 }
+
+// A toast lies over the header, whose back button must still answer.
+const styles = StyleSheet.create({ holder: { paddingHorizontal: SPACE.lg, pointerEvents: 'none' } });

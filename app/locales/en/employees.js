@@ -35,6 +35,7 @@ export default {
   reasonHint: 'Kept in the audit log.',
   attendance: 'Attendance',
   requests: 'Requests',
+  slips: 'Slips',
   saved: 'Saved {{name}}',
   deactivate: {
     title: 'Deactivate {{name}}?',
