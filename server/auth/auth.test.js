@@ -169,6 +169,12 @@ test('HR’s code lasts seven days, and outlives guesses and mailed codes', asyn
   assert.equal(refusalOf(await verify(expired)), '401 wrong_code');
 });
 
+test('a newer code from HR leaves the older one working, until either is used', async (t) => {
+  const { verify, issueCode } = await accountFor(t);
+  const [older, newer] = [await issueCode(), await issueCode()];
+  assert.deepEqual([(await verify(older)).status, (await verify(newer)).status], [200, 401]);
+});
+
 test('HR cannot open another administrator’s account', async (t) => {
   const { hr, hire } = await companyFor(t);
   const other = await hire({ role: 'hr_admin' });

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { recordAudit } from '../audit/audit.js';
-import { batches } from '../db/batches.js';
+import { insertAll } from '../db/batches.js';
+import { lockEmployee } from '../db/locks.js';
 import { iso } from '../db/values.js';
 import { findEmployeeByEmail, getEmployee } from '../employees/queries.js';
 import { conflict, forbidden, Refusal } from '../http/refusal.js';
@@ -19,24 +20,16 @@ const draw = (symbols, count) =>
 
 const asTyped = (code) => code.replace(/[\s-]/g, '').toUpperCase();
 
-/** An employee holds one code of each kind: a new one replaces the last. */
-async function storeCodes(db, { tokens, clock }, kind, codes) {
+function storeCodes(trx, { tokens, clock }, kind, codes) {
   const expiresAt = iso(clock.now() + LIFE_MS[kind]);
   const rows = codes.map(({ employeeId, code }) => {
     return { employeeId, kind, codeHash: tokens.hashCode(asTyped(code)), tries: 0, expiresAt };
   });
-  for (const batch of batches(rows)) {
-    await db
-      .insertInto('signInCodes')
-      .values(batch)
-      .onConflict((existing) =>
-        existing
-          .columns(['employeeId', 'kind'])
-          .doUpdateSet((row) => ({ codeHash: row.ref('excluded.codeHash'), tries: 0, expiresAt })),
-      )
-      .execute();
-  }
+  return insertAll(trx, 'signInCodes', rows);
 }
+
+const cancelCodes = (trx, employeeId, kind) =>
+  trx.deleteFrom('signInCodes').where('employeeId', '=', employeeId).where('kind', '=', kind).execute();
 
 /** Codes to hand out, in the order of `employees`. `actor` is null for the command line. */
 export async function issueCodes(parts, actor, employees) {
@@ -68,7 +61,11 @@ export async function mailCode(parts, email) {
   await countAttempt(parts, 'mailedCode', employee.id);
 
   const code = draw('0123456789', 6);
-  await storeCodes(parts.db, parts, 'mailed', [{ employeeId: employee.id, code }]);
+  await parts.db.transaction().execute(async (trx) => {
+    await lockEmployee(trx, employee.id);
+    await cancelCodes(trx, employee.id, 'mailed');
+    await storeCodes(trx, parts, 'mailed', [{ employeeId: employee.id, code }]);
+  });
   const sent = await parts.mailer.send({
     to: employee.email,
     subject: 'Your sign-in code',
@@ -102,10 +99,13 @@ export async function signInWithCode({ db, tokens, clock }, { email, code }) {
   const employee = assertActive(await findEmployeeByEmail(db, email));
   const now = clock.now();
   const claims = await db.transaction().execute(async (trx) => {
+    await lockEmployee(trx, employee.id);
     const kind = await spendCode(trx, employee.id, tokens.hashCode(asTyped(code)), now);
     if (!kind) return null;
     const opened = await openSession(trx, employee, { now, byCode: true });
     if (kind === 'handed') {
+      // A code that was lost on paper stops working once its replacement is used.
+      await cancelCodes(trx, employee.id, 'handed');
       await endOtherSessions(trx, employee.id, opened.sid);
       const used = { entity: 'employee', entityId: employee.id, action: 'code_used' };
       await recordAudit(trx, { actor: employee, now }, used);

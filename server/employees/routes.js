@@ -55,7 +55,7 @@ export function employeeRoutes(api, parts) {
     {
       config: { access: 'hr' },
       schema: {
-        summary: 'A one-time code to hand out. It replaces the last one',
+        summary: 'A one-time code to hand out',
         params: idParams,
         response: { 201: object({ code: string }) },
       },

@@ -53,7 +53,7 @@ export async function createPeople({ createTable, createIndex, refuse }) {
     tries: 'int not null',
     expiresAt: 'text not null',
   });
-  await createIndex('signInCodes', ['employeeId', 'kind'], { unique: true });
+  await createIndex('signInCodes', ['employeeId']);
 
   await createTable('attempts', {
     key: 'text primary key',
