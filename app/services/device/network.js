@@ -8,6 +8,7 @@ export function watchReachability(serverAddress, listener) {
   NetInfo.configure({
     reachabilityUrl: `${serverAddress}/health`,
     reachabilityMethod: 'GET',
+    reachabilityTest: async ({ status }) => status === 204,
     useNativeReachability: false,
   });
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
