@@ -55,12 +55,12 @@ test(
     });
 
     await t.test('after a dark capture, Retry takes new frames from a live preview', async () => {
-      const { person, phone } = await enrolled('006');
+      const { person, phone } = await enrolled('008');
       await clockAtHeadOffice(phone);
       await phone.see(/too dark|No face was found/);
       assert.equal(await phone.camera.isOn(), false);
 
-      await phone.camera.follow(posesOf('006'));
+      await phone.camera.follow(posesOf('008'));
       await phone.press('Retry');
       await phone.press('Start');
       await phone.see(/^Clocked in \d\d:\d\d$/);

@@ -5,6 +5,7 @@ export { ChoiceField, OpenerBox } from './ChoiceField';
 export { ChoiceSheet } from './ChoiceSheet';
 export { FileSlot } from './FileSlot';
 export { Captioned, Form, FormError } from './Form';
+export { FormPage } from './FormPage';
 export { Icon, IconTile } from './Icon';
 export { Input } from './Input';
 export { LoadedScreen } from './LoadedScreen';
