@@ -3,8 +3,6 @@ import { Refusal, tooFast } from '../http/refusal.js';
 import { newFileKey } from './fileStore.js';
 import { inspectFile } from './inspectFile.js';
 
-export const LARGEST_FILE_BYTES = 5 * 1024 * 1024;
-
 const DAY_MS = 86_400_000;
 const DAILY_UNATTACHED = { files: 2000, bytes: 200 * 1024 * 1024 };
 // Far longer than a phone waits between sending a frame and sending its punch.

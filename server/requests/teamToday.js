@@ -16,7 +16,7 @@ const readPunches = (db, employeeIds, first) =>
     .orderBy('receivedAt')
     .execute();
 
-/** Approved ones come first. */
+/** Unsorted, because sorting by status leads SQLite to walk every request ever approved. */
 const readAbsences = (db, employeeIds, first, last) =>
   db
     .selectFrom('requests')
@@ -26,20 +26,19 @@ const readAbsences = (db, employeeIds, first, last) =>
     .where('type', '<>', 'overtime')
     .where('endDate', '>=', first)
     .where('startDate', '<=', last)
-    .orderBy('status')
-    .orderBy('id')
     .execute();
 
 function describeMember(employee, date, now, punches, absences) {
   const punchesOn = (day) => punches.filter((punch) => punch.date === day);
   const day = punchesOn(date).length ? describeDay(punchesOn(date), now) : null;
   const nightShift = !day?.in && openNightShift(punchesOn(shiftDate(date, -1)), now);
+  const current = absences.filter(({ startDate, endDate }) => startDate <= date && date <= endDate);
   return {
     employee,
     date,
     day,
     openYesterday: nightShift ? { date: nightShift.date, in: localTimeOf(nightShift) } : null,
-    absence: absences.find(({ startDate, endDate }) => startDate <= date && date <= endDate) ?? null,
+    absence: current.find(({ status }) => status === 'approved') ?? current[0] ?? null,
   };
 }
 

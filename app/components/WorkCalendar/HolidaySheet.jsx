@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { holidayForm } from '../../../rules/calendarForms.js';
+import { useForm } from '../../hooks/useForm';
+import { Button, DateField, Form, FormError, Sheet, TextField } from '../common';
+
+export function HolidaySheet({ onSubmit, onClose }) {
+  const { t } = useTranslation();
+  const form = useForm({
+    initialValues: { date: '', name: '' },
+    schema: holidayForm,
+    onSubmit: (values) => onSubmit(values).then(onClose),
+  });
+
+  return (
+    <Sheet
+      visible
+      sticky
+      title={t('requests.calendar.add')}
+      subtitle={t('requests.calendar.addHint')}
+      onClose={onClose}
+    >
+      <Form form={form}>
+        <DateField name="date" label={t('requests.form.date')} />
+        <TextField name="name" label={t('requests.calendar.name')} />
+        <FormError />
+        <Button title={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
+      </Form>
+    </Sheet>
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { measureRequest } from '../../rules/requestChecks.js';
+import { requestForm } from '../../rules/requestForms.js';
+import { uploadFile } from '../services/api/client';
+import { submitRequest } from '../services/api/requests';
+import { toDay } from '../utils/dates';
+import { showToast } from '../utils/toast';
+import { useForm, useLeaveGuard } from './useForm';
+import { useDraftActions } from './useRequestDrafts';
+import { refreshRequests, useCalendar, useLeaveBalance } from './useRequests';
+
+const BLANK = {
+  sick: () => ({ startDate: toDay(), endDate: toDay(), note: '', attachmentKey: null }),
+  leave: () => ({ leaveType: 'annual', startDate: '', endDate: '', note: '' }),
+  overtime: () => ({ startDate: toDay(), startTime: '', endTime: '', note: '' }),
+};
+
+const FILE_REFUSALS = [413, 415, 422];
+
+/** A file goes up once, so that a second try sends the very same request and the server knows it for one. */
+function useUploadOnce() {
+  const keys = useRef(new WeakMap());
+  return async (file) => {
+    try {
+      if (!keys.current.has(file)) keys.current.set(file, await uploadFile(file));
+      return keys.current.get(file);
+    } catch (error) {
+      if (FILE_REFUSALS.includes(error.status)) error.fields = { attachmentKey: error.message };
+      throw error;
+    }
+  };
+}
+
+/** The form for a new request of `type`, or for an opened `draft`. */
+export function useRequestForm(type, draft) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const drafts = useDraftActions();
+  const upload = useUploadOnce();
+  const calendar = useCalendar(type === 'leave').data;
+  const balanceQuery = useLeaveBalance(type === 'leave');
+  const balance = balanceQuery.data;
+  const [finished, setFinished] = useState(false);
+  const [savingDraft, setSavingDraft] = useState(false);
+  const [initialValues] = useState(() => ({
+    ...BLANK[type](),
+    ...draft?.fields,
+    ...(draft?.file && { attachmentKey: draft.file }),
+  }));
+
+  const form = useForm({
+    initialValues,
+    schema: useMemo(() => requestForm(type, { calendar, balance }), [type, calendar, balance]),
+    async onSubmit({ attachmentKey: file, ...fields }) {
+      try {
+        await submitRequest({ type, ...fields, ...(file && { attachmentKey: await upload(file) }) });
+        showToast({ title: t('requests.form.sent') });
+      } catch (error) {
+        if (error.code !== 'already_submitted') throw error;
+        showToast({ title: error.message });
+      }
+      if (draft) await drafts.remove(draft.id);
+      setFinished(true);
+      refreshRequests();
+    },
+  });
+
+  useLeaveGuard(form.dirty && !finished);
+  useEffect(() => {
+    if (finished) navigation.goBack();
+  }, [finished, navigation]);
+
+  return {
+    form,
+    balanceQuery,
+    measures: measureRequest(type, form.values, calendar),
+    savingDraft,
+    /** An end date that would be left behind follows the start, which suits the usual one-day request. */
+    onStartDate(startDate) {
+      if (!startDate || form.values.endDate >= startDate) return;
+      form.setFieldTouched('endDate', true, false);
+      form.setValues({ ...form.values, startDate, endDate: startDate });
+    },
+    async saveDraft() {
+      const { attachmentKey: file, ...fields } = form.values;
+      setSavingDraft(true);
+      if (await drafts.save({ id: draft?.id, type, fields, file })) setFinished(true);
+      else setSavingDraft(false);
+    },
+    async discardDraft() {
+      if (await drafts.discard(draft.id)) setFinished(true);
+    },
+  };
+}

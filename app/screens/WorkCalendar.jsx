@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, GroupTitle, IconButton, PagedList, Panel, Row, Screen, Stack } from '../components/common';
+import { HolidaySheet } from '../components/WorkCalendar/HolidaySheet';
+import { WeekSheet } from '../components/WorkCalendar/WeekSheet';
+import { refreshRequests } from '../hooks/useRequests';
+import { useWorkCalendar } from '../hooks/useWorkCalendar';
+import { formatLongDay } from '../utils/dates';
+
+export function WorkCalendar() {
+  const { t } = useTranslation();
+  const { year, setYear, calendar, holidays, saveWeek, add, withdraw } = useWorkCalendar();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const workWeek = calendar.data?.workWeek;
+
+  const header = (
+    <>
+      {workWeek && (
+        <Panel rows>
+          <Row
+            icon="briefcase-outline"
+            title={t('requests.calendar.week')}
+            subtitle={workWeek.map((day) => t(`requests.calendar.shortWeekdays.${day}`)).join(', ')}
+            onPress={() => setSheet('week')}
+          />
+        </Panel>
+      )}
+      <Stack row gap="xs">
+        <Stack grow aria-live="polite">
+          <GroupTitle>{t('requests.calendar.holidays', { year })}</GroupTitle>
+        </Stack>
+        <IconButton
+          icon="chevron-back"
+          label={t('requests.calendar.previous')}
+          onPress={() => setYear(year - 1)}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label={t('requests.calendar.next')}
+          onPress={() => setYear(year + 1)}
+        />
+      </Stack>
+    </>
+  );
+
+  const renderHoliday = (holiday) => (
+    <Panel rows>
+      <Row
+        icon="flag-outline"
+        title={holiday.name}
+        subtitle={formatLongDay(holiday.date)}
+        right={
+          <IconButton
+            icon="close"
+            label={t('requests.calendar.remove', { name: holiday.name })}
+            onPress={() => withdraw(holiday)}
+          />
+        }
+      />
+    </Panel>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      footer={
+        <Button large icon="add" title={t('requests.calendar.add')} onPress={() => setSheet('holiday')} />
+      }
+    >
+      <PagedList
+        query={{ ...holidays, refetch: refreshRequests }}
+        header={header}
+        renderItem={renderHoliday}
+        empty={{
+          icon: 'flag-outline',
+          title: t('requests.calendar.empty', { year }),
+          message: t('requests.calendar.emptyHint'),
+        }}
+      />
+      {sheet === 'week' && <WeekSheet workWeek={workWeek} onSubmit={saveWeek} onClose={close} />}
+      {sheet === 'holiday' && <HolidaySheet onSubmit={add} onClose={close} />}
+    </Screen>
+  );
+}
