@@ -12,6 +12,7 @@ import { store, storeRestored } from '../../redux/store';
 import { setServerAddress, startSession } from '../../services/api/client';
 import { server } from './fakes/server';
 
+export { appState } from './fakes/appState';
 export { camera } from './fakes/camera';
 export { files } from './fakes/files';
 export { location } from './fakes/location';
@@ -19,6 +20,7 @@ export { network } from './fakes/network';
 export { pickers } from './fakes/pickers';
 export { fileReply, reply, server } from './fakes/server';
 export { handedOver } from './fakes/sharing';
+export { privacy, screenLock } from './fakes/screenLock';
 
 export const EMPLOYEE = {
   id: 'employee-1',

@@ -48,3 +48,5 @@ jest.mock('expo-sharing', () => require('./fakes/sharing').expoSharing);
 jest.mock('expo-print', () => require('./fakes/sharing').expoPrint);
 jest.mock('expo-document-picker', () => require('./fakes/pickers').documentPicker);
 jest.mock('expo-image-picker', () => require('./fakes/pickers').imagePicker);
+jest.mock('expo-local-authentication', () => require('./fakes/screenLock').localAuthentication);
+jest.mock('expo-screen-capture', () => require('./fakes/screenLock').screenCapture);

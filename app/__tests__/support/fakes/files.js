@@ -30,6 +30,8 @@ class File {
 }
 
 class Directory {
+  static pickDirectoryAsync = async () => new Directory('file:///chosen');
+
   constructor(...parts) {
     this.uri = `${join(parts)}/`;
   }
@@ -37,6 +39,12 @@ class Directory {
     return this.list().length > 0;
   }
   create() {}
+  createFile(name) {
+    const file = new File(this, name);
+    if (file.exists) throw new Error(`Already there: ${file.uri}`);
+    file.create();
+    return file;
+  }
   list() {
     return [...files.keys()].filter((uri) => uri.startsWith(this.uri)).map((uri) => new File(uri));
   }
