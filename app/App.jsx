@@ -2,10 +2,12 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { AppProviders } from './components/AppProviders';
 import { useEmployee } from './hooks/useEmployee';
+import { useKnownSites } from './hooks/useKnownSites';
 import { useQueueRunner } from './hooks/useQueueRunner';
 import { useSessionLifecycle } from './hooks/useSession';
 import { useSystemChrome } from './hooks/useSystemChrome';
 import { RootNavigator } from './navigation/RootNavigator';
+import { sweepSharedFiles } from './services/device/shareFile';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -13,7 +15,10 @@ function Launch() {
   const ready = useSessionLifecycle();
   const { id = null } = useEmployee();
   useQueueRunner(ready ? id : null);
+  useKnownSites(ready);
   useSystemChrome();
+  // At launch, and whenever the person changes.
+  useEffect(() => void sweepSharedFiles(), [id]);
 
   useEffect(() => {
     if (ready) SplashScreen.hide();

@@ -50,3 +50,6 @@ jest.mock('expo-document-picker', () => require('./fakes/pickers').documentPicke
 jest.mock('expo-image-picker', () => require('./fakes/pickers').imagePicker);
 jest.mock('expo-local-authentication', () => require('./fakes/screenLock').localAuthentication);
 jest.mock('expo-screen-capture', () => require('./fakes/screenLock').screenCapture);
+
+// A phone's FormData takes `{uri}` parts, which Node's refuses.
+global.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
