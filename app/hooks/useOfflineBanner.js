@@ -24,7 +24,7 @@ function useVerdictToasts(entries, covered) {
       told.current.add(id);
       if (!covered) continue;
       const title = `${t(`offline.kind.${kind}`)} ${record.localTime}: ${t(`offline.outcome.${record.status}`)}`;
-      showToast({ tone: OUTCOME_TONES[record.status], title, message: record.message });
+      showToast({ tone: OUTCOME_TONES[record.status], title, message: record.flagReason });
     }
   }, [entries, covered, t]);
 }

@@ -12,6 +12,7 @@ import locations from './en/locations';
 import offline from './en/offline';
 import profile from './en/profile';
 import requests from './en/requests';
+import review from './en/review';
 import sites from './en/sites';
 import slips from './en/slips';
 
@@ -28,6 +29,7 @@ const en = {
   offline,
   profile,
   requests,
+  review,
   sites,
   slips,
 };

@@ -1,23 +1,28 @@
 import { useTranslation } from 'react-i18next';
+import { KIND_LOOKS } from '../../constants/attendance';
 import { isWaiting } from '../../services/offline/punchEntry';
 import { formatShortDay } from '../../utils/dates';
 import { OUTCOME_TONES, outcomeOf } from '../../utils/queueSummary';
 import { AppText, Button, Chip, IconTile, Panel, Sheet, Stack } from '../common';
 
-const ICONS = { in: 'log-in-outline', out: 'log-out-outline' };
+/** The server's words, as whole sentences. */
+function explain({ record, message }) {
+  return (record ? record.flagReason : message)?.replace(/\.?$/, '.');
+}
 
 function EntryCard({ entry, acknowledge, discard }) {
   const { t } = useTranslation();
   const outcome = outcomeOf(entry);
   const tone = OUTCOME_TONES[outcome];
-  const { kind, date, localTime, message } = entry.record ?? entry;
-  const advice = t(`offline.advice.${outcome}`, { defaultValue: '' });
-  const explanation = outcome === 'accepted' ? '' : [message, advice].filter(Boolean).join(' ');
+  const { kind, date, localTime } = entry.record ?? entry;
+  const explanation = [explain(entry), t(`offline.advice.${outcome}`, { defaultValue: '' })]
+    .filter(Boolean)
+    .join(' ');
 
   return (
     <Panel>
       <Stack row>
-        <IconTile icon={ICONS[kind] ?? 'help-outline'} tone={tone} />
+        <IconTile icon={KIND_LOOKS[kind]?.icon ?? 'help-outline'} tone={tone} />
         <Stack grow gap="xs">
           <AppText variant="label" tabular>
             {kind
