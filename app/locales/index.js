@@ -13,6 +13,7 @@ import offline from './en/offline';
 import profile from './en/profile';
 import requests from './en/requests';
 import review from './en/review';
+import sheets from './en/sheets';
 import sites from './en/sites';
 import slips from './en/slips';
 
@@ -30,6 +31,7 @@ const en = {
   profile,
   requests,
   review,
+  sheets,
   sites,
   slips,
 };

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { LARGEST_SHEET_BYTES } from '../../rules/sheetFile.js';
 import { receiveFile } from '../http/multipart.js';
 import { malformed } from '../http/refusal.js';
 import { fileOf, month, object, oneOf } from '../http/schema.js';
@@ -7,7 +8,6 @@ import { PDF } from '../media/inspectFile.js';
 import { BOM, csvFields, LINE_END, sendCsv } from './csvFile.js';
 import { exportAttendance } from './exportAttendance.js';
 import { importSlips } from './payroll/importSlips.js';
-import { LARGEST_SHEET_BYTES } from './reader/limits.js';
 import { createSheetReader } from './reader/readSheet.js';
 import { decimalMark, flag, slipsReport, slipsUpload, staffReport, staffUpload } from './schemas.js';
 import { TEMPLATE_HEADINGS } from './staff/columns.js';

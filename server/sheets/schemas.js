@@ -1,16 +1,16 @@
+import { COLUMN_MARKS, DECIMAL_MARKS } from '../../rules/sheetFile.js';
 import { SLIP_TYPES } from '../../rules/slipForm.js';
 import { arrayOf, boolean, integer, nullable, number, object, oneOf, string } from '../http/schema.js';
-import { MARKS } from './payroll/roles.js';
 
 export const flag = oneOf('true', 'false');
-export const decimalMark = oneOf('.', ',');
+export const decimalMark = oneOf(...DECIMAL_MARKS);
 
 const sheetFields = { file: { ...string, format: 'binary' }, worksheet: string };
 export const staffUpload = object(sheetFields, ['file']);
 
 const columnList = {
   ...string,
-  description: 'Headings or column letters, comma-separated or as a JSON array',
+  description: 'Headings, or column letters such as $C, comma-separated or as a JSON array',
 };
 export const slipsUpload = object(
   {
@@ -18,7 +18,7 @@ export const slipsUpload = object(
     type: oneOf(...SLIP_TYPES),
     period: string,
     currency: string,
-    ...Object.fromEntries(Object.keys(MARKS).map((field) => [field, columnList])),
+    ...Object.fromEntries(Object.keys(COLUMN_MARKS).map((field) => [field, columnList])),
     decimalMark,
     replace: flag,
   },
@@ -60,7 +60,7 @@ export const slipsReport = object({
     object({
       letter: string,
       name: string,
-      role: nullable(oneOf(...Object.values(MARKS))),
+      role: nullable(oneOf(...Object.values(COLUMN_MARKS))),
       example: string,
       total: nullable(number),
     }),

@@ -1,6 +1,7 @@
 import core from './core';
 import requests from './requests';
 import review from './review';
+import sheets from './sheets';
 import sites from './sites';
 import slips from './slips';
 
@@ -14,7 +15,7 @@ export const TAB_ICONS = {
   Profile: 'person',
 };
 
-const SCREENS = [...core, ...slips, ...requests, ...sites, ...review];
+const SCREENS = [...core, ...slips, ...requests, ...sites, ...review, ...sheets];
 
 export const TAB_SCREENS = Object.keys(TAB_ICONS).flatMap((tab) =>
   SCREENS.filter(({ name }) => name === tab),

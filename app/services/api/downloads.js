@@ -8,8 +8,8 @@ const toFileName = (title) =>
   [...title.replace(/[^\p{L}\p{M}\p{N}_-]+/gu, ' ').trim()].slice(0, LONGEST_NAME).join('') || 'file';
 
 /** Reads a file from the API into memory, as `{name, type, bytes}`. It is named `title` plus its extension. */
-export async function downloadFile(url, { title, params }) {
-  const { data, headers } = await api.get(url, { params, responseType: 'arraybuffer' });
+export async function downloadFile(url, { title, ...request }) {
+  const { data, headers } = await api.request({ url, ...request, responseType: 'arraybuffer' });
   const [type] = (headers['content-type'] ?? 'application/octet-stream').split(';');
   return { name: toFileName(title) + (EXTENSIONS[type] ?? ''), type, bytes: data };
 }

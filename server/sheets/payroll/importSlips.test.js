@@ -190,7 +190,7 @@ test('an unknown column that looks like an account or a sum waits for HR’s mar
   assert.deepEqual(await netsOf(account, { ignore: 'bca' }), [100]);
   const sum = 'Employee No,Pay,Meals,Tax,To transfer\n00417,100,20,5,115\n00418,90,0,0,90';
   await assertError(sum, {}, 'E1', /adds up the ones before it/);
-  assert.deepEqual(await netsOf(sum, { net: 'E' }), [115, 90]);
+  assert.deepEqual(await netsOf(sum, { net: '$E' }), [115, 90]);
   assert.deepEqual(await netsOf('Employee No,Gross,Tax,Net\n00417,100,5,95'), [95]);
 });
 

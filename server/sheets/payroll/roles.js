@@ -1,14 +1,12 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { MOST_LINES } from '../../../rules/money.js';
+import { COLUMN_MARKS } from '../../../rules/sheetFile.js';
 import { LONGEST_LABEL } from '../../../rules/slipForm.js';
 import { readWrittenNumber } from '../../../rules/writtenNumber.js';
 import { refusedField } from '../../http/refusal.js';
 import { checkDistinct } from '../findings.js';
 import { keyOf, quoted, textOf } from '../reader/cells.js';
 import { holdsNothing } from './amounts.js';
-
-/** The form fields that mark columns, and the role that each gives. */
-export const MARKS = { earnings: 'earning', deductions: 'deduction', net: 'net', ignore: 'ignore' };
 
 const anyOf = (words) => words.trim().split(/\s+/).join('|');
 const whole = (words) => new RegExp(`^(${anyOf(words)})$`);
@@ -53,14 +51,11 @@ function proposeRole({ name, key, filled, negative }, guessDeductions) {
   return negative || named || SUM_OF.deduction.test(key) ? 'deduction' : 'earning';
 }
 
-/** The columns that a form field names: a JSON array or a comma-separated list, of headings or letters. */
+/** The columns that a form field names: a JSON array or a comma-separated list, of headings or letters such as $C. */
 function columnsNamed(columns, field, text) {
   const named = (name) => {
-    const byHeading = columns.filter((column) => column.name === name);
-    const loosely = columns.filter((column) => keyOf(column.name) === keyOf(name));
-    return (
-      [byHeading, loosely, columns.filter(({ letter }) => letter === name)].find(({ length }) => length) ?? []
-    );
+    const byLetter = columns.filter(({ letter }) => `$${letter}` === name);
+    return byLetter.length ? byLetter : columns.filter((column) => keyOf(column.name) === keyOf(name));
   };
   let names;
   try {
@@ -80,7 +75,7 @@ function columnsNamed(columns, field, text) {
 }
 
 function applyMarks(columns, fields) {
-  for (const [field, role] of Object.entries(MARKS)) {
+  for (const [field, role] of Object.entries(COLUMN_MARKS)) {
     for (const column of fields[field] ? columnsNamed(columns, field, fields[field]) : []) {
       if (column.marked && column.role !== role) {
         throw refusedField(field, 'marked_twice', `The column ${quoted(column.name)} is marked in two ways.`);

@@ -1,6 +1,5 @@
 import { Refusal } from '../../http/refusal.js';
 
-export const LARGEST_SHEET_BYTES = 10 * 1024 * 1024;
 export const LARGEST_UNPACKED_BYTES = 80 * 1024 * 1024;
 export const MOST_ROWS = 50_000;
 export const MOST_COLUMNS = 200;

@@ -1,0 +1,176 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { shiftMonth, toMonth } from '../utils/dates';
+import {
+  fileReply,
+  files,
+  handedOver,
+  network,
+  pickers,
+  press,
+  renderScreen,
+  reply,
+  server,
+  type,
+} from './support';
+
+const CLEAN = {
+  rows: 2,
+  created: 2,
+  updated: 0,
+  unchanged: 0,
+  errors: [],
+  errorCount: 0,
+  warnings: [],
+  warningCount: 0,
+};
+const SARI = { row: 2, action: 'created', employeeNo: '00417', fullName: '=1+1 <b>' };
+const STAFF = { ...CLEAN, changes: [], sample: [SARI] };
+const PAYROLL = {
+  ...CLEAN,
+  currency: 'USD',
+  totals: { earnings: 1500.3, deductions: 99.95, net: 1400.35 },
+  sample: [{ ...SARI, net: 1400.35 }],
+  columns: [
+    { letter: 'B', name: 'Union', role: 'earning', example: '5', total: 10 },
+    { letter: 'C', name: 'Tax', role: 'deduction', example: '9', total: 99.95 },
+  ],
+};
+const errors = (...messages) => ({
+  errors: messages.map((message) => ({ message })),
+  errorCount: messages.length,
+});
+
+const open = (name) => renderScreen(name, { employee: { role: 'hr_admin' } });
+const applied = (route) => server.calls(route).filter(({ params }) => !params.dryRun);
+const fieldsOf = ({ body }) => Object.fromEntries([...body.entries()].filter(([name]) => name !== 'file'));
+const button = (name) => screen.findByRole('button', { name });
+
+async function choose(file) {
+  pickers.offer({ name: 'sheet.csv', mimeType: 'text/csv', ...file });
+  await press(/^Choose the /);
+}
+
+describe('Import staff', () => {
+  const ROUTE = 'POST /employees/import';
+
+  test('previews first, imports when asked, and removes its copy of the file', async () => {
+    server.on(ROUTE, STAFF);
+    await open('StaffImport');
+    await choose();
+    await screen.findByText('=1+1 <b>');
+    expect(applied(ROUTE)).toHaveLength(0);
+
+    await press('Import 2 employees');
+    await screen.findByText('2 new, 0 changed.');
+    expect(applied(ROUTE)).toHaveLength(1);
+    expect(files.has('file:///cache/picked/sheet.csv')).toBe(false);
+  });
+
+  test('lists the errors and will not import', async () => {
+    server.on(ROUTE, { ...STAFF, ...errors(...[1, 2, 3, 4, 5, 6, 7].map((row) => `Row ${row}: Bad.`)) });
+    await open('StaffImport');
+    await choose();
+    expect(await button('7 errors to mend first')).toBeDisabled();
+    await press('Show 2 more');
+    expect(screen.getByText('Row 7: Bad.')).toBeVisible();
+  });
+
+  test('asks which worksheet, and imports that one', async () => {
+    const ask = reply(422, { code: 'choose_worksheet', message: 'Choose.', worksheets: ['Old', 'New'] });
+    server.on(ROUTE, (call) => (fieldsOf(call).worksheet ? STAFF : ask));
+    await open('StaffImport');
+    await choose();
+    await press('Worksheet, Choose');
+    await press('New');
+    await press('Import 2 employees');
+    await screen.findByText('Staff imported');
+    expect(applied(ROUTE).map(fieldsOf)).toEqual([{ worksheet: 'New' }]);
+  });
+
+  test('keeps the file when the network fails', async () => {
+    server.on(ROUTE, STAFF);
+    await open('StaffImport');
+    network.online = false;
+    await choose();
+    await button(/Check again/);
+    network.online = true;
+    await press(/Check again/);
+    await button('Import 2 employees');
+    server.on(ROUTE, reply(507, { code: 'disk_full', message: 'The disk is full.' }));
+    await press('Import 2 employees');
+    await screen.findByText('The disk is full.');
+    expect(await button('Import 2 employees')).toBeEnabled();
+  });
+
+  test('refuses a file over 10 MB without sending it', async () => {
+    await open('StaffImport');
+    await choose({ size: 11 * 1024 * 1024 });
+    await screen.findByText('A file can be at most 10 MB.');
+    expect(server.calls(ROUTE)).toHaveLength(0);
+  });
+
+  test('asks before new codes replace those handed out', async () => {
+    server.on('POST /employees/sign-in-codes', fileReply('codes'));
+    await open('StaffImport');
+    await press('Print sign-in codes');
+    expect(server.calls('POST /employees/sign-in-codes')).toHaveLength(0);
+    await press('Make codes');
+    await waitFor(() => expect(handedOver.printed).toMatchObject([{ contents: 'codes' }]));
+  });
+});
+
+describe('Publish slips', () => {
+  const ROUTE = 'POST /slips/import';
+
+  test('waits for the currency, then publishes with the marks that were previewed', async () => {
+    server.on(ROUTE, PAYROLL);
+    await open('PublishSlips');
+    await choose();
+    await screen.findByText(/Fill in the period and currency/);
+    await type('Currency', 'usd');
+    await screen.findByText('USD 1,400.35');
+    await press(/^Union, Earning/);
+    await press(/^Deduction, /);
+    await press('Publish 2 slips');
+    await press('Publish');
+    await screen.findByText('Slips published');
+
+    const [previewed, published] = server.calls(ROUTE).slice(-2).map(fieldsOf);
+    expect(published).toEqual(previewed);
+    expect(published).toMatchObject({ type: 'pay', period: toMonth(), currency: 'USD', deductions: '$C,$B' });
+  });
+
+  test('offers the choices that settle an error', async () => {
+    const unsettled = { ...PAYROLL, updated: 1, needsDecimalMark: true, ...errors('Row 2: Two ways.') };
+    server.on(ROUTE, (call) => {
+      const { decimalMark, replace } = fieldsOf(call);
+      return decimalMark === ',' && replace === 'true' ? { ...PAYROLL, updated: 1 } : unsettled;
+    });
+    await open('PublishSlips');
+    await type('Currency', 'USD');
+    await choose();
+    await press('Comma: 1.234,50', 'tab');
+    await act(async () => fireEvent(screen.getByLabelText('Replace slips that differ'), 'valueChange', true));
+    expect(await button('Publish 3 slips')).toBeEnabled();
+  });
+
+  test('leads to one employee’s slips', async () => {
+    const navigation = await open('PublishSlips');
+    await press(/^One employee’s slips/);
+    expect(navigation.getCurrentRoute().name).toBe('EmployeeSlips');
+  });
+});
+
+test('Export hours shares the chosen month as CSV', async () => {
+  server.on('GET /attendance/export', fileReply('rows', 'text/csv; charset=utf-8'));
+  await open('AttendanceExport');
+  await press('Previous month');
+  await press('Export CSV');
+  const month = shiftMonth(toMonth(), -1);
+  await waitFor(() => expect(handedOver.shared).toMatchObject([{ contents: 'rows', mimeType: 'text/csv' }]));
+  expect(server.calls('GET /attendance/export')[0].params).toEqual({
+    month,
+    decimalMark: '.',
+    keepZeros: true,
+  });
+});

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, Panel } from '../components/common';
+import { ImportPage } from '../components/Sheets/ImportPage';
+import { SheetPreview } from '../components/Sheets/SheetPreview';
+import { SheetSlot } from '../components/Sheets/SheetSlot';
+import { AmountLine } from '../components/Slips/SlipFigures';
+import { useStaffImport } from '../hooks/useStaffImport';
+
+export function StaffImport() {
+  const { t } = useTranslation();
+  const { sheet, templateButton, codesButton } = useStaffImport();
+  const { report, slot } = sheet;
+
+  return (
+    <ImportPage job="staff" sheet={sheet} onApply={sheet.apply}>
+      <Panel title={t('sheets.staff.panel')} icon="people-outline">
+        <AppText color="secondary">{t('sheets.staff.about')}</AppText>
+        <SheetSlot sheet={sheet} prompt={t('sheets.staff.choose')} />
+        {!report && (
+          <Button
+            variant="outline"
+            icon="download-outline"
+            title={t('sheets.staff.template')}
+            {...templateButton}
+          />
+        )}
+      </Panel>
+      {report && (
+        <SheetPreview
+          job="staff"
+          report={report}
+          figures={report.changes.map(({ column, count }) => (
+            <AmountLine key={column} label={column} amount={t('sheets.staff.changes', { count })} />
+          ))}
+          valueOf={({ action }) => t(`sheets.staff.counts.${action}`)}
+        />
+      )}
+      {!slot.file && (
+        <Panel title={t('sheets.codes.title')} icon="key-outline">
+          <AppText color="secondary">{t('sheets.codes.about')}</AppText>
+          <Button variant="outline" icon="print-outline" title={t('sheets.codes.print')} {...codesButton} />
+        </Panel>
+      )}
+    </ImportPage>
+  );
+}
