@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buffer } from 'node:stream/consumers';
+import { expectSuccess } from '../server/testing/apiClient.js';
 import { readPdf } from '../server/testing/readPdf.js';
 import { decide, sick, submit } from '../server/testing/requests.js';
 import { workbook } from '../server/testing/sheets.js';
@@ -79,7 +80,7 @@ test(
     assert.equal((await existing.get(`/slips/${slip.id}`)).body.net, 4850000.5);
     await phone.press('Back');
 
-    await decide(hr, await submit(existing, sick(2)), 'approved');
+    expectSuccess(await decide(hr, await submit(existing, sick(2)), 'approved'));
     await phone.press('Export hours');
     const { name, bytes } = await download(phone, 'Export CSV');
     await phone.shot('export');

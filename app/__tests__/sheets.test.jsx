@@ -42,7 +42,13 @@ const errors = (...messages) => ({
 
 const open = (name) => renderScreen(name, { employee: { role: 'hr_admin' } });
 const applied = (route) => server.calls(route).filter(({ params }) => !params.dryRun);
-const fieldsOf = ({ body }) => Object.fromEntries([...body.entries()].filter(([name]) => name !== 'file'));
+const fieldsOf = ({ body }) =>
+  Object.fromEntries(
+    body
+      .getParts()
+      .filter((part) => !part.uri)
+      .map((part) => [part.fieldName, part.string]),
+  );
 const button = (name) => screen.findByRole('button', { name });
 
 async function choose(file) {
@@ -156,7 +162,9 @@ describe('Publish slips', () => {
 
   test('leads to one employee’s slips', async () => {
     const navigation = await open('PublishSlips');
+    server.on('GET /employees', { items: [{ id: 'b', fullName: 'Budi Santoso' }], next: null });
     await press(/^One employee’s slips/);
+    await screen.findByText('Budi Santoso');
     expect(navigation.getCurrentRoute().name).toBe('EmployeeSlips');
   });
 });
