@@ -1,11 +1,16 @@
 // Yaw is in degrees, and positive toward the person's own left.
 const DIRECTIONS = { left: 1, right: -1 };
 const MAX_FRONT_YAW = 15;
+const MAX_FRONT_DRIFT = 14;
 const MIN_TURN = 17;
 const MIN_TURNED_YAW = 10;
 
 // A tilted print narrows far faster than a head that turns by as much, which keeps a ratio near 1.
 const MIN_WIDTH_RATIO = 0.95;
+const MIN_ENROLLED_WIDTH_RATIO = 0.93;
+
+// A bent print can be rocked from one side of straight to the other, so a turn that ends near straight is held to more.
+const SHALLOW_TURN = { yaw: 20, maxStartYaw: 10, minEnrolledWidthRatio: 0.96 };
 
 // Similarities of a prompted frame to the person in the first. They are lower than the face score's, as a
 // turn hides part of the face.
@@ -14,26 +19,43 @@ const SAME_PERSON = 0.906;
 const OTHER_PERSON = 0.88;
 
 const facesCamera = ({ yaw }) => Math.abs(yaw) <= MAX_FRONT_YAW;
-const widthWhenStraight = ({ breadth, yaw }) => breadth / Math.cos((yaw * Math.PI) / 180);
+
+/** How wide a measured face would be if it faced the camera. */
+export const straightWidth = ({ breadth, yaw }) => breadth / Math.cos((yaw * Math.PI) / 180);
+
+const isBackToFront = (front, face) => facesCamera(face) && Math.abs(face.yaw - front.yaw) <= MAX_FRONT_DRIFT;
 
 function isRealTurn(front, face, direction) {
   return (
     face.yaw * direction >= MIN_TURNED_YAW &&
     (face.yaw - front.yaw) * direction >= MIN_TURN &&
-    widthWhenStraight(face) / widthWhenStraight(front) >= MIN_WIDTH_RATIO
+    straightWidth(face) / straightWidth(front) >= MIN_WIDTH_RATIO
   );
 }
 
 /** Whether the measured `faces` show a real head doing each of `steps`, starting from `front`. */
 export function followsPrompts(front, steps, faces) {
   const answers = (step, face) =>
-    step === 'front' ? facesCamera(face) : isRealTurn(front, face, DIRECTIONS[step]);
+    step === 'front' ? isBackToFront(front, face) : isRealTurn(front, face, DIRECTIONS[step]);
   return (
     facesCamera(front) &&
     steps.some((step) => step !== 'front') &&
     faces.length === steps.length &&
     faces.every((face, index) => face.found && answers(steps[index], face))
   );
+}
+
+/**
+ * A print that is tilted from the first frame on does not narrow much further, but is narrower than the
+ * enrolled face. Another lens or distance can do a little of that too, so it is a doubt and not a failure.
+ */
+export function mayBeTiltedPrint(enrolledWidth, front, steps, faces) {
+  const turns = faces.filter((_, index) => steps[index] !== 'front');
+  return turns.some((face) => {
+    const ratio = straightWidth(face) / enrolledWidth;
+    if (Math.abs(face.yaw) >= SHALLOW_TURN.yaw) return ratio < MIN_ENROLLED_WIDTH_RATIO;
+    return ratio < SHALLOW_TURN.minEnrolledWidthRatio || Math.abs(front.yaw) > SHALLOW_TURN.maxStartYaw;
+  });
 }
 
 /** Whether the quick recogniser alone leaves no doubt about who is in a prompted frame. */

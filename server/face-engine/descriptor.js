@@ -38,13 +38,3 @@ export function blend(descriptors) {
     );
   return { quick: average('quick'), deep: average('deep') };
 }
-
-export const toBytes = ({ quick, deep }) => Buffer.from(Float32Array.of(...quick, ...deep).buffer);
-
-export function fromBytes(bytes) {
-  if (bytes.length !== (QUICK_LENGTH + DEEP_LENGTH) * Float32Array.BYTES_PER_ELEMENT) {
-    throw new Error('This face template was made by another model version and must be recomputed.');
-  }
-  const numbers = new Float32Array(new Uint8Array(bytes).buffer);
-  return { quick: numbers.subarray(0, QUICK_LENGTH), deep: numbers.subarray(QUICK_LENGTH) };
-}

@@ -1,7 +1,7 @@
 import { Piscina } from 'piscina';
 
 /** Change this with any change to weights, alignment or quantisation: stored templates are then recomputed. */
-export const MODEL_VERSION = 'dlib-faceres-int8-1';
+export const MODEL_VERSION = 'dlib-faceres-int8-2';
 
 /** Pictures in, measurements out. A model run blocks its thread, so the work is done in worker threads. */
 export async function startFaceEngine(threads) {

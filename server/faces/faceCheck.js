@@ -1,10 +1,11 @@
 import { availableParallelism } from 'node:os';
 import { enrolmentProblem, faceProblem, showOnePerson } from '../../rules/faceQuality.js';
-import { DOUBT_SCORE, LOOK_ALIKE_SIMILARITY, scoreFace } from '../../rules/faceScore.js';
-import { followsPrompts, isSurelySamePerson, personInFrame } from '../../rules/liveness.js';
-import { blend, fromBytes, similarity, toBytes } from '../face-engine/descriptor.js';
+import { DOUBT_SCORE, mayBeOnePerson, scoreFace } from '../../rules/faceScore.js';
+import { followsPrompts, isSurelySamePerson, mayBeTiltedPrint, personInFrame } from '../../rules/liveness.js';
+import { blend, similarity } from '../face-engine/descriptor.js';
 import { MODEL_VERSION, startFaceEngine } from '../face-engine/faceEngine.js';
 import { Gallery } from './gallery.js';
+import { readTemplate, writeTemplate } from './template.js';
 
 // About a second of work.
 const MAX_WAITING_PICTURES_PER_THREAD = 80;
@@ -24,8 +25,7 @@ export function createFaceCheck(engine) {
   function score(employeeId, enrolled, descriptor) {
     return scoreFace({
       similarity: similarity(descriptor, enrolled),
-      colleaguesToFace: gallery.compareWithSample(employeeId, descriptor),
-      colleaguesToTemplate: gallery.compareWithSample(employeeId, enrolled),
+      colleagues: gallery.compareWithSample(employeeId, descriptor),
       closestColleague: gallery.closestColleague(employeeId, descriptor).similarity,
     });
   }
@@ -53,27 +53,27 @@ export function createFaceCheck(engine) {
         similarity(descriptor, blend(descriptors.toSpliced(index, 1))),
       );
       if (!showOnePerson(agreements)) return { problem: 'not_same_person', photo: null };
-      return { template: toBytes(blend(descriptors)) };
+      return { template: writeTemplate(faces) };
     },
 
     /** The template of photos that HR has already approved, or null when none shows a face. */
     async recompute(photos) {
       const faces = (await Promise.all(photos.map(measureDeeply))).filter((face) => face.found);
-      return faces.length > 0 ? toBytes(blend(faces.map((face) => face.descriptor))) : null;
+      return faces.length > 0 ? writeTemplate(faces) : null;
     },
 
     setTemplate(employeeId, template) {
-      gallery.set(employeeId, template && fromBytes(template));
+      gallery.set(employeeId, template && readTemplate(template));
     },
 
     findLookAlike(employeeId, template) {
-      const closest = gallery.closestColleague(employeeId, fromBytes(template));
-      return closest.similarity >= LOOK_ALIKE_SIMILARITY ? closest.id : null;
+      const closest = gallery.closestColleague(employeeId, readTemplate(template));
+      return mayBeOnePerson(closest.similarity) ? closest.id : null;
     },
 
     /** `frames[i]` answers `steps[i]`. With no steps, liveness is unknown: null. */
     async judge({ employeeId, template, front, steps, frames }) {
-      const enrolled = fromBytes(template);
+      const enrolled = readTemplate(template);
       const [face, ...answers] = await Promise.all([
         measureDeeply(front),
         ...frames.map((frame) => engine.measure(frame)),
@@ -93,7 +93,7 @@ export function createFaceCheck(engine) {
       return {
         ...result,
         livenessPassed: !people.includes('other'),
-        turnedFaceInDoubt: people.includes('doubt'),
+        turnedFaceInDoubt: people.includes('doubt') || mayBeTiltedPrint(enrolled.width, face, steps, answers),
       };
     },
 
