@@ -18,7 +18,6 @@ function Editor({ type, draft }) {
   const footer = (
     <>
       <FormError summary />
-      <Summary type={type} measures={measures} balance={balance} />
       <Stack row wrap>
         <Button
           large
@@ -49,7 +48,9 @@ function Editor({ type, draft }) {
           <Notice tone="warning" message={t('requests.balance.unknown')} />
         )}
         {lostAttachment && <Notice tone="warning" message={t('requests.draft.attachmentLost')} />}
-        <PeriodPanel type={type} values={form.values} onStartDate={on.onStartDate} />
+        <PeriodPanel type={type} values={form.values} onStartDate={on.onStartDate}>
+          <Summary type={type} measures={measures} balance={balance} />
+        </PeriodPanel>
         <DetailsPanel type={type} days={measures.days} />
         {draft && (
           <Button

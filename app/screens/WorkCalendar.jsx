@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, GroupTitle, IconButton, PagedList, Panel, Row, Screen, Stack } from '../components/common';
+import { Button, IconButton, PagedList, Panel, Row, Screen, Stack } from '../components/common';
 import { HolidaySheet } from '../components/WorkCalendar/HolidaySheet';
 import { WeekSheet } from '../components/WorkCalendar/WeekSheet';
 import { refreshRequests } from '../hooks/useRequests';
@@ -14,40 +14,45 @@ export function WorkCalendar() {
   const close = () => setSheet(null);
   const workWeek = calendar.data?.workWeek;
 
+  const yearButtons = (
+    <Stack row gap="none">
+      <IconButton
+        icon="chevron-back"
+        label={t('requests.calendar.previous')}
+        onPress={() => setYear(year - 1)}
+      />
+      <IconButton
+        icon="chevron-forward"
+        label={t('requests.calendar.next')}
+        onPress={() => setYear(year + 1)}
+      />
+    </Stack>
+  );
+
   const header = (
-    <>
+    <Panel rows>
       {workWeek && (
-        <Panel rows>
-          <Row
-            icon="briefcase-outline"
-            title={t('requests.calendar.week')}
-            subtitle={workWeek.map((day) => t(`requests.calendar.shortWeekdays.${day}`)).join(', ')}
-            onPress={() => setSheet('week')}
-          />
-        </Panel>
+        <Row
+          icon="briefcase-outline"
+          title={t('requests.calendar.week')}
+          subtitle={workWeek.map((day) => t(`requests.calendar.shortWeekdays.${day}`)).join(', ')}
+          onPress={() => setSheet('week')}
+        />
       )}
-      <Stack row gap="xs">
-        <Stack grow aria-live="polite">
-          <GroupTitle>{t('requests.calendar.holidays', { year })}</GroupTitle>
-        </Stack>
-        <IconButton
-          icon="chevron-back"
-          label={t('requests.calendar.previous')}
-          onPress={() => setYear(year - 1)}
-        />
-        <IconButton
-          icon="chevron-forward"
-          label={t('requests.calendar.next')}
-          onPress={() => setYear(year + 1)}
-        />
-      </Stack>
-    </>
+      <Row
+        icon="calendar-outline"
+        title={t('requests.calendar.holidays', { year })}
+        right={yearButtons}
+        aria-live="polite"
+      />
+    </Panel>
   );
 
   const renderHoliday = (holiday) => (
     <Panel rows>
       <Row
         icon="flag-outline"
+        tone="accent"
         title={holiday.name}
         subtitle={formatLongDay(holiday.date)}
         right={

@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { overtimeEndDate } from '../../rules/overtime.js';
 import { measureRequest, overlaps } from '../../rules/requestChecks.js';
 import { requestForm } from '../../rules/requestForms.js';
@@ -11,9 +13,11 @@ import { readBalance } from './balance.js';
 import { readCalendar } from './calendar.js';
 import { STANDING, viewRequest } from './queries.js';
 
+const written = (date) => format(parseISO(date), 'd MMM yyyy');
+
 function describePeriod({ startDate, endDate, startTime, endTime }) {
-  if (startTime) return `${startDate}, ${startTime} to ${endTime}`;
-  return startDate === endDate ? startDate : `${startDate} to ${endDate}`;
+  if (startTime) return `${written(startDate)}, ${startTime} to ${endTime}`;
+  return startDate === endDate ? written(startDate) : `${written(startDate)} to ${written(endDate)}`;
 }
 
 async function assertNoOverlap(trx, employeeId, request) {

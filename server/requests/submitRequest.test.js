@@ -69,7 +69,7 @@ test('only a pending or approved request of the same type and person is in the w
   assert.deepEqual(await tryTo(report, leave(10, 12)), [409, 'overlap']);
   await decide(supervisor, standing, 'approved');
   const { body } = await report.post('/requests', leave(12, 16));
-  assert.equal(body.fields.startDate, 'This overlaps your approved leave request for 2027-03-12');
+  assert.equal(body.fields.startDate, 'This overlaps your approved leave request for 12 Mar 2027');
   await submit(report, leave(11));
   await submit(report, sick(12));
   await submit(supervisor, leave(12));

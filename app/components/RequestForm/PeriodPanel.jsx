@@ -3,7 +3,7 @@ import { isCalendarDate } from '../../../rules/calendarForms.js';
 import { endsNextDay } from '../../../rules/overtime.js';
 import { DateField, Panel, TimeField } from '../common';
 
-export function PeriodPanel({ type, values, onStartDate }) {
+export function PeriodPanel({ type, values, onStartDate, children }) {
   const { t } = useTranslation();
   const overnight = Boolean(values.endTime) && endsNextDay(values);
 
@@ -29,6 +29,7 @@ export function PeriodPanel({ type, values, onStartDate }) {
           />
         </>
       )}
+      {children}
     </Panel>
   );
 }

@@ -1,10 +1,4 @@
-import { File } from 'expo-file-system';
+import { discardPhoto } from './photo';
 
 /** Removes a picker's temporary copy, which may hold medical or pay details. */
-export function discardPicked({ uri }) {
-  try {
-    new File(uri).delete();
-  } catch {
-    // The system has purged its cache already.
-  }
-}
+export const discardPicked = ({ uri }) => discardPhoto(uri);
