@@ -3,7 +3,7 @@ import { notificationAsync } from 'expo-haptics';
 import { REASON_MESSAGES } from '../../rules/reasons.js';
 import { writeSiteCode } from '../../rules/siteCode.js';
 import { refreshKnownSites } from '../services/offline/knownSites';
-import { camera, files, location, network, press, renderScreen, reply, server } from './support';
+import { appState, camera, files, location, network, press, renderScreen, reply, server } from './support';
 
 const SITE = { id: '11111111-1111-4111-8111-111111111111', name: 'North Gate', qrVersion: 2, active: true };
 const OTHER_SITE_ID = '22222222-2222-4222-8222-222222222222';
@@ -235,6 +235,19 @@ describe('the position', () => {
     expect(server.calls('POST /attendance').map(({ body }) => body)).toMatchObject([
       { lat: -6.21, accuracyM: 9 },
     ]);
+  });
+
+  test.each([
+    ['going back', (navigation) => navigation.goBack()],
+    ['leaving the app', () => appState.moveTo('background')],
+  ])('%s while Submit waits sends the punch, and does not lose it', async (_, leave) => {
+    location.fix = null;
+    const navigation = await reachConfirmation();
+    await press('Submit');
+    await act(async () => leave(navigation));
+    await wait(100);
+    await wait(100);
+    expect(server.calls('POST /attendance').map(({ body }) => body)).toMatchObject([NOWHERE]);
   });
 
   test('the selfie’s place is kept, however far the person goes before Submit', async () => {

@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { REASON_MESSAGES } from '../../rules/reasons.js';
 import { discardPhoto } from '../services/device/photo';
 import { wallClockAt } from '../services/offline/wallClock';
 import { useCamera } from './useCamera';
+import { useInForeground } from './useInForeground';
 import { useKnownSites } from './useKnownSites';
 import { usePunch } from './usePunch';
 import { useSelfiePosition } from './useSelfiePosition';
@@ -27,7 +28,7 @@ export function useOperationalClock(askedKind) {
   useKnownSites();
 
   const [progress, setProgress] = useState({});
-  const { scan, selfie = null, submitted } = progress;
+  const { scan, selfie = null, submitted, hurried } = progress;
   const step = stepOf(progress, punch);
   const kind = askedKind ?? today.nextKind ?? 'in';
 
@@ -41,12 +42,15 @@ export function useOperationalClock(askedKind) {
     const site = { siteId, qrVersion, qrPayload, scanned, lens: selfie.lens };
     punch.submit({ kind, position: place.position, photoUri: selfie.uri, moment: selfie.moment, site });
   });
-  const fixMayCome = !place.position && place.status === 'waiting';
+  const fixMayCome = useInForeground() && !hurried && !place.position && place.status === 'waiting';
+  const aboutToSend = Boolean(submitted) && step === 'confirm';
   useEffect(() => {
-    if (!submitted || step !== 'confirm') return undefined;
+    if (!aboutToSend) return undefined;
     const timer = setTimeout(() => send(), fixMayCome ? LAST_CALL_MS : 0);
     return () => clearTimeout(timer);
-  }, [submitted, step, fixMayCome]);
+  }, [aboutToSend, fixMayCome]);
+  // Going back now would lose a punch that the person has submitted, so it only ends the wait.
+  usePreventRemove(aboutToSend, () => setProgress({ ...progress, hurried: true }));
 
   // Once submitted, the picture is the queue's to move.
   const discardUnsent = useEffectEvent(() => selfie && step !== 'result' && discardPhoto(selfie.uri));

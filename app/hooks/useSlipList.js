@@ -7,7 +7,7 @@ import { usePagedQuery } from './usePagedQuery';
 export function useSlipList(employeeId) {
   useNoScreenshots();
   const [type, setType] = useState('pay');
-  // The list holds periods and no amounts, and is forgotten as soon as it is off screen.
+  // The list holds periods and no amounts, and is not kept once its screen is gone.
   const query = usePagedQuery(
     ['slips', 'list', employeeId, type],
     (cursor) => fetchSlips({ type, employeeId, cursor }),

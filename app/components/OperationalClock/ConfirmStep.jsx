@@ -47,7 +47,7 @@ export function ConfirmStep({ clock }) {
     <>
       <TitleBar
         title={t(`sites.confirm.title.${clock.kind}`)}
-        onBack={submitted ? undefined : clock.retake}
+        onBack={submitted ? clock.leave : clock.retake}
       />
       <Screen footer={footer}>
         <StepDots count={3} done={2} />

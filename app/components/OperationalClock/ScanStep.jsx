@@ -3,7 +3,7 @@ import { useSiteScanner } from '../../hooks/useSiteScanner';
 import { CameraStage } from '../Camera/CameraStage';
 import { PromptWords } from '../Camera/PromptWords';
 import { StepDots } from '../Camera/StepDots';
-import { Notice } from '../common';
+import { Notice, Stack } from '../common';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
 
@@ -25,8 +25,14 @@ export function ScanStep({ clock }) {
       onBarcodeScanned={onSighting}
     >
       <StepDots count={3} done={0} />
-      <PromptWords title={t('sites.scan.heading')} advice={t('sites.scan.advice')} />
-      {problem ? <Notice tone="error" message={problem} /> : null}
+      {/* One height for both, so that the square does not move while the person is aiming. */}
+      <Stack style={{ minHeight: 68, justifyContent: 'center' }}>
+        {problem ? (
+          <Notice tone="error" title={problem} />
+        ) : (
+          <PromptWords title={t('sites.scan.heading')} advice={t('sites.scan.advice')} />
+        )}
+      </Stack>
     </CameraStage>
   );
 }
