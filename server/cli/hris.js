@@ -10,6 +10,10 @@ const COMMANDS = {
     does: 'Serve the API and the web app over TLS',
     load: async () => (await import('./serve.js')).serve,
   },
+  demo: {
+    does: 'Serve a sample company, in a data folder of its own',
+    load: async () => (await import('./demo.js')).demo,
+  },
   admin: {
     takes: 'EMAIL',
     does: 'Create or recover an HR administrator, and print a one-time code',

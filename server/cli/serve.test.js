@@ -9,14 +9,13 @@ import { openDataFolder } from '../host/dataFolder.js';
 import { readSettings } from '../host/settings.js';
 import { mailboxFor } from '../testing/mailbox.js';
 import {
-  createInstallation,
+  installationFor,
   runHris,
   serverFor,
   setUpCompany,
+  signInAsAdministrator,
   signInWithCode,
 } from '../testing/serverProcess.js';
-
-const lastLine = ({ stdout }) => stdout.trim().split('\n').at(-1);
 
 test('a first start gives a private data folder, TLS and an administrator, who is welcomed only until they sign in', async (t) => {
   const { env, server, start } = await serverFor(t);
@@ -41,17 +40,28 @@ test('hris admin creates and recovers an administrator beside a running server',
   const leaver = await hire();
   await hr.patch(`/employees/${leaver.id}`, { active: false });
   for (const email of ['new@company.example', leaver.email]) {
-    const { role, active } = await signInWithCode(
-      server,
-      email,
-      lastLine(await runHris(env, 'admin', email)),
-    );
+    const { role, active } = await signInAsAdministrator(server, env, email);
     assert.deepEqual([role, active], ['hr_admin', true]);
   }
   await assert.rejects(runHris(env, 'admin', 'not an address'), {
     code: 1,
     stderr: 'Enter a valid email address\n',
   });
+});
+
+test('the demo is a company of its own, which a restart keeps', async (t) => {
+  const { env, server, start } = await serverFor(t);
+  await (await start({}, { command: 'demo' })).stop();
+  const demo = await start({}, { command: 'demo' });
+  const login = { email: 'budi@demo.example', password: /password (\S+)/.exec(demo.output())[1] };
+  const { accessToken } = (await demo.clientFor().post('/auth/login', login)).body;
+  const { items } = (await demo.clientFor(accessToken).get('/team/pending')).body;
+  assert.deepEqual(
+    items.map(({ employeeName, days }) => [employeeName, days]),
+    [['Sari Wulandari', 2]],
+  );
+  assert.ok(demo.output().includes(`${env.HRIS_DATA_DIR}-demo`));
+  assert.equal((await server.clientFor().post('/auth/login', login)).status, 403);
 });
 
 test('codes go out through the configured mail server', async (t) => {
@@ -86,8 +96,7 @@ test('SIGTERM finishes the request in flight, then ends cleanly', async (t) => {
 });
 
 test('a database from a newer release is refused', async (t) => {
-  const { env, remove } = await createInstallation();
-  t.after(remove);
+  const { env } = await installationFor(t);
   const { db } = await openDataFolder(readSettings(env));
   await db
     .insertInto('kysely_migration')
