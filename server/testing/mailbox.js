@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 
-/** A local SMTP server for the test `t`: its `url`, and the `mails` that it took, each `{to, text}`. */
-export async function mailboxFor(t) {
+/** A local SMTP server: its `url`, and the `mails` that it took, each `{to, text}`. */
+export async function openMailbox() {
   const mails = [];
   const smtp = new SMTPServer({
     authOptional: true,
@@ -15,6 +15,11 @@ export async function mailboxFor(t) {
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   const stop = () => new Promise((resolve) => smtp.close(resolve));
-  t.after(stop);
   return { url: `smtp://127.0.0.1:${smtp.server.address().port}`, mails, stop };
+}
+
+export async function mailboxFor(t) {
+  const mailbox = await openMailbox();
+  t.after(mailbox.stop);
+  return mailbox;
 }

@@ -6,10 +6,18 @@ import { csv } from './sheets.js';
 export const PASSWORD = 'kopi susu pagi';
 const reason = 'Checked with the supervisor';
 
-let serial = 0;
-const next = () => (serial += 1);
+/** Samples never repeat a number, date or period, which the server would refuse. */
+function sequence(valueAt) {
+  let count = 0;
+  return () => valueAt((count += 1));
+}
+const next = sequence((count) => count);
+const pastDate = sequence((count) => shiftDate('2020-01-01', -count));
+const comingMonday = sequence((count) => shiftDate('2028-01-03', 7 * count));
+const comingSunday = sequence((count) => shiftDate('2028-01-02', 7 * count));
+const newPeriod = sequence((count) => shiftDate('2028-01-01', 31 * count).slice(0, 7));
+
 const made = async (reply) => expectSuccess(await reply);
-const pastMonday = () => shiftDate('2020-01-06', -7 * (next() % 1000));
 
 const newEmployee = (number = next()) => ({
   employeeNo: `N${number}`,
@@ -17,8 +25,6 @@ const newEmployee = (number = next()) => ({
   email: `newcomer${number}@company.example`,
   workMode: 'operational',
 });
-const newPeriod = (number = next()) =>
-  `${2000 + (Math.floor(number / 12) % 100)}-${String((number % 12) + 1).padStart(2, '0')}`;
 const newSlip = ({ owner }) => ({
   employeeId: owner.id,
   type: 'pay',
@@ -26,16 +32,16 @@ const newSlip = ({ owner }) => ({
   currency: 'USD',
   lines: [{ label: 'Salary', amount: 1200.1, kind: 'earning' }],
 });
-const newLeave = (date = shiftDate('2028-01-03', 7 * (next() % 3000))) => ({
+const newLeave = (date = comingMonday()) => ({
   type: 'leave',
   startDate: date,
   endDate: date,
 });
-const newHoliday = () => ({ date: shiftDate('2028-01-02', 7 * (next() % 3000)), name: 'Founding day' });
+const newHoliday = () => ({ date: comingSunday(), name: 'Founding day' });
 const newEntry = ({ owner }) => ({
   employeeId: owner.id,
   kind: 'in',
-  date: pastMonday(),
+  date: pastDate(),
   time: '08:00',
   reason,
 });

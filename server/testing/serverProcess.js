@@ -13,9 +13,9 @@ import { createTestDatabase } from './testDatabase.js';
 const HRIS = [process.execPath, fileURLToPath(new URL('../cli/hris.js', import.meta.url))];
 
 /** Settings for a new, empty installation: `{env, remove}`. */
-export async function createInstallation(settings) {
+export async function createInstallation(settings, postgresUrl) {
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'hris-test-'));
-  const database = await createTestDatabase();
+  const database = await createTestDatabase(postgresUrl);
   return {
     folder,
     env: {
@@ -79,31 +79,42 @@ export async function signInWithCode(server, email, code) {
   return { ...session.employee, ...session, ...server.clientFor(session.accessToken) };
 }
 
+/** Signs in as an administrator made by `hris admin`. */
+export async function signInAsAdministrator(server, env, email = 'hr@company.example') {
+  const { stdout } = await runHris(env, 'admin', email);
+  return signInWithCode(server, email, stdout.trim().split('\n').at(-1));
+}
+
+/** Signs an employee in with a code from `hr`. */
+export async function signInEmployee(server, hr, { id, email }) {
+  return signInWithCode(server, email, expectSuccess(await hr.post(`/employees/${id}/sign-in-code`)).code);
+}
+
 /** Signs in as a new server's first administrator and sets up an office: `{hr, office, hire, enrol}`. */
 export async function setUpCompany(server) {
   const [, email, code] = /Email: (\S+)\s+Code:\s+(\S+)/.exec(server.output());
   const hr = await signInWithCode(server, email, code);
-  const signIn = async (employee) =>
-    signInWithCode(
-      server,
-      employee.email,
-      expectSuccess(await hr.post(`/employees/${employee.id}/sign-in-code`)).code,
-    );
+  const signIn = (employee) => signInEmployee(server, hr, employee);
   return { hr, ...(await openOffice(hr, signIn)) };
 }
 
-/** A running server on a new installation, both of which last as long as the test `t`. */
-export async function serverFor(t, settings) {
+/** A new installation that lasts, with the servers started on it, as long as the test `t`. */
+export async function installationFor(t, settings) {
   const installation = await createInstallation(settings);
   const servers = [];
   t.after(async () => {
     await Promise.all(servers.map((server) => server.stop('SIGKILL')));
     await installation.remove();
   });
-  /** Another server, on the same installation unless `changed` settings say otherwise. */
+  /** A server, on this installation unless `changed` settings say otherwise. */
   async function start(changed, options) {
     servers.push(await startHris({ ...installation.env, ...changed }, options));
     return servers.at(-1);
   }
-  return { ...installation, start, server: await start() };
+  return { ...installation, start };
+}
+
+export async function serverFor(t, settings) {
+  const installation = await installationFor(t, settings);
+  return { ...installation, server: await installation.start() };
 }
