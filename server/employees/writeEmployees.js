@@ -1,6 +1,6 @@
 import { differences, recordAudit } from '../audit/audit.js';
 import { activeAdministrators, assertNotOwnCase, isHr } from '../auth/access.js';
-import { insertAll } from '../db/batches.js';
+import { batches, insertAll } from '../db/batches.js';
 import { iso, toFlag } from '../db/values.js';
 import { noteGalleryChanges } from '../faces/gallerySync.js';
 import { conflict, forbidden } from '../http/refusal.js';
@@ -35,6 +35,29 @@ async function updateOne(trx, before, changed) {
 }
 
 /**
+ * A supervisor who is new too is linked afterwards. While a reference dangles, SQLite searches every table
+ * that points at employees, attendance included, for each row that it inserts.
+ */
+async function insertNew(trx, added, now) {
+  const reportsOf = new Map(added.map(({ id }) => [id, []]));
+  for (const { id, values } of added) reportsOf.get(values.supervisorId)?.push(id);
+  const rows = added.map(({ id, values }) => ({
+    ...values,
+    id,
+    supervisorId: reportsOf.has(values.supervisorId) ? null : values.supervisorId,
+    active: toFlag(values.active),
+    searchText: searchTextOf(values),
+    createdAt: iso(now),
+  }));
+  await insertAll(trx, 'employees', rows);
+  for (const [supervisorId, reports] of reportsOf) {
+    for (const ids of batches(reports)) {
+      await trx.updateTable('employees').set({ supervisorId }).where('id', 'in', ids).execute();
+    }
+  }
+}
+
+/**
  * The one way employee records are written, one or thousands, in a transaction that holds the company lock.
  * Each entry is `{id, before, values}`: the presented record or null for a new one, and checked form values.
  * Only the fields that differ are written, and each change is audited.
@@ -46,18 +69,11 @@ export async function writeEmployees(trx, change, entries) {
     .map(({ before, values }) => ({ before, difference: differences(before, values) }))
     .filter(({ difference }) => difference);
 
+  await insertNew(trx, added, change.now);
   for (const { before, difference } of edited) {
     await assertMayChange(trx, change.actor, before, difference.after);
     await updateOne(trx, before, difference.after);
   }
-  const rows = added.map(({ id, values }) => ({
-    ...values,
-    id,
-    active: toFlag(values.active),
-    searchText: searchTextOf(values),
-    createdAt: iso(change.now),
-  }));
-  await insertAll(trx, 'employees', rows);
 
   if (edited.some(({ before }) => isHr(before)) && (await activeAdministrators(trx)).length === 0) {
     throw lastAdministrator();

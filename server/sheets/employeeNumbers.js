@@ -1,6 +1,5 @@
-import { quoted, textOf } from './reader/cells.js';
+import { quoted, SCIENTIFIC, textOf } from './reader/cells.js';
 
-const SCIENTIFIC = /^\d[.,]?\d*e\+\d+$/i;
 // Spreadsheets keep 15 digits of a number.
 const LARGEST_EXACT = 1e15;
 

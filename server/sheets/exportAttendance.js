@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { getDaysInMonth, parseISO } from 'date-fns';
 import { shiftDate } from '../../rules/localTime.js';
 import { listWorkingDays } from '../../rules/workingDays.js';
@@ -6,6 +5,7 @@ import { describeDay } from '../attendance/history.js';
 import { readPage } from '../db/paging.js';
 import { readCalendar } from '../requests/calendar.js';
 import { BOM, csvFields, LINE_END } from './csvFile.js';
+import { createPacer } from './pacing.js';
 
 const HEADINGS = [
   'Employee No',
@@ -23,7 +23,7 @@ const HEADINGS = [
   'Sick Days',
   'Overtime Hours',
 ];
-const EMPLOYEES_AT_A_TIME = 200;
+const EMPLOYEES_AT_A_TIME = 25;
 
 // What Excel would shorten or turn into a number or date: 00417, 12E3, 3-14, or more than 11 digits.
 const ALTERED_BY_EXCEL = /^(0\d+|\d{12,}|\d+([-/.eE]\d+)+)$/;
@@ -107,7 +107,7 @@ function employeeLines({ employeeNo, fullName, department }, punches, requests, 
     .join('');
 }
 
-/** A month's CSV, in pieces of a few hundred employees so that neither memory nor other requests suffer. */
+/** A month's CSV, a few employees at a time, so that neither memory nor other requests suffer. */
 export async function* exportAttendance({ db, clock }, { month, decimalMark = '.', keepZeros }) {
   const first = `${month}-01`;
   const dates = Array.from({ length: getDaysInMonth(parseISO(first)) }, (_, day) => shiftDate(first, day));
@@ -124,6 +124,7 @@ export async function* exportAttendance({ db, clock }, { month, decimalMark = '.
   yield BOM + csvFields(HEADINGS, settings.delimiter) + LINE_END;
 
   const employees = db.selectFrom('employees').select(['id', 'employeeNo', 'fullName', 'department']);
+  const pace = createPacer();
   let cursor;
   do {
     const { items, next } = await readPage(
@@ -137,7 +138,7 @@ export async function* exportAttendance({ db, clock }, { month, decimalMark = '.
     yield items
       .map((one) => employeeLines(one, punches.get(one.id) ?? [], requests.get(one.id) ?? [], settings))
       .join('');
-    await letOthersRun();
+    await pace();
     cursor = next;
   } while (cursor);
 }

@@ -1,6 +1,6 @@
 import { amountProblem, decimalsOf, toMajor, toMinor } from '../../../rules/money.js';
 import { possibleValues, readWrittenNumber } from '../../../rules/writtenNumber.js';
-import { quoted, textOf } from '../reader/cells.js';
+import { quoted, SCIENTIFIC, textOf } from '../reader/cells.js';
 
 // Accounting formats show zero as a dash, with or without the currency's sign.
 const NOTHING = /^([^\d\s]{0,3} ?[-–—] ?[^\d\s\p{L}]?)?$/u;
@@ -56,6 +56,10 @@ export function amountReader({ currency, chosenMark, provenMark }) {
   }
 
   function fromText(text) {
+    if (SCIENTIFIC.test(text))
+      return {
+        problem: `${quoted(text)} may have lost digits. Format the column as a number and save again`,
+      };
     const written = readWrittenNumber(text);
     if (!written) return { problem: `${quoted(text)} is not an amount. Mend it, or ignore this column` };
     if (written.unit && !units.has(written.unit.toLowerCase().replace(/\.$/, ''))) {

@@ -6,7 +6,7 @@ import { markWithdrawn, storedLines, writeSlips } from '../../slips/publishing.j
 import { selectCurrentSlips } from '../../slips/queries.js';
 import { indexByNumber, onceOnly } from '../employeeNumbers.js';
 import { countActions, SAMPLE_ROWS, startFindings } from '../findings.js';
-import { mapInSlices } from '../inSlices.js';
+import { mapInSlices } from '../pacing.js';
 import { quoted, textOf } from '../reader/cells.js';
 import { runImport } from '../runImport.js';
 import { readRows } from './readRows.js';
@@ -89,7 +89,7 @@ export async function importSlips(parts, actor, upload) {
   const { currency } = period;
   const findings = startFindings(table);
   const columns = await assignRoles(table, fields, findings);
-  const sheet = await readRows(table, columns, { currency, decimalMark: fields.decimalMark }, findings);
+  const sheet = await readRows(table, columns, { ...period, decimalMark: fields.decimalMark }, findings);
   // Done here, so that the database is held only for the writing.
   sheet.rows = await mapInSlices(sheet.rows, (row) => ({
     ...row,

@@ -124,14 +124,15 @@ test('1.234 is settled by the sheet, the currency or HR, and never by a guess', 
 test('what is not an amount, or not an employee, is an error in its cell', async () => {
   await assertError(pay('$100'), {}, 'B2', /not an amount in IDR/);
   await assertError(pay('5 jt'), {}, 'B2', /not an amount/);
-  await assertError(pay('4.75E+06'), {}, 'B2', /not an amount/);
+  await assertError(pay('4.75E+06'), {}, 'B2', /may have lost digits/);
   await assertError('Employee No,Pay\n00417,4,750,000', {}, 'C2', /no heading/);
   await assertError('Employee No,Pay,Bonus\n00417,1,#REF!', {}, 'C2', /not an amount/);
   await assertError('Employee No,Pay\n417,1', {}, 'A2', /“00417” \(Ana Lestari\) only in leading zeros/);
   await assertError('Employee No,Pay\n999,1', {}, 'A2', /No employee has the number “999”/);
   await assertError('Employee No,Pay\n00417,1\n00417,1', {}, 'A3', /in row 2 too/);
   await assertError('Employee No,Pay,PAY\n00417,1,5', {}, 'C1', /Column B has this heading too/);
-  await assertError('Employee No,Pay,Currency\n00417,1,USD', {}, 'C2', /in USD/);
+  await assertError('Employee No,Pay,Currency\n00417,1,USD', {}, 'C2', /for USD/);
+  await assertError('Employee No,Pay,Period\n00417,1,2029-12', {}, 'C2', /for 2029-12/);
   await assertError('Employee No,Pay\n00417,1\n,1', {}, 'A3', /If this row is a total/);
 });
 
@@ -184,6 +185,17 @@ test('a payroll sheet as it is: columns that are not pay are not paid', async ()
   );
 });
 
+test('a rate or a count is ignored, and an amount that names its rate is not', async () => {
+  const reply = await preview(
+    'Employee No,Leave pay (14 days),BPJS 2%,Tax %,overtimeHours,Daily rate\n00417,100,2,5,7,9',
+  );
+  assert.deepEqual(Object.values(rolesOf(reply)), ['earning', 'deduction', 'ignore', 'ignore', 'ignore']);
+  assert.match(
+    reply.body.warnings[0].message,
+    /no Net column.*Not on the slips: “Tax %”, “overtimeHours”, “Daily rate”/,
+  );
+});
+
 test('an unknown column that looks like an account or a sum waits for HR’s mark', async () => {
   const account = 'Employee No,Pay,BCA\n00417,100,5270123456';
   await assertError(account, {}, 'C1', /account or reference number/);
@@ -202,7 +214,7 @@ test('HR’s marks outrank the headings, and must name real columns', async () =
   assert.equal((await preview(file, { period: '2027' })).body.fields.period, 'Give the month, like 2027-03');
 });
 
-test('a workbook’s numbers are taken by value, and formulas rounded as they show', async () => {
+test('a workbook’s numbers are taken by value, and formulas rounded to the cent', async () => {
   const book = (...cells) =>
     workbook({
       Pay: [

@@ -1,6 +1,6 @@
 import { addUp, formatAmount, toMajor } from '../../../rules/money.js';
 import { employeeNoReader } from '../employeeNumbers.js';
-import { mapInSlices } from '../inSlices.js';
+import { mapInSlices } from '../pacing.js';
 import { isBlank, quoted, textOf } from '../reader/cells.js';
 import { amountReader, markProvenBy } from './amounts.js';
 import { isLine, NAME } from './roles.js';
@@ -21,6 +21,30 @@ function lineOf(column, minor) {
   const reversed = minor < 0 && !(column.role === 'deduction' && column.negative);
   const kind = reversed ? OPPOSITE[column.role] : column.role;
   return { label: column.name, kind, minor: Math.abs(minor), column, reversed };
+}
+
+const STATED = { currency: /^[A-Z]{3}$/, period: /^\d{4}-\d\d$/ };
+
+/** A sheet that names its own currency or month must name the one being published. */
+function checkStated({ number, cells }, columns, chosen, findings) {
+  for (const column of columns.filter(({ key, marked }) => Object.hasOwn(STATED, key) && !marked)) {
+    const [stated, wanted] = [textOf(cells[column.index]).toUpperCase(), chosen[column.key]];
+    if (STATED[column.key].test(stated) && !stated.startsWith(wanted)) {
+      findings.error(number, column, `This row is for ${stated}, and the slips are for ${wanted}`);
+    }
+  }
+}
+
+function warnOfNoNet(columns, { headingRow }, findings) {
+  const ignored = columns
+    .filter(({ role, marked }) => role === 'ignore' && !marked)
+    .map(({ name }) => quoted(name));
+  const leftOut = ignored.length ? `. Not on the slips: ${ignored.join(', ')}` : '';
+  findings.warn(
+    headingRow,
+    null,
+    `There is no Net column to check against, so compare the totals with payroll’s own${leftOut}`,
+  );
 }
 
 /** With no Net to check against, a sum under a heading that we do not know would be paid twice. */
@@ -44,11 +68,10 @@ function checkForSums(rows, columns, { headingRow }, findings) {
 }
 
 /** `{rows, needsDecimalMark}`. A row is `{number, employeeNo, name, lines}`, and has no lines when a cell is bad. */
-export async function readRows(table, columns, { currency, decimalMark }, findings) {
+export async function readRows(table, columns, { period, currency, decimalMark }, findings) {
   const lineColumns = columns.filter(isLine);
   const net = columns.find(({ role }) => role === 'net');
   const name = columns.find(({ key }) => NAME.test(key));
-  const currencyColumn = columns.find(({ key, marked }) => key === 'currency' && !marked);
   const provenMark = await findProvenMark(table.rows, net ? [...lineColumns, net] : lineColumns);
   const readAmount = amountReader({ currency, chosenMark: decimalMark, provenMark });
   const shown = (minor) => formatAmount(toMajor(minor, currency), currency);
@@ -93,14 +116,7 @@ export async function readRows(table, columns, { currency, decimalMark }, findin
         );
     }
     if (addUp(lines).net < 0) findings.warn(row.number, null, 'Deductions exceed earnings');
-    const stated = currencyColumn && textOf(row.cells[currencyColumn.index]).toUpperCase();
-    if (/^[A-Z]{3}$/.test(stated) && stated !== currency) {
-      findings.error(
-        row.number,
-        currencyColumn,
-        `This row is in ${stated}, and the slips are in ${currency}`,
-      );
-    }
+    checkStated(row, columns, { period, currency }, findings);
   }
 
   function linesOf(row) {
@@ -133,11 +149,7 @@ export async function readRows(table, columns, { currency, decimalMark }, findin
       table,
       findings,
     );
-    findings.warn(
-      table.headingRow,
-      null,
-      'There is no Net column to check against, so compare the totals with payroll’s own',
-    );
+    warnOfNoNet(columns, table, findings);
   }
   return {
     rows: rows.filter(({ employeeNo }) => employeeNo),

@@ -1,10 +1,10 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { MOST_LINES } from '../../../rules/money.js';
 import { COLUMN_MARKS } from '../../../rules/sheetFile.js';
 import { LONGEST_LABEL } from '../../../rules/slipForm.js';
 import { readWrittenNumber } from '../../../rules/writtenNumber.js';
 import { refusedField } from '../../http/refusal.js';
 import { checkDistinct } from '../findings.js';
+import { mapInSlices } from '../pacing.js';
 import { keyOf, quoted, textOf } from '../reader/cells.js';
 import { holdsNothing } from './amounts.js';
 
@@ -19,8 +19,9 @@ export const NAME = whole('(full|employee|staff)?name nama(lengkap|karyawan)?');
 const DESCRIPTIVE =
   whole(`(no|nr|number|row|index)? id nik nip npwp ktp iban bank (no)?rek(ening)? account acct email phone mobile
   department dept position jabatan grade level age status location period month year currency notes? remarks? harikerja`);
+// A figure in the heading, as in "Pension 2%" or "Leave pay (14 days)", describes an amount.
 const NOT_MONEY =
-  /(\b(no|number|id|code|account|acct|date|days|hours|hrs|rate|ytd)\W*$|^(no\b|nomor|days|hours|ytd)\b|%)/i;
+  /^(no|nomor|days|hours|ytd)\b|^\D*(%|\b(no|number|id|code|account|acct|date|days|hours|hrs|rate|ytd))\W*$/i;
 const SUM_OF = {
   earning: whole(
     '(sub|grand)?total jumlah (total)?gross(pay|salary|total)? total(earnings?|income|pay|pendapatan) (gaji)?bruto',
@@ -123,14 +124,13 @@ function checkRoles(columns, table, findings) {
  * `negative` says that a column writes all its amounts with a minus or in brackets.
  */
 export async function assignRoles(table, fields, findings) {
-  const columns = [];
-  for (const column of table.columns.filter(({ index }) => index !== table.employeeNoIndex)) {
+  const others = table.columns.filter(({ index }) => index !== table.employeeNoIndex);
+  const columns = await mapInSlices(others, (column) => {
     const filled = table.rows.map(({ cells }) => cells[column.index]).filter((cell) => !holdsNothing(cell));
     const negative = !filled.some((cell) => valueOf(cell) > 0) && filled.some((cell) => valueOf(cell) < 0);
     const role = proposeRole({ ...column, filled, negative }, fields.deductions == null);
-    columns.push({ ...column, role, negative });
-    await letOthersRun();
-  }
+    return { ...column, role, negative };
+  });
   applyMarks(columns, fields);
   ignoreSums(columns);
   checkRoles(columns, table, findings);

@@ -5,6 +5,9 @@ export const textOf = (cell = '') => (typeof cell === 'string' ? cell : cell.tex
 
 export const isBlank = (cell) => textOf(cell) === '';
 
+/** How a spreadsheet shortens a long number, and then saves it: 4.75E+06. */
+export const SCIENTIFIC = /^\d([.,]\d+)?e\+\d+$/i;
+
 /** Text without the invisible characters, odd spaces and formula guards that spreadsheets add. */
 export const tidy = (text) =>
   text

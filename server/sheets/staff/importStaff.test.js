@@ -93,7 +93,7 @@ test('other spellings of the same sheet change nothing', async (t) => {
 test('an absent column and an empty cell leave their field alone', async (t) => {
   const { hr, hire } = await companyFor(t);
   await hire({ employeeNo: 'E1', phone: '0811', role: 'supervisor', department: 'Sales' });
-  const reply = await sendStaff(hr, 'Employee No,Phone,Role,Active,Department,Shoe size\ne1,,,,Finance,42');
+  const reply = await sendStaff(hr, 'Employee No,Phone,Role,Active,Department,Shoe size\ne1,-,,,Finance,42');
   assert.deepEqual(reply.body.changes, [{ column: 'Department', count: 1 }]);
   assert.match(reply.body.warnings[0].message, /“Shoe size”.*left out/);
   const { phone, role, active, department, leaveBalanceDays } = await find(hr, 'E1');

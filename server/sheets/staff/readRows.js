@@ -2,7 +2,7 @@ import { ValidationError } from 'yup';
 import { employeeForm } from '../../../rules/employeeForm.js';
 import { possibleValues, readWrittenNumber } from '../../../rules/writtenNumber.js';
 import { damagedCode, employeeNoReader } from '../employeeNumbers.js';
-import { mapInSlices } from '../inSlices.js';
+import { mapInSlices } from '../pacing.js';
 import { isBlank, keyOf, quoted, textOf } from '../reader/cells.js';
 
 // What text looks like after it has been through the wrong encoding.
@@ -85,7 +85,7 @@ export async function readRows(table, columns, findings) {
     const [given, refused] = [{}, []];
     for (const column of Object.values(columns)) {
       const cell = row.cells[column.index];
-      if (isBlank(cell)) continue;
+      if (isBlank(cell) || cell === '-') continue;
       const { value, problem } = readField(column.field, cell);
       if (problem) {
         findings.error(row.number, column, problem);

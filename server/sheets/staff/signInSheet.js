@@ -1,8 +1,8 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { issueCodes } from '../../auth/signInCodes.js';
 import { batches } from '../../db/batches.js';
 import { conflict } from '../../http/refusal.js';
 import { INK, MUTED, printableWidth, renderPdf, RULE } from '../../pdf/renderPdf.js';
+import { createPacer } from '../pacing.js';
 
 const STRIP_HEIGHT = 80;
 const STRIPS_A_PAGE = 9;
@@ -47,19 +47,18 @@ export async function printSignInCodes(parts, actor) {
   if (!employees.length)
     throw conflict('nobody_waiting', 'Everyone has signed in already, so there are no codes to print.');
 
+  const pace = createPacer();
   const codes = [];
   for (const batch of batches(employees)) {
     codes.push(...(await issueCodes(parts, actor, batch)));
-    await letOthersRun();
+    await pace();
   }
   return renderPdf('Sign-in codes', async (doc) => {
     for (const [position, employee] of employees.entries()) {
       const place = position % STRIPS_A_PAGE;
-      if (position && !place) {
-        doc.addPage();
-        await letOthersRun();
-      }
+      if (position && !place) doc.addPage();
       drawStrip(doc, doc.page.margins.top + place * STRIP_HEIGHT, employee, codes[position]);
+      await pace();
     }
   });
 }
