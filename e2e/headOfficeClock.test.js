@@ -136,7 +136,7 @@ test('where the person is, and what they have allowed', { skip: skipWithoutBrows
 
   await t.test('a position that never comes ends in a message and Retry', async () => {
     const phone = await atTheMap({
-      initScript() {
+      initScript: () => {
         navigator.geolocation.watchPosition = () => 0;
       },
     });

@@ -12,9 +12,9 @@ const Stack = createNativeStackNavigator();
 /** What a new session offers on the way to Home, topmost last. Each can be put off by going back. */
 function firstSteps(employee) {
   const needsFace = employee.workMode === 'head_office' && employee.faceStatus === 'none';
-  return ['Tabs', needsFace && 'FaceEnrolment', employee.hasPassword === false && 'SetPassword'].filter(
-    Boolean,
-  );
+  // True with no password yet, and after a one-time code, which is how a forgotten one is replaced.
+  const mayChoosePassword = employee.needsCurrentPassword === false;
+  return ['Tabs', needsFace && 'FaceEnrolment', mayChoosePassword && 'SetPassword'].filter(Boolean);
 }
 
 function SignedOutStack() {

@@ -15,15 +15,7 @@ export function SignIn() {
   const [step, setStep] = useState(getServerAddress() ? 'password' : 'server');
 
   return (
-    <Screen
-      headerless
-      centered
-      footer={
-        <View style={styles.banner}>
-          <OfflineBanner />
-        </View>
-      }
-    >
+    <Screen headerless centered>
       <Stack gap="xxl" style={styles.column}>
         <Stack center>
           <AppMark size={64} />
@@ -47,6 +39,9 @@ export function SignIn() {
             <CredentialsForm method={step} setMethod={setStep} />
           )}
         </Panel>
+        <View style={styles.banner}>
+          <OfflineBanner />
+        </View>
         {!serverAddressIsFixed && step !== 'server' && (
           <Button
             variant="plain"

@@ -9,7 +9,7 @@ const SHOTS_DIR = process.env.HRIS_TEST_SCREENSHOTS;
 /** Records page errors, policy violations and any request that is not for our server, which is also stopped. */
 async function watchForFaults(context, origin) {
   const faults = [];
-  context.on('weberror', (error) => faults.push(error.error().stack));
+  context.on('weberror', (error) => faults.push(error.error().stack || String(error.error())));
   context.on(
     'console',
     (message) => /Content Security Policy/.test(message.text()) && faults.push(message.text()),

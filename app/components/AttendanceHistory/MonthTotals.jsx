@@ -19,7 +19,7 @@ export function MonthTotals({ totals: { days, hours, hoursAwaitingReview } }) {
               {value}
             </AppText>
             <AppText variant="caption" color="muted">
-              {t(`attendance.summary.${name}`)}
+              {t(`attendance.summary.${name}`, { count: days })}
             </AppText>
           </Stack>
         ))}

@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useEmployeeForm } from '../../hooks/useEmployeeForm';
-import { Button, FormPage, Outcome, Panel, Row, Screen, Sheet } from '../common';
+import { Button, Chip, FormPage, Monogram, Outcome, Panel, Row, Screen, Sheet, Stack } from '../common';
 import { EmployeeFields } from './EmployeeFields';
 import { SignInCode } from './SignInCode';
+
+const RECORD_SCREENS = {
+  attendance: 'EmployeeAttendance',
+  requests: 'EmployeeRequests',
+  slips: 'EmployeeSlips',
+};
 
 function Added({ employee, code, onDone }) {
   const { t } = useTranslation();
@@ -47,6 +53,12 @@ export function EmployeeForm({ employee }) {
     <FormPage summary form={{ ...form, submit: save }}>
       {employee && (
         <Panel rows>
+          <Row
+            left={<Monogram name={employee.fullName} />}
+            title={employee.fullName}
+            subtitle={employee.employeeNo}
+            right={!employee.active && <Chip label={t('employees.inactive')} />}
+          />
           {employee.active && (
             <Row
               icon="key-outline"
@@ -57,24 +69,16 @@ export function EmployeeForm({ employee }) {
               onPress={() => code.mutate()}
             />
           )}
-          <Row
-            icon="calendar-outline"
-            tone="accent"
-            title={t('employees.attendance')}
-            onPress={() => openRecords('EmployeeAttendance')}
-          />
-          <Row
-            icon="file-tray-full-outline"
-            tone="accent"
-            title={t('employees.requests')}
-            onPress={() => openRecords('EmployeeRequests')}
-          />
-          <Row
-            icon="wallet-outline"
-            tone="accent"
-            title={t('employees.slips')}
-            onPress={() => openRecords('EmployeeSlips')}
-          />
+          <Stack row wrap gap="none" style={{ justifyContent: 'space-evenly' }}>
+            {Object.entries(RECORD_SCREENS).map(([subject, screen]) => (
+              <Button
+                key={screen}
+                variant="plain"
+                title={t(`employees.${subject}`)}
+                onPress={() => openRecords(screen)}
+              />
+            ))}
+          </Stack>
         </Panel>
       )}
       <EmployeeFields employee={employee} values={form.values} locations={locations} />

@@ -62,7 +62,14 @@ function Drawing({ size, location, position, tone }) {
       />
       {person && (
         <Svg {...size} style={{ position: 'absolute' }}>
-          <Circle {...at(person)} r={Math.max(person.radius, 16)} fill={ink} fillOpacity={0.18} />
+          <Circle
+            {...at(person)}
+            r={Math.max(person.radius, 16)}
+            fill={ink}
+            fillOpacity={0.1}
+            stroke={ink}
+            strokeOpacity={0.3}
+          />
           <Circle {...at(person)} r={8} fill={ink} stroke={colors.card} strokeWidth={3} />
         </Svg>
       )}

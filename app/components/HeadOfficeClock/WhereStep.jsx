@@ -54,7 +54,13 @@ export function WhereStep({ today, tracking, fence, canContinue, onContinue }) {
   const why = fence?.problem ?? tracking.status;
   const footer = (
     <>
-      <Button large title={t('clock.continue')} disabled={!canContinue} onPress={onContinue} />
+      <Button
+        large
+        variant="accent"
+        title={t('clock.continue')}
+        disabled={!canContinue}
+        onPress={onContinue}
+      />
       <AppText
         variant="detail"
         color={canContinue || why === 'waiting' ? 'muted' : 'warning'}

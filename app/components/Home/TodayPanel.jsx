@@ -14,7 +14,7 @@ function PunchTime({ kind, punch }) {
   const { t } = useTranslation();
   const note = punch && ((punch.waiting && t('home.waiting')) || (punch.flagged && t('home.inReview')));
   return (
-    <Stack row grow gap="sm" accessible>
+    <Stack row grow gap="sm" accessible style={styles.top}>
       <IconTile size={36} {...KIND_LOOKS[kind]} />
       <Stack grow gap="none">
         <AppText variant="caption" color="muted">

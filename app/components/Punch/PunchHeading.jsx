@@ -14,15 +14,17 @@ export function PunchHeading({ record }) {
       <Stack row accessible>
         <IconTile size={52} {...KIND_LOOKS[record.kind]} />
         <Stack grow gap="none">
-          <AppText variant="display" tabular>
-            {record.localTime}
-          </AppText>
+          <Stack row wrap gap="xs" style={{ justifyContent: 'space-between' }}>
+            <AppText variant="display" tabular>
+              {record.localTime}
+            </AppText>
+            <StatusChip status={record.status} />
+          </Stack>
           <AppText variant="detail" color="muted">
             {`${t(`attendance.kind.${record.kind}`)} · ${formatDate(record.date)}`}
           </AppText>
           {!isOwn && <AppText variant="label">{record.employeeName}</AppText>}
         </Stack>
-        <StatusChip status={record.status} />
       </Stack>
     </Panel>
   );

@@ -14,7 +14,7 @@ export default {
     waiting: 'Will send when online',
     refused: 'Not accepted',
   },
-  summary: { days: 'Days', hours: 'Hours worked', review: 'Awaiting review' },
+  summary: { days_one: 'Day', days_other: 'Days', hours: 'Hours worked', review: 'Awaiting review' },
   worked: '{{hours}} worked',
   awaitingReview: '{{hours}} awaiting review',
   missingClockOut: 'No clock-out. Ask HR to enter it.',

@@ -46,7 +46,7 @@ export default {
       title: 'Camera permission is off',
       message: 'Attendance needs the camera. Allow it for this app in Settings, then come back.',
       inBrowser:
-        'Attendance needs the camera. Allow it for this site from the icon in the address bar, then try again.',
+        'Attendance needs a camera. Connect one, allow it for this site from the icon in the address bar, then try again.',
     },
     failed: {
       title: 'The camera did not start',
@@ -56,7 +56,7 @@ export default {
   liveness: {
     title: 'Face check',
     heading: 'Put your face in the oval',
-    explain: 'Then follow three prompts. The photos are taken for you.',
+    explain: 'Then follow three short prompts.',
     start: 'Start',
     hint: 'Face the light, with the phone at eye level',
     interrupted: 'The check was interrupted. Start again.',

@@ -19,7 +19,7 @@ export default {
   nextMonth: 'Next month',
   removeFile: 'Remove file',
   loadFailed: 'Could not load this',
-  refreshFailed: 'Showing what was loaded earlier',
+  refreshFailed: 'This list may not be up to date',
   photoFailed: 'Photo did not load. Tap to retry',
   checkFields: 'Check the fields marked in red.',
   unexpected: 'Something went wrong. Try again.',

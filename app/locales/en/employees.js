@@ -30,6 +30,7 @@ export default {
     hr_admin: 'All records, slips and settings',
   },
   active: 'Active',
+  inactive: 'Inactive',
   activeHint: 'An inactive employee cannot sign in. Their records are kept.',
   reason: 'Reason for this change (optional)',
   reasonHint: 'Kept in the audit log.',

@@ -1,0 +1,92 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { EMPLOYEE, location, press, renderScreen, reply, server, type } from './support';
+import { OFFICE } from './support/attendance';
+
+const HR = { id: 'hr-1', role: 'hr_admin' };
+const BUDI = { id: 'budi', fullName: 'Budi Santoso', employeeNo: '00100', active: true };
+const page = (...items) => ({ items, next: null });
+
+beforeEach(() => server.on('GET /locations', page({ ...OFFICE, active: true })));
+
+test('a new employee gets a supervisor found by search, and then a code', async () => {
+  server.on('GET /employees', ({ params }) => (params.q === 'bud' ? page(BUDI) : page()));
+  server.on('POST /employees', ({ body }) => reply(201, { ...body, id: 'new' }));
+  server.on('POST /employees/new/sign-in-code', reply(201, { code: 'ABCD-EFGH' }));
+  await renderScreen('EditEmployee', { employee: HR });
+  await press('Save');
+  await screen.findByText('Enter the full name');
+
+  await type('Full name', 'Sari Wulandari');
+  await type('Employee number', '00417');
+  await type('Company email', 'sari@example.com');
+  await type('Leave balance in days', '12,5');
+  await press('Supervisor, None');
+  await type('Search by name or department', 'bud');
+  await press('Budi Santoso, 00100');
+  await press('Save');
+  await press('Get a sign-in code');
+
+  expect(await screen.findByText('ABCD-EFGH')).toBeOnTheScreen();
+  expect(server.calls('POST /employees')[0].body).toMatchObject({
+    employeeNo: '00417',
+    supervisorId: 'budi',
+    leaveBalanceDays: 12.5,
+  });
+});
+
+test('deactivating asks first, and sends only what changed', async () => {
+  server.on('GET /employees/employee-1', EMPLOYEE);
+  server.on('PATCH /employees/employee-1', EMPLOYEE);
+  await renderScreen('EditEmployee', { employee: HR, params: { id: 'employee-1' } });
+  await type('Reason for this change (optional)', 'Left the company');
+  await act(async () => fireEvent(screen.getByLabelText('Active'), 'valueChange', false));
+  await press('Save');
+  expect(server.calls('PATCH /employees/employee-1')).toEqual([]);
+  await press('Deactivate');
+  expect(server.calls('PATCH /employees/employee-1').map(({ body }) => body)).toEqual([
+    { active: false, reason: 'Left the company' },
+  ]);
+});
+
+test('a location takes my position, warns when it is rough, and keeps its radius within limits', async () => {
+  location.moveTo({ accuracy: 900 });
+  server.on('POST /locations', ({ body }) => reply(201, body));
+  await renderScreen('EditLocation', { employee: HR });
+  await type('Name', 'Depot');
+  await press('Use my position');
+  await screen.findByText(/only accurate to ±900 m/);
+  expect(location.watcherCount()).toBe(0);
+
+  await type('Radius in metres', '49');
+  await press('Save');
+  await screen.findByText('Enter a whole number of metres from 50 to 500');
+  await type('Radius in metres', '50');
+  await press('Save');
+  expect(server.calls('POST /locations').map(({ body }) => body)).toMatchObject([
+    { name: 'Depot', latitude: -6.2, longitude: 106.8, radiusM: 50 },
+  ]);
+});
+
+test('a look-alike needs a second yes, and a rejection needs a reason', async () => {
+  const reference = {
+    id: 'face-1',
+    employeeName: 'Sari',
+    employeeNo: '00417',
+    createdAt: '2027-03-01T01:00:00.000Z',
+    photoKeys: [],
+    lookAlike: BUDI,
+  };
+  server.on('GET /face-references', page(reference));
+  server.on('PATCH /face-references/face-1', {});
+  await renderScreen('FaceApproval', { employee: HR });
+  await press('Approve');
+  await press('Cancel');
+  await press('Reject');
+  await press('Reject photos');
+  await screen.findByText('Give a reason');
+  await type('Reason', 'This is Budi');
+  await press('Reject photos');
+  expect(server.calls('PATCH /face-references/face-1').map(({ body }) => body)).toEqual([
+    { status: 'rejected', reason: 'This is Budi' },
+  ]);
+});
