@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isCalendarDate } from '../../rules/calendarForms.js';
 import { measureRequest } from '../../rules/requestChecks.js';
 import { requestForm } from '../../rules/requestForms.js';
 import { uploadFile } from '../services/api/client';
@@ -79,7 +80,7 @@ export function useRequestForm(type, draft) {
     savingDraft,
     /** An end date that would be left behind follows the start, which suits the usual one-day request. */
     onStartDate(startDate) {
-      if (!startDate || form.values.endDate >= startDate) return;
+      if (!isCalendarDate(startDate) || form.values.endDate >= startDate) return;
       form.setFieldTouched('endDate', true, false);
       form.setValues({ ...form.values, startDate, endDate: startDate });
     },

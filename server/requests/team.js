@@ -3,44 +3,39 @@ import { readPage } from '../db/paging.js';
 import { decidesOwnRequests } from './authority.js';
 import { selectRequests } from './queries.js';
 
-/** A condition on `employees`: the viewer's direct reports, and for HR also those with no active supervisor. */
-export const inTeamOf =
-  (viewer) =>
-  ({ eb, or, and, selectFrom }) => {
-    const reportsToViewer = eb('employees.supervisorId', '=', viewer.id);
-    if (!isHr(viewer)) return reportsToViewer;
-    const inactive = selectFrom('employees as former').select('former.id').where('former.active', '=', 0);
-    const unsupervised = or([
-      eb('employees.supervisorId', 'is', null),
-      eb('employees.supervisorId', 'in', inactive),
-    ]);
-    return or([reportsToViewer, and([unsupervised, eb('employees.id', '<>', viewer.id)])]);
-  };
-
-async function awaitingDecisionOf(db, viewer) {
-  const includesOwn = await decidesOwnRequests(db, viewer);
-  return ({ eb, or, and }) =>
-    and([
-      eb('requests.status', '=', 'pending'),
-      or([inTeamOf(viewer)(eb), ...(includesOwn ? [eb('employees.id', '=', viewer.id)] : [])]),
-    ]);
+/**
+ * Narrows a query that has `employees` to the viewer's direct reports, and for HR also to those with no active
+ * supervisor. That is a join, because with a subquery PostgreSQL compares every request with every employee.
+ */
+export function inTeamOf(query, viewer, { includingViewer = false } = {}) {
+  if (!isHr(viewer)) return query.where('employees.supervisorId', '=', viewer.id);
+  return query
+    .leftJoin('employees as supervisor', 'supervisor.id', 'employees.supervisorId')
+    .where(({ eb, or }) =>
+      or([
+        eb('supervisor.id', '=', viewer.id),
+        eb('supervisor.active', '=', 0),
+        eb('supervisor.id', 'is', null),
+      ]),
+    )
+    .$if(!includingViewer, (team) => team.where('employees.id', '<>', viewer.id));
 }
+
+const pendingOf = (requests) => requests.where('requests.status', '=', 'pending');
 
 /** Oldest first, since those have waited longest. */
 export async function listAwaitingDecision({ db }, viewer, page) {
-  const awaiting = selectRequests(db).where(await awaitingDecisionOf(db, viewer));
+  const includingViewer = await decidesOwnRequests(db, viewer);
+  const awaiting = inTeamOf(pendingOf(selectRequests(db)), viewer, { includingViewer });
   return readPage(awaiting, page, { by: ['requests.id'] });
 }
 
 export async function countPending({ db }, viewer) {
-  const counted = db
-    .selectFrom('requests')
+  const includingViewer = await decidesOwnRequests(db, viewer);
+  const counted = pendingOf(db.selectFrom('requests'))
     .innerJoin('employees', 'employees.id', 'requests.employeeId')
     .select(({ fn }) => fn.countAll().as('count'));
-  const own = await counted
-    .where('employeeId', '=', viewer.id)
-    .where('status', '=', 'pending')
-    .executeTakeFirst();
-  const awaiting = await counted.where(await awaitingDecisionOf(db, viewer)).executeTakeFirst();
+  const own = await counted.where('employeeId', '=', viewer.id).executeTakeFirst();
+  const awaiting = await inTeamOf(counted, viewer, { includingViewer }).executeTakeFirst();
   return { pending: own.count, awaitingMyDecision: awaiting.count };
 }

@@ -44,13 +44,20 @@ function describeMember(employee, date, now, punches, absences) {
 
 /** A page of the viewer's team by name, each on the date that it is at their own workplace. */
 export async function listTeamToday({ db, clock, timeZone: companyZone }, viewer, page) {
-  const team = db
+  const staff = db
     .selectFrom('employees')
     .leftJoin('locations', 'locations.id', 'employees.locationId')
-    .select(['employees.id', 'fullName', 'position', 'searchText', 'locations.timeZone'])
-    .where('employees.active', '=', 1)
-    .where(inTeamOf(viewer));
-  const members = await readPage(team, page, { by: ['employees.searchText', 'employees.id'] });
+    .select([
+      'employees.id',
+      'employees.fullName',
+      'employees.position',
+      'employees.searchText',
+      'locations.timeZone',
+    ])
+    .where('employees.active', '=', 1);
+  const members = await readPage(inTeamOf(staff, viewer), page, {
+    by: ['employees.searchText', 'employees.id'],
+  });
   if (!members.items.length) return members;
 
   const now = clock.now();
