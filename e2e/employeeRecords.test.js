@@ -68,5 +68,9 @@ test('HR keeps employee records', { skip: skipWithoutBrowser }, async (t) => {
     await signInWithPassword(phone, { email: 'nobody@company.example', password: 'anything at all' });
     await phone.see('Account not active, contact HR');
     await phone.shot('small-sign-in');
+    await phone.press('Use a one-time code');
+    await phone.seeNo('Account not active, contact HR');
+    assert.equal(await phone.field('Company email').inputValue(), 'nobody@company.example');
+    await phone.shot('small-sign-in-code');
   });
 });

@@ -22,6 +22,8 @@ async function signInWithPassword() {
   await press('Sign in');
 }
 
+// The tab bar animates on timers of its own.
+jest.useFakeTimers();
 beforeEach(signOut);
 
 test('the server address must be https and must answer', async () => {

@@ -23,6 +23,9 @@ const ANDROID_PERMISSIONS = [
 
 const IOS_USAGE = ['Camera', 'FaceID', 'LocalNetwork', 'LocationWhenInUse', 'Motion', 'PhotoLibrary'];
 
+// React Native is the host, and the status bar has native code on Android alone.
+const NOT_LINKED = { android: ['react-native'], ios: ['expo-status-bar', 'react-native'] };
+
 const json = (args, options) => JSON.parse(runExpo([...args, '--json'], options));
 const autolinking = (...args) => json(args, { bin: 'autolinking' });
 
@@ -81,7 +84,7 @@ test('every native library links on both platforms, and none twice', () => {
   const installed = autolinking('verify');
   const native = [
     ...installed.searchPaths,
-    ...installed.dependencies.filter(({ name }) => name in dependencies && name !== 'react-native'),
+    ...installed.dependencies.filter(({ name }) => name in dependencies),
   ];
 
   assert.deepEqual(installed.duplicates, []);
@@ -89,8 +92,7 @@ test('every native library links on both platforms, and none twice', () => {
   for (const platform of PLATFORMS) {
     assert.deepEqual(
       native.map(({ name }) => name).filter((name) => !linked[platform].has(name)),
-      [],
-      platform,
+      NOT_LINKED[platform],
     );
   }
 });
