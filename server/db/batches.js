@@ -1,8 +1,8 @@
 // Both engines limit the values in one statement, to about 32,000.
 const BATCH_ROWS = 500;
 
-export function* batches(rows) {
-  for (let start = 0; start < rows.length; start += BATCH_ROWS) yield rows.slice(start, start + BATCH_ROWS);
+export function* batches(rows, size = BATCH_ROWS) {
+  for (let start = 0; start < rows.length; start += size) yield rows.slice(start, start + size);
 }
 
 export async function insertAll(db, table, rows) {

@@ -2,7 +2,7 @@ import { getDaysInMonth, parseISO } from 'date-fns';
 import { shiftDate } from '../../rules/localTime.js';
 import { listWorkingDays } from '../../rules/workingDays.js';
 import { describeDay } from '../attendance/history.js';
-import { readPage } from '../db/paging.js';
+import { batches } from '../db/batches.js';
 import { readCalendar } from '../requests/calendar.js';
 import { BOM, csvFields, LINE_END } from './csvFile.js';
 import { createPacer } from './pacing.js';
@@ -23,7 +23,7 @@ const HEADINGS = [
   'Sick Days',
   'Overtime Hours',
 ];
-const EMPLOYEES_AT_A_TIME = 25;
+const EMPLOYEES_AT_A_TIME = 40;
 
 // What Excel would shorten or turn into a number or date: 00417, 12E3, 3-14, or more than 11 digits.
 const ALTERED_BY_EXCEL = /^(0\d+|\d{12,}|\d+([-/.eE]\d+)+)$/;
@@ -123,22 +123,19 @@ export async function* exportAttendance({ db, clock }, { month, decimalMark = '.
   };
   yield BOM + csvFields(HEADINGS, settings.delimiter) + LINE_END;
 
-  const employees = db.selectFrom('employees').select(['id', 'employeeNo', 'fullName', 'department']);
+  const everyone = await db
+    .selectFrom('employees')
+    .select(['id', 'employeeNo', 'fullName', 'department'])
+    .orderBy('employeeNo')
+    .execute();
   const pace = createPacer();
-  let cursor;
-  do {
-    const { items, next } = await readPage(
-      employees,
-      { cursor, limit: EMPLOYEES_AT_A_TIME },
-      { by: ['employeeNo'] },
-    );
-    const ids = items.map(({ id }) => id);
-    const punches = groupBy(await readPunches(db, ids, dates), 'employeeId');
-    const requests = groupBy(await readApproved(db, ids, dates), 'employeeId');
-    yield items
+  for (const employees of batches(everyone, EMPLOYEES_AT_A_TIME)) {
+    const ids = employees.map(({ id }) => id);
+    const read = await Promise.all([readPunches(db, ids, dates), readApproved(db, ids, dates)]);
+    const [punches, requests] = read.map((rows) => groupBy(rows, 'employeeId'));
+    yield employees
       .map((one) => employeeLines(one, punches.get(one.id) ?? [], requests.get(one.id) ?? [], settings))
       .join('');
     await pace();
-    cursor = next;
-  } while (cursor);
+  }
 }

@@ -1,3 +1,5 @@
+import { LONGEST_CELL, tooLongCell } from './limits.js';
+
 // A cell is its text. A workbook's cell that is more than text is an object:
 // `{text, number, shownRounded}`, `{text, isDate}` or `{text, problem}`.
 
@@ -17,6 +19,12 @@ export const tidy = (text) =>
     .replace(/^="([^"]*)"$/, '$1')
     .replace(/^'(?=[\d=+@-])/, '')
     .normalize();
+
+/** A cell's tidied text. One of absurd length refuses the file. */
+export function textCell(text) {
+  if (text.length > LONGEST_CELL) throw tooLongCell();
+  return tidy(text);
+}
 
 /** What is left of a heading or a choice without case, spacing and punctuation: "Employee No." is `employeeno`. */
 export const keyOf = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');

@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { refused } from '../../http/refusal.js';
-import { isBlank, tidy } from './cells.js';
+import { isBlank, textCell, tidy } from './cells.js';
 import { findHeadings } from './headings.js';
 import { MOST_COLUMNS, MOST_ROWS, MOST_TITLE_ROWS, tooManyColumns, tooManyRows } from './limits.js';
 
@@ -38,7 +38,7 @@ export function readCsv(bytes) {
       throw refused('unreadable_sheet', `Row ${number} has a quotation mark that is not closed properly.`);
     const width = data.findLastIndex((cell) => cell !== '') + 1;
     if (width > MOST_COLUMNS) throw tooManyColumns();
-    const cells = data.slice(0, width).map(tidy);
+    const cells = data.slice(0, width).map(textCell);
     if (!cells.every(isBlank)) rows.push({ number, cells });
     if (rows.length > MOST_ROWS + MOST_TITLE_ROWS) throw tooManyRows();
   }

@@ -130,6 +130,7 @@ for (const [fault, file, message] of [
   ['headings alone', 'Employee No,Pay\n', /no employees/],
   ['an open quotation mark', 'Employee No,Name\n1,"Ana\n2,Budi\n', /Row 2 has a quotation mark/],
   ['a cut-off workbook', workbook({ Staff: ROWS }).subarray(0, 3000), /damaged/],
+  ['an endless cell', `Employee No,Pay\n1,${'1'.repeat(40_000)}`, /32,767 characters/],
   ['too many columns', `Employee No,Pay\n${'1,'.repeat(500)}`, /200 columns/],
 ]) {
   test(`a file with ${fault} is refused with the cause`, () => assert.rejects(read(file), { message }));

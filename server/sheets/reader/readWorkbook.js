@@ -2,7 +2,7 @@ import { finished } from 'node:stream/promises';
 import { read, SSF } from '@e965/xlsx';
 import yauzl from 'yauzl';
 import { Refusal, refused } from '../../http/refusal.js';
-import { isBlank, tidy } from './cells.js';
+import { isBlank, textCell } from './cells.js';
 import { LARGEST_UNPACKED_BYTES, tooHeavy } from './limits.js';
 
 const MOST_PARTS = 2000;
@@ -38,7 +38,7 @@ function toCell(cell) {
     return { text: `=${cell.f}`, problem };
   }
   if (cell.t === 'z' || cell.v == null) return '';
-  return cell.t === 'n' ? numberCell(cell) : tidy(String(cell.v));
+  return cell.t === 'n' ? numberCell(cell) : textCell(String(cell.v));
 }
 
 /** Visits only the cells that exist, whatever range the worksheet claims. */

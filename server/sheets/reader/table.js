@@ -1,7 +1,7 @@
 import { refused } from '../../http/refusal.js';
 import { columnLetter, headingKeyOf, isBlank, quoted, textOf } from './cells.js';
 import { findHeadings } from './headings.js';
-import { MOST_COLUMNS, MOST_ROWS, tooManyColumns, tooManyRows } from './limits.js';
+import { MOST_CELLS, MOST_COLUMNS, MOST_ROWS, tooManyCells, tooManyColumns, tooManyRows } from './limits.js';
 
 const TOTAL = /^(grand |sub[ -]?)?(totals?|sum|jumlah)($|[ :])/i;
 
@@ -39,6 +39,7 @@ function reasonToSkip({ cells }, headings, employeeNoIndex, isAtFoot) {
 export function findTable(worksheets, wanted) {
   const { rows: all } = chooseWorksheet(worksheets, wanted);
   if (all.some(({ cells }) => cells.length > MOST_COLUMNS)) throw tooManyColumns();
+  if (all.reduce((sum, { cells }) => sum + cells.length, 0) > MOST_CELLS) throw tooManyCells();
   const { position, employeeNoIndex } = findHeadings(all);
   const { number: headingRow, cells: headings } = all[position];
 
