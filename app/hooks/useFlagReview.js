@@ -9,7 +9,16 @@ import { showToast } from '../utils/toast';
 import { useScreenForm } from './useForm';
 import { usePagedQuery } from './usePagedQuery';
 
-export const useReviewItems = () => usePagedQuery(['attendance', 'review'], fetchReviewItems);
+const dayOf = ({ employee, date }) => `${employee.id} ${date}`;
+
+/** Blocked people come first, since they are waiting to clock. One card stands for their rejections. */
+export function useReviewItems() {
+  const query = usePagedQuery(['attendance', 'review'], fetchReviewItems);
+  const blocked = query.items.filter(({ type }) => type === 'blocked');
+  const blockedDays = new Set(blocked.map(dayOf));
+  const isCovered = (item) => ['blocked', 'rejected'].includes(item.type) && blockedDays.has(dayOf(item));
+  return { ...query, items: [...blocked, ...query.items.filter((item) => !isCovered(item))] };
+}
 
 /** Gives the function that ends a decision: it says so, and goes back to lists that show the change. */
 function useSettle() {

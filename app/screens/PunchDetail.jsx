@@ -23,7 +23,11 @@ export function PunchDetail({ route }) {
           <>
             <PunchHeading record={record} />
             {['blocked', 'missing_clock_out'].includes(reviewType) && (
-              <Notice title={t(`review.types.${reviewType}`)} message={t(`review.why.${reviewType}`)} />
+              <Notice
+                tone="warning"
+                title={t(`review.types.${reviewType}`)}
+                message={t(`review.why.${reviewType}`)}
+              />
             )}
             <PunchEvidence record={record} />
           </>

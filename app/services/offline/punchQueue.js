@@ -2,15 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { client } from '../api/client';
 import { keyValueStore } from '../device/keyValueStore';
-import { queuedFrames } from '../device/queuedFrames';
 import { withLock } from '../device/sharedStorage';
 import { createPunchQueue } from './createPunchQueue';
+import { queuedFrames } from './queuedFrames';
+import { setTimer } from './setTimer';
 import { timekeeper } from './timekeeper';
-
-function setTimer(callback, ms) {
-  const timer = setTimeout(callback, ms);
-  return () => clearTimeout(timer);
-}
 
 export const punchQueue = createPunchQueue({
   client,

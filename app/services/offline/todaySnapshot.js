@@ -4,6 +4,16 @@ import { punchQueue } from './punchQueue';
 
 const STORAGE_KEY = 'today';
 
+// Positions and scores are not left lying on a phone that may be shared.
+const withoutProof = ({ id, kind, date, localTime, timestamp, status }) => ({
+  id,
+  kind,
+  date,
+  localTime,
+  timestamp,
+  status,
+});
+
 /** The last reply of GET /attendance/today, which lets Home and the geofence work with no network. */
 export async function loadTodaySnapshot(employeeId) {
   try {
@@ -18,7 +28,8 @@ export async function loadTodaySnapshot(employeeId) {
 export async function fetchTodaySnapshot(employeeId, signal) {
   const answered = punchQueue.getState().entries.filter(({ state }) => state === 'answered');
   const { data } = await api.get('/attendance/today', { asEmployee: employeeId, signal });
-  const snapshot = { ...data, employeeId, covers: answered.map(({ id }) => id) };
+  const day = data.day && { records: data.day.records.map(withoutProof) };
+  const snapshot = { ...data, day, employeeId, covers: answered.map(({ id }) => id) };
   await keyValueStore.setItem(STORAGE_KEY, JSON.stringify(snapshot)).catch(() => {});
   return snapshot;
 }

@@ -1,0 +1,49 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { freshPicture } from '../../server/testing/samples.js';
+import { holdsPictures } from './staff.js';
+import { workplaceFor } from './workplace.js';
+
+// Phones hold entries like these when they update. Never edit the file: add one for each new version.
+const VERSION_1 = readFileSync(new URL('storedFormat.v1.json', import.meta.url), 'utf8');
+
+async function updatedPhone(t, stored) {
+  const workplace = await workplaceFor(t);
+  const { phone, person, reconnect } = workplace;
+  phone.kill();
+  for (const [key, entry] of Object.entries(JSON.parse(stored.replaceAll('EMPLOYEE', person.id)))) {
+    phone.disk.values.set(key, JSON.stringify(entry));
+    for (const { name } of entry.frames) phone.disk.frames.set(name, freshPicture());
+  }
+  const pictures = [...phone.disk.frames.values()];
+  await reconnect();
+  return { ...workplace, pictures };
+}
+
+test('a version 1 queue is shown and sent', async (t) => {
+  const { company, entries, records, pictures } = await updatedPhone(t, VERSION_1);
+  assert.deepEqual(
+    entries().map(({ localTime, record, message }) => [localTime, record?.status ?? message]),
+    [
+      ['17:00', 'rejected'],
+      ['17:01', 'A different punch already has this id.'],
+      ['07:30', 'accepted'],
+    ],
+  );
+  const [record] = await records();
+  assert.equal(record.timestamp, '2027-03-01T00:30:00.000Z');
+  assert.ok(await holdsPictures(company.hr, record, pictures.slice(-4)));
+});
+
+test('entries of a later release are left untouched, with their frames', async (t) => {
+  const { phone, entries, records, pictures } = await updatedPhone(
+    t,
+    VERSION_1.replace(/"version": ?1/g, '"version":99'),
+  );
+  assert.deepEqual(
+    entries().map(({ state }) => state),
+    Array(3).fill('unreadable'),
+  );
+  assert.deepEqual([await records(), phone.disk.frames.size], [[], pictures.length]);
+});
