@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { expectSuccess } from '../testing/apiClient.js';
-import { readFace, skipWithoutFaces } from '../testing/faces.js';
+import { clockInWithFace, enrolmentPhotos } from '../testing/clockInWithFace.js';
+import { skipWithoutFaces } from '../testing/faces.js';
 import { openSite } from '../testing/punching.js';
-import { honestPunch, uploadCapture } from '../testing/samples.js';
+import { honestPunch } from '../testing/samples.js';
 import { serverFor, setUpCompany } from '../testing/serverProcess.js';
 
 const statuses = (replies) => replies.map(({ status }) => status).sort();
-const london = (...names) => Promise.all(names.map((name) => readFace(`london/001/${name}.jpg`)));
 
 test('two servers on one database and data folder', async (t) => {
   const { server, start } = await serverFor(t);
@@ -50,15 +50,10 @@ test('two servers on one database and data folder', async (t) => {
   });
 
   await t.test('a face approved on one is known to the other', { skip: skipWithoutFaces }, async () => {
-    const pictures = await london('neutral_front', 'neutral_left', 'neutral_right');
+    const pictures = await enrolmentPhotos();
     const worker = await hire();
     await enrol(worker, { pictures });
-    const there = second.clientFor(worker.accessToken);
-    const capture = await uploadCapture(
-      there,
-      await london('smiling_front', 'smiling_left', 'smiling_front', 'smiling_right'),
-    );
-    assert.equal((await there.post('/attendance', honestPunch(Date.now(), capture))).body.status, 'accepted');
+    assert.equal((await clockInWithFace(second.clientFor(worker.accessToken))).status, 'accepted');
 
     await enrol(await hire(), { pictures, approve: false });
     const pending = await second.clientFor(hr.accessToken).get('/face-references?status=pending');
