@@ -12,7 +12,14 @@ const record = (id, kind, date, localTime, status = 'accepted') => ({
   status,
   timestamp: new Date(at(date, localTime)).toISOString(),
 });
-const waiting = (kind, date, localTime) => ({ id: `${date} ${kind}`, state: 'waiting', kind, date, localTime, at: at(date, localTime) });
+const waiting = (kind, date, localTime) => ({
+  id: `${date} ${kind}`,
+  state: 'waiting',
+  kind,
+  date,
+  localTime,
+  at: at(date, localTime),
+});
 const answered = (verdict) => ({ id: verdict.id, state: 'answered', record: verdict });
 
 function today(now, { records = [], entries = [], ...snapshot } = {}) {
@@ -51,7 +58,11 @@ test('a verdict counts until the server’s day covers it, and then the server�
 test('with no network the day and its block end at the workplace’s midnight', () => {
   const records = [record('a', 'in', MONDAY, '08:00'), record('b', 'out', MONDAY, '17:00')];
   const monday = { records, blocked: true };
-  expect(today([MONDAY, '23:59'], monday)).toMatchObject({ date: MONDAY, status: 'completed', blocked: true });
+  expect(today([MONDAY, '23:59'], monday)).toMatchObject({
+    date: MONDAY,
+    status: 'completed',
+    blocked: true,
+  });
   expect(today([TUESDAY, '00:00'], monday)).toMatchObject({ date: TUESDAY, nextKind: 'in', blocked: false });
 });
 
