@@ -13,14 +13,14 @@ const SMALL_COMPANY = { colleagues: CROWD_SIZE, crowd: 0.898 };
 const LARGE_COMPANY = { colleagues: 200, crowd: 0.848 };
 
 // The employee must match at least as well as every colleague, and clearly better unless the match is strong.
-const LEAD_OVER_COLLEAGUES = 0.015;
+export const LEAD_OVER_COLLEAGUES = 0.015;
 const STRONG_MATCH = 0.94;
 
 /** How many colleagues the crowd is drawn from. More would raise the cut with the company's size alone. */
 export const CROWD_SAMPLE = LARGE_COMPANY.colleagues;
 
-/** Whether two employees' templates are so similar that they may be one person. */
-export const mayBeOnePerson = (similarity) => similarity >= STRONG_MATCH;
+/** Two employees whose templates are more similar than this may be one person. */
+export const LOOK_ALIKE_SIMILARITY = STRONG_MATCH;
 
 const clamp = (value) => Math.min(1, Math.max(0, value));
 
@@ -36,18 +36,16 @@ function crowdOf(similarities) {
 
 /**
  * The face score, from 0 to 1, out of a face's similarities: to the employee's template, to a sample of
- * `colleagues`, and to the closest of all colleagues.
+ * `colleagues`, and to the closest of all colleagues, if one comes within the lead.
  */
-export function scoreFace({ similarity, colleagues, closestColleague }) {
+export function scoreFace({ similarity, colleagues, closestColleague = 0 }) {
   const cut = Math.max(
     BASE_CUT + CROWD_WEIGHT * crowdOf(colleagues),
     closestColleague,
     Math.min(closestColleague + LEAD_OVER_COLLEAGUES, STRONG_MATCH),
   );
   const lead = similarity - cut;
-  // Rounding can put the similarity of identical faces just above 1.
-  const slope =
-    lead > 0 ? (1 - ACCEPT_SCORE) / Math.max(1 - cut, lead) : (ACCEPT_SCORE - DOUBT_SCORE) / DOUBT_BAND;
+  const slope = lead > 0 ? (1 - ACCEPT_SCORE) / (1 - cut) : (ACCEPT_SCORE - DOUBT_SCORE) / DOUBT_BAND;
   return clamp(ACCEPT_SCORE + slope * lead);
 }
 

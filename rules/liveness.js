@@ -59,11 +59,11 @@ export function mayBeTiltedPrint(enrolledWidth, front, steps, faces) {
 }
 
 /** Whether the quick recogniser alone leaves no doubt about who is in a prompted frame. */
-export const isSurelySamePerson = ({ similarity, closestColleague }) =>
-  similarity >= Math.max(SURE_BY_QUICK_MATCH, closestColleague);
+export const isSurelySamePerson = ({ similarity, colleagueIsCloser }) =>
+  similarity >= SURE_BY_QUICK_MATCH && !colleagueIsCloser;
 
 /** Who is in a prompted frame, by both recognisers: 'same', 'doubt' or 'other'. */
-export function personInFrame({ similarity, closestColleague }) {
-  if (similarity >= Math.max(SAME_PERSON, closestColleague)) return 'same';
+export function personInFrame({ similarity, colleagueIsCloser }) {
+  if (similarity >= SAME_PERSON && !colleagueIsCloser) return 'same';
   return similarity >= OTHER_PERSON ? 'doubt' : 'other';
 }

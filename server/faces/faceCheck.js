@@ -1,6 +1,11 @@
 import { availableParallelism } from 'node:os';
 import { enrolmentProblem, faceProblem, showOnePerson } from '../../rules/faceQuality.js';
-import { DOUBT_SCORE, mayBeOnePerson, scoreFace } from '../../rules/faceScore.js';
+import {
+  DOUBT_SCORE,
+  LEAD_OVER_COLLEAGUES,
+  LOOK_ALIKE_SIMILARITY,
+  scoreFace,
+} from '../../rules/faceScore.js';
 import { followsPrompts, isSurelySamePerson, mayBeTiltedPrint, personInFrame } from '../../rules/liveness.js';
 import { blend, similarity } from '../face-engine/descriptor.js';
 import { MODEL_VERSION, startFaceEngine } from '../face-engine/faceEngine.js';
@@ -23,19 +28,24 @@ export function createFaceCheck(engine) {
   const measureDeeply = (picture) => engine.measure(picture, { deep: true });
 
   function score(employeeId, enrolled, descriptor) {
+    const match = similarity(descriptor, enrolled);
     return scoreFace({
-      similarity: similarity(descriptor, enrolled),
+      similarity: match,
       colleagues: gallery.compareWithSample(employeeId, descriptor),
-      closestColleague: gallery.closestColleague(employeeId, descriptor).similarity,
+      closestColleague: gallery.closestColleague(employeeId, descriptor, match - LEAD_OVER_COLLEAGUES)
+        ?.similarity,
     });
   }
 
   /** Without this, the employee's photo followed by anyone's head turns would pass. */
   async function identify(employeeId, references, frame, face) {
-    const match = (descriptor) => ({
-      similarity: Math.max(...references.map((reference) => similarity(descriptor, reference))),
-      closestColleague: gallery.closestColleague(employeeId, descriptor).similarity,
-    });
+    function match(descriptor) {
+      const best = Math.max(...references.map((reference) => similarity(descriptor, reference)));
+      return {
+        similarity: best,
+        colleagueIsCloser: gallery.closestColleague(employeeId, descriptor, best) !== null,
+      };
+    }
     if (isSurelySamePerson(match(face.descriptor))) return 'same';
     return personInFrame(match(await engine.deepen(frame, face)));
   }
@@ -67,8 +77,7 @@ export function createFaceCheck(engine) {
     },
 
     findLookAlike(employeeId, template) {
-      const closest = gallery.closestColleague(employeeId, readTemplate(template));
-      return mayBeOnePerson(closest.similarity) ? closest.id : null;
+      return gallery.closestColleague(employeeId, readTemplate(template), LOOK_ALIKE_SIMILARITY)?.id ?? null;
     },
 
     /** `frames[i]` answers `steps[i]`. With no steps, liveness is unknown: null. */

@@ -20,13 +20,16 @@ export class Gallery {
     return similarities;
   }
 
-  /** The best match for a face among all of the employee's colleagues. */
-  closestColleague(employeeId, descriptor) {
-    let closest = { id: null, similarity: 0 };
+  /** The best match for a face among all of the employee's colleagues, or null when none is above `floor`. */
+  closestColleague(employeeId, descriptor, floor) {
+    let closest = null;
+    let best = floor;
     this.#descriptors.forEach((colleague, id) => {
       if (id === employeeId) return;
-      const match = similarity(descriptor, colleague, closest.similarity);
-      if (match > closest.similarity) closest = { id, similarity: match };
+      const match = similarity(descriptor, colleague, best);
+      if (match <= best) return;
+      best = match;
+      closest = { id, similarity: match };
     });
     return closest;
   }
