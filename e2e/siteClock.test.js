@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import { REASON_MESSAGES } from '../rules/reasons.js';
 import { expectSuccess } from '../server/testing/apiClient.js';
 import { readPdf } from '../server/testing/readPdf.js';
+import { downloadBy } from './support/download.js';
 import { companyInBrowser, skipWithoutBrowser } from './support/index.js';
-import { downloadBy, printOf, takeSiteSelfie } from './support/sites.js';
+import { printOf, takeSiteSelfie } from './support/sites.js';
 
 const CLOCKED_IN = /^Clocked in \d\d:\d\d$/;
 
@@ -106,6 +107,21 @@ test('clocking at a site', { skip: skipWithoutBrowser }, async (t) => {
       );
     },
   );
+
+  await t.test('a code reader that did not load says so, and is fetched again', async () => {
+    const site = await openSite('West Dock');
+    const { phone } = await worker();
+    await phone.page.route('**/*.wasm', (route) => route.abort());
+    await phone.page.reload();
+    await phone.press('Clock in');
+    await phone.see(/^The code reader did not load/);
+    await phone.press('Back');
+
+    await phone.page.unroute('**/*.wasm');
+    await phone.camera.show(await printOf(site.payload));
+    await phone.press('Clock in');
+    await phone.see('West Dock');
+  });
 
   await t.test('HR adds a site, prints its sheet, rotates its code and closes it', async () => {
     const desk = await company.phoneOf(hr);

@@ -3,6 +3,9 @@ import { store } from '../redux/store';
 import { punchQueue } from '../services/offline/punchQueue';
 import { EMPLOYEE, files, network, press, renderScreen, reply, server, type } from './support';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('signing out warns of unsent punches, and keeps them', async () => {
   await renderScreen('Profile');
   files.set('file:///cache/selfie.jpg', 'selfie');

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { App } from '../App';
 import { sweepSharedFiles } from '../services/device/shareFile';
 import { queryClient } from '../services/queryClient';
 import {
@@ -103,6 +104,24 @@ test('a sweep removes a shared copy at once, and leaves what the person saved', 
     'file:///chosen/Pay slip 2027-02 00417.pdf',
     'file:///chosen/Pay slip 2027-02 00417 2.pdf',
   ]);
+});
+
+test('the app sweeps shared copies at launch and at sign-out', async () => {
+  await openSlip();
+  await press('Share PDF');
+  const [[address, contents]] = files;
+  screen.unmount();
+
+  render(<App />);
+  await screen.findByRole('tab', { name: 'Profile' });
+  expect(files.size).toBe(0);
+
+  files.set(address, contents);
+  await press('Profile', 'tab');
+  await press('Sign out');
+  await screen.findByText('Sign out?');
+  await press('Sign out');
+  expect(files.size).toBe(0);
 });
 
 test('a PDF that cannot be fetched says why, and nothing is shared', async () => {

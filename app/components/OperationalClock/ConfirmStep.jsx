@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { openAppSettings, openLocationSettings } from '../../services/device/systemSettings';
 import { formatLongDay } from '../../utils/dates';
 import { formatAccuracy } from '../../utils/measures';
@@ -23,6 +24,7 @@ function NoPositionNotice({ status }) {
 
 export function ConfirmStep({ clock }) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const { scan, selfie, takenAt, submitted } = clock;
   const { position, status } = clock.place;
   const unavailable = !position && status !== 'waiting';
@@ -56,7 +58,7 @@ export function ConfirmStep({ clock }) {
         <MediaPhoto
           uri={selfie.uri}
           label={t('sites.confirm.photo')}
-          style={{ width: 150, alignSelf: 'center' }}
+          style={{ height: height / 4.5, alignSelf: 'center' }}
         />
         <Panel rows>
           <Row

@@ -11,13 +11,15 @@ export function ProfileHero({ employee }) {
 
   return (
     <View style={[styles.hero, dark && { backgroundColor: colors.card, borderColor: colors.border }]}>
-      <Stack row gap="lg">
+      <Stack center>
         <Monogram name={employee.fullName} size={68} />
-        <Stack grow gap="xs">
-          <AppText variant="title" role="heading" color={ON_DARK.text}>
+        <Stack gap="xs">
+          <AppText variant="title" role="heading" center color={ON_DARK.text}>
             {employee.fullName}
           </AppText>
-          <AppText color={ON_DARK.muted}>{job || t(`common.role.${employee.role}`)}</AppText>
+          <AppText center color={ON_DARK.muted}>
+            {job || t(`common.role.${employee.role}`)}
+          </AppText>
         </Stack>
       </Stack>
       <Stack row accessible style={styles.balance}>
@@ -36,7 +38,8 @@ export function ProfileHero({ employee }) {
 const styles = StyleSheet.create({
   hero: {
     gap: SPACE.lg,
-    padding: SPACE.xl,
+    padding: SPACE.lg,
+    paddingTop: SPACE.xl,
     borderRadius: CORNER.card,
     borderWidth: 1,
     borderColor: ON_DARK.ground,

@@ -42,7 +42,6 @@ export function OpenSlip({ id }) {
   const buttons = (
     <Stack row gap="sm">
       <Button
-        large
         variant={hasShareSheet ? 'outline' : 'filled'}
         icon="download-outline"
         title={t('slips.save')}
@@ -50,7 +49,7 @@ export function OpenSlip({ id }) {
         {...saveButton}
       />
       {hasShareSheet && (
-        <Button large icon="share-outline" title={t('slips.share')} style={HALF} {...shareButton} />
+        <Button icon="share-outline" title={t('slips.share')} style={HALF} {...shareButton} />
       )}
     </Stack>
   );

@@ -5,6 +5,8 @@ import { shareAsync } from 'expo-sharing';
 
 /** On Android the receiving app may read the file well after the share sheet has closed. */
 const KEEP_SHARED_MS = 60_000;
+/** Its print dialog reads the file again at each change of printer or paper. */
+const KEEP_PRINTED_MS = 15 * 60_000;
 
 const root = () => new Directory(Paths.cache, 'shared-files');
 const isCancellation = (error) => /CANCEL|INCOMPLETE/i.test(error?.code ?? '');
@@ -18,7 +20,7 @@ function remove(folder) {
 }
 
 /** Gives `handOver` the address of a temporary copy. Each has a folder of its own, so that it keeps its name. */
-async function lend({ name, bytes }, handOver) {
+async function lend({ name, bytes }, keepMs, handOver) {
   const folder = new Directory(root(), randomUUID());
   try {
     folder.create({ intermediates: true });
@@ -28,7 +30,7 @@ async function lend({ name, bytes }, handOver) {
   } catch (error) {
     if (!isCancellation(error)) throw error;
   } finally {
-    setTimeout(() => remove(folder), KEEP_SHARED_MS);
+    setTimeout(() => remove(folder), keepMs);
   }
 }
 
@@ -37,9 +39,9 @@ export const hasShareSheet = true;
 
 /** A file is `{name, type, bytes}`, the last an ArrayBuffer. */
 export const shareFile = (file) =>
-  lend(file, (uri) => shareAsync(uri, { mimeType: file.type, dialogTitle: file.name }));
+  lend(file, KEEP_SHARED_MS, (uri) => shareAsync(uri, { mimeType: file.type, dialogTitle: file.name }));
 
-export const printFile = (file) => lend(file, (uri) => printAsync({ uri }));
+export const printFile = (file) => lend(file, KEEP_PRINTED_MS, (uri) => printAsync({ uri }));
 
 /** iOS refuses a name that is taken, and the person's own file must not be replaced. */
 function freeName(folder, name) {
