@@ -8,25 +8,20 @@ export const FACE_PROBLEM_MESSAGES = {
   not_same_person: 'The photos do not seem to show the same person. Take all three again.',
 };
 
-// Each limit is set where recognition starts to suffer, well past what merely looks poor.
-const MIN_BRIGHTNESS = 28;
-const MIN_PIXELS_ACROSS = 56;
-const MIN_SHARE_OF_PICTURE = 0.15;
-const MIN_SHARPNESS = 0.225;
-const MAX_SECOND_FACE = 0.8;
+// Lenient on purpose: a merely poor picture is still recognised, and a refusal costs an honest person a retry.
+const USABLE = { brightness: 28, pixelsAcross: 56, shareOfPicture: 0.15, sharpness: 0.225, secondFace: 0.8 };
 
 // An enrolment needs one photo that faces the camera. The others may be turned, short of a profile.
-const MAX_FACING_YAW = 28;
-const MAX_ENROLMENT_YAW = 58;
-const MIN_ENROLMENT_AGREEMENT = 0.87;
+const ENROLMENT = { facingYaw: 28, widestYaw: 58, agreement: 0.87 };
 
 /** What the person must put right in a picture that the face engine measured, or null. */
 export function faceProblem(face) {
-  if (face.brightness !== null && face.brightness < MIN_BRIGHTNESS) return 'too_dark';
+  if (face.brightness !== null && face.brightness < USABLE.brightness) return 'too_dark';
   if (!face.found) return 'no_face';
-  if (face.pixelsAcross < MIN_PIXELS_ACROSS || face.shareOfPicture < MIN_SHARE_OF_PICTURE) return 'too_far';
-  if (face.secondFace > MAX_SECOND_FACE) return 'two_faces';
-  if (face.sharpness < MIN_SHARPNESS) return 'blurred';
+  if (face.pixelsAcross < USABLE.pixelsAcross || face.shareOfPicture < USABLE.shareOfPicture)
+    return 'too_far';
+  if (face.secondFace > USABLE.secondFace) return 'two_faces';
+  if (face.sharpness < USABLE.sharpness) return 'blurred';
   return null;
 }
 
@@ -38,7 +33,7 @@ export function enrolmentProblem(faces) {
 
   const turns = faces.map(({ yaw }) => Math.abs(yaw));
   const widest = Math.max(...turns);
-  if (widest > MAX_ENROLMENT_YAW || Math.min(...turns) > MAX_FACING_YAW) {
+  if (widest > ENROLMENT.widestYaw || Math.min(...turns) > ENROLMENT.facingYaw) {
     return { problem: 'not_facing_camera', photo: turns.indexOf(widest) };
   }
   return null;
@@ -46,4 +41,4 @@ export function enrolmentProblem(faces) {
 
 /** `agreements` holds each enrolment photo's similarity to the others together. */
 export const showOnePerson = (agreements) =>
-  agreements.every((agreement) => agreement >= MIN_ENROLMENT_AGREEMENT);
+  agreements.every((agreement) => agreement >= ENROLMENT.agreement);

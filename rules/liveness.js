@@ -9,11 +9,11 @@ const MIN_TURNED_YAW = 10;
 const MIN_WIDTH_RATIO = 0.95;
 const MIN_ENROLLED_WIDTH_RATIO = 0.93;
 
-// A bent print can be rocked from one side of straight to the other, so a turn that ends near straight is held to more.
+// A bent print can be rocked across straight, so a turn that ends near straight is held to more.
 const SHALLOW_TURN = { yaw: 20, maxStartYaw: 10, minEnrolledWidthRatio: 0.96 };
 
-// Similarities of a prompted frame to the person in the first. They are lower than the face score's, as a
-// turn hides part of the face.
+// Similarities of a prompted frame to the employee. A turn hides part of the face, so the cut for both
+// recognisers is lower than a small company's cut for the first frame. dlib alone reads higher.
 const SURE_BY_QUICK_MATCH = 0.955;
 const SAME_PERSON = 0.906;
 const OTHER_PERSON = 0.88;

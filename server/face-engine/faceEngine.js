@@ -1,10 +1,13 @@
 import { Piscina } from 'piscina';
+import { verifyWeightFiles } from './models/index.js';
 
 /** Change this with any change to weights, alignment or quantisation: stored templates are then recomputed. */
 export const MODEL_VERSION = 'dlib-faceres-int8-2';
 
 /** Pictures in, measurements out. A model run blocks its thread, so the work is done in worker threads. */
 export async function startFaceEngine(threads) {
+  // A worker that fails while a model is loading aborts the whole process, with no message.
+  verifyWeightFiles();
   // The runtime reads this from the process, which a worker's copy of the environment does not reach.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const pool = new Piscina({

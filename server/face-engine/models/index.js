@@ -3,6 +3,8 @@ import { buildDlibResnet } from './dlibResnet.js';
 import { buildFaceRes } from './faceRes.js';
 import { buildBlazeFace, buildFaceMesh } from './mediapipe.js';
 
+export { verifyWeightFiles } from './weightFiles.js';
+
 const BUILDERS = {
   blazeFace: buildBlazeFace,
   faceMesh: buildFaceMesh,

@@ -46,6 +46,8 @@ export function readVerified({ file, sha256 }) {
 
 export const readWeightFile = (name) => readVerified(FILES[name]);
 
+export const verifyWeightFiles = () => Object.values(FILES).forEach(readVerified);
+
 const BYTES_PER_NUMBER = { uint8: 1, float16: 2, float32: 4, int32: 4 };
 
 /** Unpacks a TensorFlow.js weight file into tensors by name. */
