@@ -37,6 +37,10 @@ test('HR keeps employee records', { skip: skipWithoutBrowser }, async (t) => {
     await desk.press(/^Budi Santoso, E0001/);
     await desk.press('Save');
     await desk.see('Saved Sari Wulandari');
+    const underBackChip = await desk.page.evaluate(
+      () => document.elementFromPoint(34, 28).closest('[role=button]')?.ariaLabel,
+    );
+    assert.equal(underBackChip, 'Back');
     const { supervisorId, leaveBalanceDays } = await stored();
     assert.deepEqual({ supervisorId, leaveBalanceDays }, { supervisorId: budi.id, leaveBalanceDays: 10 });
   });
@@ -62,6 +66,29 @@ test('HR keeps employee records', { skip: skipWithoutBrowser }, async (t) => {
     await phone.see('Account not active, contact HR');
     await phone.shot('sign-in-ended');
   });
+
+  await t.test(
+    'HR is warned of a look-alike, and the reason for rejecting reaches the employee',
+    async () => {
+      await company.enrol(budi, { approve: false });
+      company.faceCheck.findLookAlike = () => sari.id;
+      await desk.press('Back');
+      await desk.press(/^Face approval/);
+      await desk.see('Looks like Sari Wulandari');
+      await desk.shot('face-look-alike');
+      await desk.press('Reject');
+      await desk.press('Reject photos');
+      await desk.see('Give a reason');
+      await desk.type('Reason', 'These photos show Sari');
+      await desk.shot('face-reject');
+      await desk.press('Reject photos');
+      await desk.see('No faces to approve');
+
+      const phone = await company.phoneOf(budi);
+      await phone.see('These photos show Sari');
+      await phone.shot('home-face-rejected');
+    },
+  );
 
   await t.test('an unknown account is told to contact HR', async () => {
     const phone = await company.newPhone({ viewport: { width: 320, height: 568 } });

@@ -108,6 +108,32 @@ test('Home and history', { skip: skipWithoutBrowser }, async (t) => {
     await desk.shot('home-desk');
   });
 
+  await t.test('after midnight Home offers to end yesterday’s shift, which goes to HR', async () => {
+    const dewi = await company.hire({ fullName: 'Dewi Lestari' });
+    await company.enrol(dewi);
+    await punchAt(company, dewi, '04T18:00', 'in');
+    company.clock.set('2027-03-05T00:40:00+07:00');
+    const phone = await company.phoneOf(dewi);
+    await phone.see('You clocked in yesterday at 18:00 and have not clocked out.');
+    await phone.shot('home-overnight');
+    await clockAtHeadOffice(phone, 'Clock out of yesterday’s shift');
+    await phone.see('Clocked out after midnight');
+    await phone.press('Done');
+    await phone.seeNo('Clock out of yesterday’s shift');
+  });
+
+  await t.test('someone with no office can still clock in, for HR to review', async () => {
+    const newcomer = await company.hire({ locationId: null });
+    await company.enrol(newcomer);
+    const phone = await company.phoneOf(newcomer);
+    await phone.press('Clock in');
+    await phone.see('No office is set for you');
+    await phone.shot('clock-no-office');
+    await phone.press('Continue');
+    await phone.press('Start');
+    await phone.see('Your time is recorded. HR will review it.');
+  });
+
   await t.test(
     'a long name with markup stays text, and nothing sticks out of a 320-point screen',
     async () => {
