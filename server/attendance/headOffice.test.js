@@ -184,7 +184,8 @@ test('a colleague’s upload or a PDF is no proof, and stays theirs', async (t) 
 
 test('a busy face check asks the phone to send again, and stores nothing', async (t) => {
   const { worker, draft, faceCheck, month } = await headOfficeFor(t);
+  const punch = await draft();
   faceCheck.isBusy = () => true;
-  const reply = await worker.post('/attendance', await draft());
+  const reply = await worker.post('/attendance', punch);
   assert.deepEqual([refusalOf(reply), reply.headers['retry-after'], await month()], ['503 busy', '3', []]);
 });

@@ -2,6 +2,24 @@ import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 
 const WAIT_FOR_OTHER_WRITER_MS = 10_000;
+const KEPT_STATEMENTS = { count: 500, longest: 4000 };
+
+/** Kysely prepares each query anew, which takes longer than running most of them. */
+function reusingStatements(database) {
+  const kept = new Map();
+  return {
+    prepare(text) {
+      if (text.length > KEPT_STATEMENTS.longest) return database.prepare(text);
+      if (kept.size > KEPT_STATEMENTS.count) kept.clear();
+      if (!kept.has(text)) kept.set(text, database.prepare(text));
+      return kept.get(text);
+    },
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    close: () => database.close(),
+  };
+}
 
 class WriteLockingDriver extends SqliteDriver {
   // A plain BEGIN fails at its first write if another process, such as `hris admin`, wrote since.
@@ -23,7 +41,7 @@ export function sqliteDialect(file) {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new WriteLockingDriver({ database }),
+    createDriver: () => new WriteLockingDriver({ database: reusingStatements(database) }),
     createAdapter: () => new AtomicMigrationAdapter(),
   });
 }

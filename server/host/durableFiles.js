@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
+export const nullIfMissing = (error) => (error.code === 'ENOENT' ? null : Promise.reject(error));
+
 export const makePrivateFolder = (folder) => fs.mkdir(folder, { recursive: true, mode: 0o700 });
 
 export async function flushFile(file, flags = 'r+') {
@@ -17,8 +19,12 @@ export async function flushFolder(folder) {
 /** Writes a new private file, from bytes or a stream: whole and on disk when this returns, or absent. */
 export async function writeDurably(file, content) {
   const folder = path.dirname(file);
-  if (await makePrivateFolder(folder)) await flushFolder(path.dirname(folder));
-  const handle = await fs.open(file, 'wx', 0o600);
+  const handle = await fs.open(file, 'wx', 0o600).catch(nullIfMissing);
+  if (!handle) {
+    await makePrivateFolder(folder);
+    await flushFolder(path.dirname(folder));
+    return writeDurably(file, content);
+  }
   try {
     await handle.writeFile(content);
     await handle.sync();
@@ -30,8 +36,6 @@ export async function writeDurably(file, content) {
   }
   await flushFolder(folder);
 }
-
-export const nullIfMissing = (error) => (error.code === 'ENOENT' ? null : Promise.reject(error));
 
 /** A JSON file's value, made at first use. Servers that start together all get the winner's. */
 export async function readOrCreate(file, create) {

@@ -22,6 +22,9 @@ export const refusedField = (field, code, message) =>
 
 export const tooFast = (message, retryAfterS) => new Refusal(429, 'too_fast', message, { retryAfterS });
 
+export const busy = () =>
+  new Refusal(503, 'busy', 'The server is busy. Try again in a moment.', { retryAfterS: 3 });
+
 /** The row, or a 404 that names what was looked for. */
 export function found(row, thing) {
   if (!row) throw notFound(thing);

@@ -65,6 +65,28 @@ test('a request with no file is told so', async (t) => {
   assert.equal(refusalOf(await hr.post('/media', { file: 'photo' })), '415 wrong_type');
 });
 
+test('uploads are turned away while the face check or earlier uploads are behind', async (t) => {
+  const { hr, parts, faceCheck } = await companyFor(t);
+  const send = async () => refusalOf(await hr.post('/media', formWithFile(freshPicture())));
+  faceCheck.isBusy = () => true;
+  assert.equal(await send(), '503 busy');
+  faceCheck.isBusy = () => false;
+
+  const { read } = parts.files;
+  const held = [];
+  const sent = [];
+  while (held.length < 48) {
+    await new Promise((arrived) => {
+      parts.files.read = (key) => new Promise((release) => arrived(held.push(() => release(read(key)))));
+      sent.push(send());
+    });
+  }
+  parts.files.read = read;
+  assert.equal(await send(), '503 busy');
+  held.forEach((release) => release());
+  assert.deepEqual([...(await Promise.all(sent)), await send()], Array(49).fill('201 undefined'));
+});
+
 test('unused uploads have a daily quota, for each account', async (t) => {
   const { hr, hire, clock, parts } = await companyFor(t);
   await hr.upload(freshPicture());

@@ -5,9 +5,11 @@ import { fileOf, id, integer, object, string } from '../http/schema.js';
 import { findSlipFile } from '../slips/slipFile.js';
 import { getReadable } from './attachments.js';
 import { JPEG, PDF } from './inspectFile.js';
-import { storeUpload } from './uploads.js';
+import { createUploader } from './uploads.js';
 
 export function mediaRoutes(api, parts) {
+  const upload = createUploader(parts);
+
   api.post(
     '/media',
     {
@@ -19,7 +21,7 @@ export function mediaRoutes(api, parts) {
     },
     async (request, reply) => {
       const { chunks } = await receiveFile(request, LARGEST_FILE_BYTES);
-      return reply.code(201).send(await storeUpload(parts, request.caller, chunks));
+      return reply.code(201).send(await upload(request.caller, chunks));
     },
   );
 

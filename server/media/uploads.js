@@ -1,8 +1,9 @@
 import { iso } from '../db/values.js';
-import { Refusal, tooFast } from '../http/refusal.js';
+import { busy, Refusal, tooFast } from '../http/refusal.js';
 import { newFileKey } from './fileStore.js';
 import { inspectFile } from './inspectFile.js';
 
+const LONGEST_BACKLOG = 48;
 const DAY_MS = 86_400_000;
 const DAILY_UNATTACHED = { files: 2000, bytes: 200 * 1024 * 1024 };
 // Far longer than a phone waits between sending a frame and sending its punch.
@@ -22,7 +23,7 @@ async function assertWithinQuota({ db, clock }, uploader) {
 }
 
 /** Streams an upload to disk, so that slow senders hold no memory, then checks and records it. */
-export async function storeUpload(parts, uploader, stream) {
+async function storeUpload(parts, uploader, stream) {
   const { db, files, clock } = parts;
   await assertWithinQuota(parts, uploader);
   const key = newFileKey();
@@ -38,6 +39,22 @@ export async function storeUpload(parts, uploader, stream) {
     if (error instanceof Refusal) await files.remove(key);
     throw error;
   }
+}
+
+/**
+ * `upload(uploader, stream)`, which refuses at once while the server is behind, so that punches already
+ * uploaded get the processor. Only files that have arrived whole count: a slow sender holds up nobody.
+ */
+export function createUploader(parts) {
+  const backlog = new Set();
+  return async function upload(uploader, stream) {
+    if (backlog.size >= LONGEST_BACKLOG || parts.faceCheck.isBusy()) throw busy();
+    async function* joiningBacklog() {
+      yield* stream;
+      backlog.add(stream);
+    }
+    return storeUpload(parts, uploader, joiningBacklog()).finally(() => backlog.delete(stream));
+  };
 }
 
 /** Removes uploads that no record ever used. */
