@@ -58,8 +58,10 @@ test(
     await phone.press('Import 3 employees');
     await phone.see('2 new, 1 changed.');
     await phone.shot('staff-done');
-    await phone.press('Print sign-in codes');
-    assert.match(await readPdf((await download(phone, 'Make codes')).bytes), /Nguyễn Thị Hồng[^]*=1\+1 <b>/);
+    assert.match(
+      await readPdf((await download(phone, 'Print sign-in codes')).bytes),
+      /Nguyễn Thị Hồng[^]*=1\+1 <b>/,
+    );
     await phone.press('Back');
 
     await phone.press('Publish slips');

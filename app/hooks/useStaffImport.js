@@ -1,21 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { sendStaffSheet, SHEET_TIMEOUT_MS } from '../services/api/sheets';
-import { useConfirm } from './useConfirm';
 import { useFileAction } from './useFileAction';
 import { useSheetImport } from './useSheetImport';
 
 export function useStaffImport() {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const [template, codes] = [useFileAction('share'), useFileAction('print')];
 
-  async function printCodes() {
-    const agreed = await confirm({
-      title: t('sheets.codes.confirmTitle'),
-      message: t('sheets.codes.confirmMessage'),
-      confirmLabel: t('sheets.codes.confirm'),
-    });
-    if (!agreed) return;
+  function printCodes() {
     codes.run({
       url: '/employees/sign-in-codes',
       method: 'post',

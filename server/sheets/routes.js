@@ -78,7 +78,7 @@ export function sheetRoutes(api, parts) {
     {
       config: { access: 'hr' },
       schema: {
-        summary: 'New codes to print, for everyone who has never signed in. They replace earlier ones',
+        summary: 'New codes to print, for everyone who has never signed in',
         response: { 200: fileOf(PDF) },
       },
     },

@@ -40,9 +40,6 @@ export default {
     about:
       'One strip to cut out for each employee who has never signed in. A code works once, for seven days.',
     print: 'Print sign-in codes',
-    confirmTitle: 'Make new codes?',
-    confirmMessage: 'For those who have never signed in, any code handed out earlier stops working.',
-    confirm: 'Make codes',
   },
   slips: {
     title: 'Publish slips',
