@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { AboveTabs } from '../components/common/Screen';
 import { renderHeader } from './Header';
+import { guardScreen } from './ScreenGuard';
 import { screenProps, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
@@ -11,7 +12,11 @@ export function Tabs() {
   const { t } = useTranslation();
   return (
     <AboveTabs value>
-      <Tab.Navigator screenOptions={{ header: renderHeader }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Navigator
+        screenLayout={guardScreen}
+        screenOptions={{ header: renderHeader }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
         {TAB_SCREENS.map((screen) => (
           <Tab.Screen key={screen.name} {...screenProps(screen, t)} />
         ))}
