@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buffer } from 'node:stream/consumers';
 import { expectSuccess } from '../server/testing/apiClient.js';
 import { readPdf } from '../server/testing/readPdf.js';
 import { decide, sick, submit } from '../server/testing/requests.js';
 import { workbook } from '../server/testing/sheets.js';
+import { downloadBy } from './support/download.js';
 import { companyInBrowser, skipWithoutBrowser } from './support/index.js';
 
 const STAFF = `Staff list 2027
@@ -27,11 +27,6 @@ async function pick(phone, slot, name, contents) {
   await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
 }
 
-async function download(phone, button) {
-  const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.press(button)]);
-  return { name: file.suggestedFilename(), bytes: await buffer(await file.createReadStream()) };
-}
-
 test(
   'HR imports the staff, publishes a month’s slips and exports its hours',
   { skip: skipWithoutBrowser },
@@ -46,7 +41,10 @@ test(
     const phone = await company.phoneOf(hr);
 
     await phone.press('Import staff');
-    assert.match((await download(phone, 'Get the template')).bytes.toString(), /Employee No,Full Name,Email/);
+    assert.match(
+      (await downloadBy(phone, 'Get the template')).bytes.toString(),
+      /Employee No,Full Name,Email/,
+    );
     await phone.shot('staff-start');
     await pick(phone, /^Choose the staff list/, 'staff.csv', STAFF.replace('Operational', 'Field'));
     await phone.see(/^Row 4, “Work Mode” \(D4\): “Field” is not understood/);
@@ -59,7 +57,7 @@ test(
     await phone.see('2 new, 1 changed.');
     await phone.shot('staff-done');
     assert.match(
-      await readPdf((await download(phone, 'Print sign-in codes')).bytes),
+      await readPdf((await downloadBy(phone, 'Print sign-in codes')).bytes),
       /Nguyễn Thị Hồng[^]*=1\+1 <b>/,
     );
     await phone.press('Back');
@@ -84,7 +82,7 @@ test(
 
     expectSuccess(await decide(hr, await submit(existing, sick(2)), 'approved'));
     await phone.press('Export hours');
-    const { name, bytes } = await download(phone, 'Export CSV');
+    const { name, bytes } = await downloadBy(phone, 'Export CSV');
     await phone.shot('export');
     assert.equal(name, 'Attendance 2027-03.csv');
     assert.match(bytes.toString(), /"=""00417""",Sari Wulandari,Finance,2027-03-02,,,,,sick/);

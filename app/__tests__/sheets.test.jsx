@@ -56,6 +56,10 @@ async function choose(file) {
   await press(/^Choose the /);
 }
 
+// A shared or printed file is removed minutes later, by a timer that would keep jest running.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('Import staff', () => {
   const ROUTE = 'POST /employees/import';
 
