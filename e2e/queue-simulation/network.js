@@ -1,6 +1,17 @@
 import { AxiosError, AxiosHeaders } from 'axios';
 import { TIMEOUT_MS } from '../../app/services/api/createClient.js';
 
+/** Faults in which something answers, and the request is worth trying again. */
+export const BAD_ANSWERS = [
+  'http408',
+  'http429',
+  'http500',
+  'badGateway',
+  'loginPage',
+  'loginPageForbids',
+  'loginPageJson',
+];
+
 const LOGIN_PAGE = '<html><body>Sign in to use this Wi-Fi</body></html>';
 
 async function toInjection({ method, url, headers, data }) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { BAD_ANSWERS } from './network.js';
 import { capture, holdsPictures } from './staff.js';
 import { HOUR, MINUTE, workplaceFor } from './workplace.js';
 
@@ -71,17 +72,7 @@ test('killed at any step, a saved punch arrives once with its frames, and nothin
 });
 
 describe('three retries, then "Will send when online", then the timer', () => {
-  const faults = [
-    'dropped',
-    'http408',
-    'http429',
-    'http500',
-    'badGateway',
-    'loginPage',
-    'loginPageForbids',
-    'loginPageJson',
-  ];
-  for (const fault of faults) {
+  for (const fault of ['dropped', ...BAD_ANSWERS]) {
     test(fault, async (t) => {
       const { world, network, punch, records, requests, entries } = await workplaceFor(t);
       network.faults = onPost(fault, 4);

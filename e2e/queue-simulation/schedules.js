@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { BAD_ANSWERS } from './network.js';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -15,13 +16,7 @@ const fault = fc.constantFrom(
   'slowThere',
   'slowBack',
   'heldUp',
-  'http408',
-  'http429',
-  'http500',
-  'badGateway',
-  'loginPage',
-  'loginPageForbids',
-  'loginPageJson',
+  ...BAD_ANSWERS,
 );
 const aimedFault = fc.record({ name: fault, url: fc.constant('/attendance') }, { noNullPrototype: true });
 const faults = fc.array(fc.oneof(fault, aimedFault), { maxLength: 6 });

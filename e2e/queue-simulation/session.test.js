@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { BAD_ANSWERS } from './network.js';
 import { HOUR, workplaceFor } from './workplace.js';
 
 const onRefresh = (name) => [{ name, url: '/auth/refresh' }];
@@ -12,15 +13,7 @@ test('calls that find the token expired share one refresh', async (t) => {
   assert.equal(requests('/auth/refresh').length, 1);
 });
 
-for (const fault of [
-  'dropped',
-  'replyLost',
-  'http500',
-  'http429',
-  'loginPage',
-  'loginPageForbids',
-  'loginPageJson',
-]) {
+for (const fault of ['dropped', 'replyLost', ...BAD_ANSWERS]) {
   test(`a refresh that meets "${fault}" signs nobody out`, async (t) => {
     const { world, network, phone, person } = await workplaceFor(t);
     const { api } = phone.app().client;

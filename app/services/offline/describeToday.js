@@ -6,14 +6,21 @@ const NEXT_KIND = { not_clocked_in: 'in', clocked_in: 'out', completed: null };
 function present(punch) {
   if (!punch) return null;
   const { localTime, timestamp, status } = punch;
-  return { localTime, at: Date.parse(timestamp), waiting: status === 'waiting', flagged: status === 'flagged' };
+  return {
+    localTime,
+    at: Date.parse(timestamp),
+    waiting: status === 'waiting',
+    flagged: status === 'flagged',
+  };
 }
 
 /** The server's records, then the queue's entries that they do not reflect, placed as the server would. */
 function knownPunches(snapshot, entries) {
   const records = snapshot?.day?.records ?? [];
   const nightShift = snapshot?.openYesterday;
-  const punches = nightShift ? [{ ...nightShift, kind: 'in', localTime: nightShift.in }, ...records] : [...records];
+  const punches = nightShift
+    ? [{ ...nightShift, kind: 'in', localTime: nightShift.in }, ...records]
+    : [...records];
   const reflected = new Set([...(snapshot?.covers ?? []), ...records.map(({ id }) => id)]);
 
   for (const { id, state, record, kind, at, date, localTime } of entries) {
@@ -21,7 +28,13 @@ function knownPunches(snapshot, entries) {
     if (state === 'answered') punches.push(record);
     if (state !== 'waiting') continue;
     const placed = placePunch({ kind, time: at, date }, punches);
-    punches.push({ kind, date: placed.date, localTime, timestamp: new Date(at).toISOString(), status: state });
+    punches.push({
+      kind,
+      date: placed.date,
+      localTime,
+      timestamp: new Date(at).toISOString(),
+      status: state,
+    });
   }
   return punches;
 }
@@ -32,7 +45,11 @@ function knownPunches(snapshot, entries) {
  */
 export function describeToday({ snapshot, entries, now }) {
   const punches = knownPunches(snapshot, entries);
-  const find = (day, kind) => standingPunch(punches.filter((punch) => punch.date === day), kind);
+  const find = (day, kind) =>
+    standingPunch(
+      punches.filter((punch) => punch.date === day),
+      kind,
+    );
 
   // The server's day never goes back, whatever the phone's clock says.
   const byClock = wallClockAt(now, snapshot?.utcOffsetMinutes).date;
