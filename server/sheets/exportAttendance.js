@@ -23,7 +23,7 @@ const HEADINGS = [
   'Sick Days',
   'Overtime Hours',
 ];
-const EMPLOYEES_AT_A_TIME = 40;
+const EMPLOYEES_AT_A_TIME = 20;
 
 // What Excel would shorten or turn into a number or date: 00417, 12E3, 3-14, or more than 11 digits.
 const ALTERED_BY_EXCEL = /^(0\d+|\d{12,}|\d+([-/.eE]\d+)+)$/;
