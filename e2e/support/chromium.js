@@ -12,5 +12,5 @@ const onPath = (process.env.PATH ?? '')
 export const chromiumPath =
   process.env.HRIS_TEST_CHROMIUM || [...onPath, MAC_CHROME].find((file) => existsSync(file));
 
-export const launchChromium = () =>
-  chromium.launch({ executablePath: chromiumPath, args: ['--disable-gpu'] });
+export const launchChromium = (flags = []) =>
+  chromium.launch({ executablePath: chromiumPath, args: ['--disable-gpu', ...flags] });
