@@ -48,7 +48,7 @@ export default {
     advice: 'For a first sign-in or a forgotten password',
     title: 'Sign-in code',
     handOver: 'Give this to {{name}} privately. They sign in with it and {{email}}.',
-    terms: 'It works once, within seven days, and replaces any earlier code. It is not shown again.',
+    terms: 'It works once, within seven days. It is not shown again.',
     added: 'Employee added',
     addedAdvice:
       '{{name}} needs a one-time code for their first sign-in. Get it now, or later from Directory.',

@@ -29,3 +29,21 @@ test(
     assert.equal(desk.page.url(), `${company.url}/`);
   },
 );
+
+test('the app follows the system into dark and back', { skip: skipWithoutBrowser }, async (t) => {
+  const { page, field } = await (await companyInBrowser(t)).newPhone();
+  const email = field('Company email');
+  await email.waitFor();
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    const colour = colorScheme === 'dark' ? 'rgb(245, 245, 247)' : 'rgb(17, 14, 17)';
+    await page.waitForFunction(
+      (wanted) => getComputedStyle(document.querySelector('input')).color === wanted,
+      colour,
+    );
+    assert.equal(
+      await page.getByText('Company HR').evaluate((title) => getComputedStyle(title).color),
+      colour,
+    );
+  }
+});
