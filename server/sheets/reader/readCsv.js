@@ -1,15 +1,21 @@
-import { isUtf8 } from 'node:buffer';
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
+import { LARGEST_SHEET_BYTES } from '../../../rules/sheetFile.js';
 import { refused } from '../../http/refusal.js';
 import { isBlank, textCell, tidy } from './cells.js';
 import { findHeadings } from './headings.js';
 import { MOST_COLUMNS, MOST_ROWS, MOST_TITLE_ROWS, tooManyColumns, tooManyRows } from './limits.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+// What spreadsheets save. Given every code page to choose from, a detector reads "Muñoz" as "Muńoz".
+const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252'];
 
-// A BOM decides, as in a browser. Statistical detectors read a short list's "Muñoz" as "Muńoz".
-const decode = (bytes) => legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+function decode(bytes) {
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: LARGEST_SHEET_BYTES });
+  if (encoding) return iconv.decode(bytes, encoding);
+  throw refused('unreadable_sheet', 'This file cannot be read as a sheet. Save it as “CSV UTF-8” or .xlsx.');
+}
 
 const showsHeadings = (text, delimiter) =>
   findHeadings(
@@ -21,11 +27,6 @@ const showsHeadings = (text, delimiter) =>
 /** The file as one worksheet, or none when it has no headings. */
 export function readCsv(bytes) {
   const text = decode(bytes).replace(/\r\n?/g, '\n');
-  if (text.includes('\0'))
-    throw refused(
-      'unreadable_sheet',
-      'This file cannot be read as a sheet. Save it as “CSV UTF-8” or .xlsx.',
-    );
   // The headings settle the delimiter. A title or a decimal comma would mislead a count.
   const delimiter = DELIMITERS.find((candidate) => showsHeadings(text, candidate));
   if (!delimiter) return [];
