@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { JPEG_QUALITY } from '../../constants/photo';
 
 /** Removes a picture from the phone's cache. */
 export function discardPhoto(uri) {
@@ -17,7 +18,7 @@ export async function shrinkPhoto(uri, longSide) {
   const whole = await context.renderAsync();
   const side = whole.width > whole.height ? 'width' : 'height';
   const small = await context.resize({ [side]: Math.min(longSide, whole[side]) }).renderAsync();
-  const saved = await small.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  const saved = await small.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   [small, whole, context].forEach((held) => held.release());
   discardPhoto(uri);
   return saved.uri;

@@ -1,3 +1,5 @@
+import { JPEG_QUALITY } from '../../constants/photo';
+
 // Pictures here are `data:` addresses, which go when nothing holds them.
 export function discardPhoto() {}
 
@@ -9,5 +11,5 @@ export async function shrinkPhoto(uri, longSide) {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = Object.assign(canvas.getContext('2d'), { imageSmoothingQuality: 'high' });
   context.drawImage(picture, 0, 0, width, height);
-  return canvas.toDataURL('image/jpeg', 0.85);
+  return canvas.toDataURL('image/jpeg', JPEG_QUALITY);
 }
