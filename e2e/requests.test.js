@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import fs from 'node:fs/promises';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { balanceOf, decide, leave, overtime, sick, submit } from '../server/testing/requests.js';
 import { samplePdf } from '../server/testing/samples.js';
+import { downloadBy } from './support/download.js';
 import { companyInBrowser, skipWithoutBrowser as skip } from './support/index.js';
 
 const requestsOf = async (person) => (await person.get('/requests')).body.items;
@@ -172,9 +172,7 @@ test('a supervisor reads a sick note, rejects with a reason and sees who is away
 
   const phone = await phoneOf(supervisor);
   await phone.press(/^Team/);
-  const download = phone.page.waitForEvent('download');
-  await phone.press(/^Open medical document/);
-  assert.deepEqual(await fs.readFile(await (await download).path()), document);
+  assert.deepEqual((await downloadBy(phone, /^Open medical document/)).bytes, document);
   await phone.shot('team-approvals');
 
   await phone.press(/^Raden Mas/);

@@ -8,7 +8,7 @@ export const emailField = () =>
   requiredText(254, 'Enter the email address').lowercase().email('Enter a valid email address');
 
 /** A number typed into a form: an empty field is missing, and a decimal comma counts as a point. */
-export const numberField = (whenNotANumber) =>
+const numberField = (whenNotANumber) =>
   number()
     .transform((value, typed) => {
       if (typeof typed !== 'string') return value;

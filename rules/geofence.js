@@ -1,6 +1,6 @@
 import { getDistance } from 'geolib';
 
-export const WORST_ACCURACY_M = 100;
+const WORST_ACCURACY_M = 100;
 const ACCURACY_ALLOWANCE_M = 50;
 const CENTIMETRE = 0.01;
 

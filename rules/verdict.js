@@ -1,7 +1,7 @@
 import { REASON_MESSAGES } from './reasons.js';
 
 export const STRIKES_TO_BLOCK = 3;
-export const VERY_LATE_MS = 72 * 3_600_000;
+const VERY_LATE_MS = 72 * 3_600_000;
 const LIVENESS_REJECTIONS_A_DAY = 2;
 
 const REASON_ORDER = Object.keys(REASON_MESSAGES);

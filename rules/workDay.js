@@ -1,7 +1,7 @@
 import { endOfDay, shiftDate } from './localTime.js';
 
 const HOUR_MS = 3_600_000;
-export const LONGEST_NIGHT_SHIFT_MS = 16 * HOUR_MS;
+const LONGEST_NIGHT_SHIFT_MS = 16 * HOUR_MS;
 
 const timeOf = (punch) => Date.parse(punch.timestamp);
 

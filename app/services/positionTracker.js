@@ -1,7 +1,7 @@
 import { findPositionObstacle, watchPosition } from './device/position';
 
 export const FIX_LIFETIME_MS = 30_000;
-export const FIX_PATIENCE_MS = 20_000;
+const FIX_PATIENCE_MS = 20_000;
 /** Some providers fall silent while the phone is still. A new watch makes them answer. */
 const REWATCH_AFTER_MS = 12_000;
 

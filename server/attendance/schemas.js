@@ -78,7 +78,7 @@ export const record = s.object({
   originalTimestamp: optionalText,
 });
 
-export const daySummary = s.object({
+const daySummary = s.object({
   date: s.string,
   in: optionalText,
   out: optionalText,

@@ -13,7 +13,7 @@ const WRONG_PASSWORD = 'This password is not right.';
 // Keyboards differ in how they encode the same accented letter.
 const normalised = (password) => password.normalize('NFKC');
 
-export const hashPassword = (password) => hash(normalised(password));
+const hashPassword = (password) => hash(normalised(password));
 
 async function isRightPassword(parts, { id, passwordHash }, password) {
   await countAttempt(parts, 'password', id);

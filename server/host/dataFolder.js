@@ -17,7 +17,7 @@ export const DATA_FILES = {
   tls: 'tls',
 };
 
-export const systemClock = { now: () => Date.now() };
+const systemClock = { now: () => Date.now() };
 
 /** With the wrong database, an existing company would seem to be a new, empty one. */
 function assertDatabaseFits(inFolder, databaseUrl) {

@@ -9,7 +9,7 @@ import { tidyUp } from './housekeeping.js';
 import { createLog } from './log.js';
 import { createMailer } from './mailer.js';
 
-export const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
+const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
 
 const HOUSEKEEPING_MS = 6 * 3_600_000;
 

@@ -4,7 +4,7 @@ import { mapPage, readPage } from '../db/paging.js';
 import { fromJson } from '../db/values.js';
 import { forbidden, found, Refusal } from '../http/refusal.js';
 
-export const selectSlips = (db) =>
+const selectSlips = (db) =>
   db
     .selectFrom('slips')
     .innerJoin('employees', 'employees.id', 'slips.employeeId')

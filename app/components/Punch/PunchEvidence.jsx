@@ -12,7 +12,7 @@ import { PhotoStrip } from './PhotoStrip';
 const REASON_TONES = { accepted: 'neutral', flagged: 'warning', rejected: 'error' };
 
 /** Why the server did not simply accept the punch, and what HR said about it. */
-export function PunchReasons({ record }) {
+function PunchReasons({ record }) {
   const { t } = useTranslation();
   return (
     <>
@@ -31,7 +31,7 @@ export function PunchReasons({ record }) {
 }
 
 /** The frames, and for HR the enrolled photos beneath them. */
-export function PunchPhotos({ record }) {
+function PunchPhotos({ record }) {
   const { t } = useTranslation();
   const { photoKey, liveness, referencePhotoKeys } = record;
   if (!photoKey && !liveness) return null;
@@ -56,7 +56,7 @@ export function PunchPhotos({ record }) {
   );
 }
 
-export function PunchPlace({ record }) {
+function PunchPlace({ record }) {
   const { t } = useTranslation();
   if (record.enteredByHr) return null;
   const { lat, lng, accuracyM, distanceM, location } = record;
@@ -95,7 +95,7 @@ function faceTone({ reasons }) {
   return reasons.includes('face_uncertain') ? 'warning' : 'success';
 }
 
-export function PunchChecks({ record }) {
+function PunchChecks({ record }) {
   const { t } = useTranslation();
   const { faceScore, livenessPassed, originalStatus, originalTimestamp, deviceTimestamp, reasons } = record;
   const officeTime = (instant) => {
