@@ -134,7 +134,8 @@ export function unblockEmployee(parts, actor, employeeId, body) {
       .updateTable('attendance')
       .set({ strike: 0 })
       .where('employeeId', '=', employeeId)
-      .where('strike', '=', 1)
+      // A literal, so that the index of strikes is used.
+      .where(({ eb, lit }) => eb('strike', '=', lit(1)))
       .returning('date')
       .execute();
     for (const date of new Set(cleared.map((punch) => punch.date)))

@@ -26,11 +26,12 @@ export async function searchDirectory({ db }, viewer, { q = '', ...page }) {
   const matching = selectEmployees(db).where(({ and, or, eb }) => {
     const byName = and(words.map(containing));
     if (!isHr(viewer)) return and([byName, eb('employees.active', '=', 1)]);
-    return or([
-      byName,
-      eb('employees.employeeNo', '=', q.trim()),
-      eb('employees.email', '=', folded(q.trim())),
-    ]);
+    // As a subquery, so that the search reads only the index of names.
+    const exactly = db
+      .selectFrom('employees')
+      .select('id')
+      .where((row) => row.or({ employeeNo: q.trim(), email: folded(q.trim()) }));
+    return or([byName, eb('employees.id', 'in', exactly)]);
   });
   const rows = await readPage(matching, page, { by: ['employees.searchText', 'employees.id'] });
   return mapPage(rows, isHr(viewer) ? presentEmployee : directoryEntry);

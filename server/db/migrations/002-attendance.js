@@ -81,6 +81,7 @@ export async function createAttendance({ createTable, createIndex, refuse }) {
     unique: true,
     where: "status <> 'rejected'",
   });
+  await createIndex('attendance', ['employeeId'], { where: 'strike = 1' });
   await refuse('delete', 'attendance');
 
   await createTable('reviewItems', {
