@@ -1,5 +1,9 @@
 import { malformed, Refusal } from './refusal.js';
 
+const MB = 1024 * 1024;
+const ROOM_FOR_FIELDS = MB;
+
+const tooLarge = (bytes) => new Refusal(413, 'too_large', `A file can be at most ${bytes / MB} MB.`);
 const unreadable = () => malformed('The upload is cut short or malformed. Send it again.');
 
 /**
@@ -7,6 +11,7 @@ const unreadable = () => malformed('The upload is cut short or malformed. Send i
  * `fields` is complete once they have been read.
  */
 export async function receiveFile(request, largestBytes) {
+  if (request.headers['content-length'] > largestBytes + ROOM_FOR_FIELDS) throw tooLarge(largestBytes);
   const part = await request.file({ limits: { fileSize: largestBytes } }).catch((error) => {
     throw error.statusCode ? error : unreadable();
   });
@@ -21,9 +26,7 @@ export async function receiveFile(request, largestBytes) {
     } catch {
       if (!part.file.truncated) throw unreadable();
     }
-    if (part.file.truncated) {
-      throw new Refusal(413, 'too_large', `A file can be at most ${largestBytes / 1024 / 1024} MB.`);
-    }
+    if (part.file.truncated) throw tooLarge(largestBytes);
   }
   return { filename: part.filename, fields: part.fields, chunks: chunks() };
 }

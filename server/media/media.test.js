@@ -41,6 +41,7 @@ test('a bad file gets its own refusal and leaves nothing on disk', async (t) => 
     [photo.subarray(0, -500), '422 damaged_file'],
     [samplePdf().subarray(0, 20), '422 damaged_file'],
     [pdfOf(FIVE_MB + 1), '413 too_large'],
+    [pdfOf(2 * FIVE_MB), '413 too_large'],
     [huge, '413 too_large'],
   ];
   for (const [bytes, refusal] of cases) {
