@@ -9,11 +9,10 @@ const timeOf = (punch) => Date.parse(punch.timestamp);
 export const standingPunch = (punches, kind) =>
   punches.find((punch) => punch.kind === kind && punch.status !== 'rejected');
 
-/** A day's clock-in, if a clock-out at `time` would be the end of that night's shift. */
-export function openNightShift(punches, time) {
+/** Whether a clock-out at `time` would end the night shift in this day's punches. */
+function endsNightShift(punches, time) {
   const clockIn = standingPunch(punches, 'in');
-  const open = clockIn && !standingPunch(punches, 'out') && time - timeOf(clockIn) < LONGEST_NIGHT_SHIFT_MS;
-  return open ? clockIn : null;
+  return clockIn && !standingPunch(punches, 'out') && time - timeOf(clockIn) < LONGEST_NIGHT_SHIFT_MS;
 }
 
 /**
@@ -28,7 +27,7 @@ export function placePunch({ kind, time, date }, punches) {
   if (kind === 'in' || (clockIn && timeOf(clockIn) <= time)) return { date, reason: null };
 
   const yesterday = shiftDate(date, -1);
-  if (openNightShift(on(yesterday), time)) return { date: yesterday, reason: 'after_midnight' };
+  if (endsNightShift(on(yesterday), time)) return { date: yesterday, reason: 'after_midnight' };
   return { date, reason: 'not_clocked_in' };
 }
 

@@ -1,5 +1,5 @@
 import { wallClockIn } from '../../rules/localTime.js';
-import { openNightShift, summariseDay } from '../../rules/workDay.js';
+import { placePunch, standingPunch, summariseDay } from '../../rules/workDay.js';
 import { isHr, maySeeWorkRecords } from '../auth/access.js';
 import { getEmployee } from '../employees/queries.js';
 import { getReference } from '../faces/references.js';
@@ -45,6 +45,17 @@ export async function listMonth(parts, viewer, { month, employeeId = viewer.id }
   return { items, next: null };
 }
 
+/** Yesterday's clock-in, while a clock-out at `now` would be filed under it. `punches` cover both days. */
+export function describeOpenYesterday(punches, date, now) {
+  const filedUnder = placePunch({ kind: 'out', time: now, date }, punches).date;
+  if (filedUnder === date) return null;
+  const clockIn = standingPunch(
+    punches.filter((punch) => punch.date === filedUnder),
+    'in',
+  );
+  return { date: filedUnder, in: localTimeOf(clockIn), timestamp: clockIn.timestamp };
+}
+
 /** What the phone needs, and keeps, to offer the next punch without a connection. */
 export async function describeToday(parts, employee) {
   const now = parts.clock.now();
@@ -52,20 +63,13 @@ export async function describeToday(parts, employee) {
   const { date, utcOffsetMinutes } = wallClockIn(now, timeZone);
   const punches = await punchesUpTo(parts.db, employee.id, date);
   const today = punches.filter((punch) => punch.date === date);
-  const day = today.length ? dayWithRecords(today, now) : null;
-  const nightShift =
-    !day?.in &&
-    openNightShift(
-      punches.filter((punch) => punch.date !== date),
-      now,
-    );
   return {
     date,
     timeZone,
     utcOffsetMinutes,
     location,
-    day,
-    openYesterday: nightShift ? { ...nightShift, in: localTimeOf(nightShift) } : null,
+    day: today.length ? dayWithRecords(today, now) : null,
+    openYesterday: describeOpenYesterday(punches, date, now),
     blocked: employee.workMode === 'head_office' && isBlocked(today),
   };
 }

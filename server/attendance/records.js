@@ -26,6 +26,16 @@ export const punchesBetween = (db, employeeId, first, last) =>
     .orderBy('receivedAt')
     .execute();
 
+/** Many employees' punches, with only what `describeDay` needs. */
+export const briefPunchesBetween = (db, employeeIds, first, last) =>
+  db
+    .selectFrom('attendance')
+    .select(['employeeId', 'date', 'kind', 'timestamp', 'timeZone', 'utcOffsetMinutes', 'status'])
+    .where('employeeId', 'in', employeeIds)
+    .where('date', '>=', first)
+    .where('date', '<=', last)
+    .execute();
+
 /** The day before matters too, for a shift that runs past midnight. */
 export const punchesUpTo = (db, employeeId, date) =>
   punchesBetween(db, employeeId, shiftDate(date, -1), date);

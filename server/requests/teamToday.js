@@ -1,20 +1,9 @@
 import { shiftDate, wallClockIn } from '../../rules/localTime.js';
-import { openNightShift } from '../../rules/workDay.js';
-import { describeDay } from '../attendance/history.js';
-import { localTimeOf } from '../attendance/records.js';
+import { describeDay, describeOpenYesterday } from '../attendance/history.js';
+import { briefPunchesBetween } from '../attendance/records.js';
 import { mapPage, readPage } from '../db/paging.js';
 import { STANDING } from './queries.js';
 import { inTeamOf } from './team.js';
-
-const readPunches = (db, employeeIds, first) =>
-  db
-    .selectFrom('attendance')
-    .selectAll()
-    .where('employeeId', 'in', employeeIds)
-    .where('date', '>=', first)
-    .orderBy('timestamp')
-    .orderBy('receivedAt')
-    .execute();
 
 /** Unsorted, because sorting by status leads SQLite to walk every request ever approved. */
 const readAbsences = (db, employeeIds, first, last) =>
@@ -29,15 +18,13 @@ const readAbsences = (db, employeeIds, first, last) =>
     .execute();
 
 function describeMember(employee, date, now, punches, absences) {
-  const punchesOn = (day) => punches.filter((punch) => punch.date === day);
-  const day = punchesOn(date).length ? describeDay(punchesOn(date), now) : null;
-  const nightShift = !day?.in && openNightShift(punchesOn(shiftDate(date, -1)), now);
+  const today = punches.filter((punch) => punch.date === date);
   const current = absences.filter(({ startDate, endDate }) => startDate <= date && date <= endDate);
   return {
     employee,
     date,
-    day,
-    openYesterday: nightShift ? { date: nightShift.date, in: localTimeOf(nightShift) } : null,
+    day: today.length ? describeDay(today, now) : null,
+    openYesterday: describeOpenYesterday(punches, date, now),
     absence: current.find(({ status }) => status === 'approved') ?? current[0] ?? null,
   };
 }
@@ -65,7 +52,7 @@ export async function listTeamToday({ db, clock, timeZone: companyZone }, viewer
   const todayIn = new Map(zones.map((zone) => [zone, wallClockIn(now, zone ?? companyZone).date]));
   const dates = [...todayIn.values()].sort();
   const ids = members.items.map(({ id }) => id);
-  const punches = await readPunches(db, ids, shiftDate(dates[0], -1));
+  const punches = await briefPunchesBetween(db, ids, shiftDate(dates[0], -1), dates.at(-1));
   const absences = await readAbsences(db, ids, dates[0], dates.at(-1));
 
   return mapPage(members, (employee) => {

@@ -2,6 +2,7 @@ import { getDaysInMonth, parseISO } from 'date-fns';
 import { shiftDate } from '../../rules/localTime.js';
 import { listWorkingDays } from '../../rules/workingDays.js';
 import { describeDay } from '../attendance/history.js';
+import { briefPunchesBetween } from '../attendance/records.js';
 import { batches } from '../db/batches.js';
 import { readCalendar } from '../requests/calendar.js';
 import { BOM, csvFields, LINE_END } from './csvFile.js';
@@ -27,15 +28,6 @@ const EMPLOYEES_AT_A_TIME = 20;
 
 // What Excel would shorten or turn into a number or date: 00417, 12E3, 3-14, or more than 11 digits.
 const ALTERED_BY_EXCEL = /^(0\d+|\d{12,}|\d+([-/.eE]\d+)+)$/;
-
-const readPunches = (db, employeeIds, dates) =>
-  db
-    .selectFrom('attendance')
-    .select(['employeeId', 'date', 'kind', 'timestamp', 'timeZone', 'utcOffsetMinutes', 'status'])
-    .where('employeeId', 'in', employeeIds)
-    .where('date', '>=', dates[0])
-    .where('date', '<=', dates.at(-1))
-    .execute();
 
 const readApproved = (db, employeeIds, dates) =>
   db
@@ -131,7 +123,10 @@ export async function* exportAttendance({ db, clock }, { month, decimalMark = '.
   const pace = createPacer();
   for (const employees of batches(everyone, EMPLOYEES_AT_A_TIME)) {
     const ids = employees.map(({ id }) => id);
-    const read = await Promise.all([readPunches(db, ids, dates), readApproved(db, ids, dates)]);
+    const read = await Promise.all([
+      briefPunchesBetween(db, ids, first, dates.at(-1)),
+      readApproved(db, ids, dates),
+    ]);
     const [punches, requests] = read.map((rows) => groupBy(rows, 'employeeId'));
     yield employees
       .map((one) => employeeLines(one, punches.get(one.id) ?? [], requests.get(one.id) ?? [], settings))
