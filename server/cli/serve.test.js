@@ -5,6 +5,7 @@ import https from 'node:https';
 import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
+import tls from 'node:tls';
 import { openDataFolder } from '../host/dataFolder.js';
 import { readSettings } from '../host/settings.js';
 import { mailboxFor } from '../testing/mailbox.js';
@@ -73,7 +74,7 @@ test('codes go out through the configured mail server', async (t) => {
   assert.equal((await signInWithCode(server, email, code)).role, 'hr_admin');
 });
 
-test('SIGTERM finishes the request in flight, then ends cleanly', async (t) => {
+test('SIGTERM finishes the request in flight, then ends cleanly despite a silent connection', async (t) => {
   const { server } = await serverFor(t);
   const { hr } = await setUpCompany(server);
   const request = https.request(`${server.url}/me`, {
@@ -87,6 +88,11 @@ test('SIGTERM finishes the request in flight, then ends cleanly', async (t) => {
   });
   request.flushHeaders();
   await once(request, 'continue');
+  const silent = tls.connect({ host: '127.0.0.1', port: new URL(server.url).port, ca: server.ca });
+  await once(
+    silent.on('error', () => {}),
+    'secureConnect',
+  );
 
   const stopped = server.stop('SIGTERM');
   while ((await hr.get('/health').catch(() => ({}))).status === 204) await setTimeout(20);

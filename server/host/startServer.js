@@ -4,6 +4,7 @@ import { buildApp } from '../app.js';
 import { startFaceCheck } from '../faces/faceCheck.js';
 import { openGallery } from '../faces/gallerySync.js';
 import { loadCertificate } from './certificates.js';
+import { watchConnections } from './connections.js';
 import { openDataFolder } from './dataFolder.js';
 import { tidyUp } from './housekeeping.js';
 import { createLog } from './log.js';
@@ -31,6 +32,7 @@ export async function startServer(settings, prepare) {
 
   const hasWebApp = existsSync(WEB_DIR);
   const app = await buildApp(parts, { https, webDir: hasWebApp ? WEB_DIR : null });
+  const hangUp = watchConnections(app.server);
   await app.listen({ host: settings.host, port: settings.port });
 
   async function keepHouse() {
@@ -49,7 +51,7 @@ export async function startServer(settings, prepare) {
     /** Finishes the requests in flight first. */
     async stop() {
       clearInterval(housekeeping);
-      await app.close();
+      await Promise.all([app.close(), hangUp()]);
       await faceCheck.close();
       await parts.db.destroy();
     },
