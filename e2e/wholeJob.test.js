@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { skipWithoutFaces } from '../server/testing/faces.js';
-import { createInstallation, startHris } from '../server/testing/serverProcess.js';
+import { installationFor } from '../server/testing/serverProcess.js';
 import {
   browserFor,
   clockAtHeadOffice,
   posesOf,
   signInWithCode,
+  signInWithPassword,
   skipToHome,
   skipWithoutBrowser,
 } from './support/index.js';
@@ -69,9 +70,7 @@ async function enrolFace(phone) {
 }
 
 test('from a new installation to an accepted clock-in, all through the screens', { skip }, async (t) => {
-  const installation = await createInstallation({ HRIS_ALLOW_BROWSER_CLOCKING: 'true' });
-  const server = await startHris(installation.env);
-  t.after(() => server.stop().then(installation.remove));
+  const server = await (await installationFor(t, { HRIS_ALLOW_BROWSER_CLOCKING: 'true' })).start();
   const open = await browserFor(t);
 
   const hr = await open(server.url);
@@ -118,3 +117,39 @@ test('from a new installation to an accepted clock-in, all through the screens',
   await sari.see('Passed');
   await sari.shot('punch-detail');
 });
+
+test(
+  'in the demo, one person enrols and clocks in from where they stand, as it tells them to',
+  { skip },
+  async (t) => {
+    const server = await (await installationFor(t)).start({}, { command: 'demo' });
+    const open = await browserFor(t);
+    const hana = await open(server.url, { position: { latitude: 51.5, longitude: -0.12, accuracy: 40 } });
+    await signInWithPassword(hana, {
+      email: 'hana@demo.example',
+      password: /password (\S+)/.exec(server.output())[1],
+    });
+    await enrolFace(hana);
+
+    await hana.press('Face approval, 1 waiting');
+    await hana.press('Approve');
+    await hana.see('No faces to approve');
+    await hana.press('Back');
+
+    await hana.press('Locations');
+    await hana.press(/^Head Office/);
+    await hana.press('Use my position');
+    await hana.see('Position taken, accurate to ±40 m.');
+    await hana.press('Save');
+    await hana.see('Saved Head Office');
+    await hana.press('Back');
+
+    await hana.camera.follow(posesOf('001'));
+    await clockAtHeadOffice(hana);
+    await hana.see(/^Clocked in \d\d:\d\d$/);
+    await hana.press('Done');
+    await hana.openTab('Attendance');
+    assert.ok(await hana.find('button', /^Clock in, .*Accepted$/).elementHandle());
+    await hana.seeNo('Flagged');
+  },
+);
