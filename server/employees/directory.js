@@ -21,20 +21,28 @@ const directoryEntry = ({ id, fullName, position, department, workMode }) => ({
 const containing = (word) =>
   sql`employees."searchText" like ${`%${word.replace(/[%_!]/g, '!$&')}%`} escape '!'`;
 
+const BY_NAME = { by: ['employees.searchText', 'employees.id'] };
+
+/** Asked apart, because as part of the search it would be tried on every name. */
+const findByNumberOrEmail = (db, text) =>
+  db
+    .selectFrom('employees')
+    .select('id')
+    .where((row) => row.or({ employeeNo: text, email: folded(text) }))
+    .execute();
+
 export async function searchDirectory({ db }, viewer, { q = '', ...page }) {
   const words = folded(q).split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
-  const matching = selectEmployees(db).where(({ and, or, eb }) => {
-    const byName = and(words.map(containing));
-    if (!isHr(viewer)) return and([byName, eb('employees.active', '=', 1)]);
-    // As a subquery, so that the search reads only the index of names.
-    const exactly = db
-      .selectFrom('employees')
-      .select('id')
-      .where((row) => row.or({ employeeNo: q.trim(), email: folded(q.trim()) }));
-    return or([byName, eb('employees.id', 'in', exactly)]);
-  });
-  const rows = await readPage(matching, page, { by: ['employees.searchText', 'employees.id'] });
-  return mapPage(rows, isHr(viewer) ? presentEmployee : directoryEntry);
+  const named = ({ and }) => and(words.map(containing));
+  if (!isHr(viewer)) {
+    const colleagues = db.selectFrom('employees').selectAll().where('active', '=', 1).where(named);
+    return mapPage(await readPage(colleagues, page, BY_NAME), directoryEntry);
+  }
+  const exact = words.length ? await findByNumberOrEmail(db, q.trim()) : [];
+  const matching = selectEmployees(db).where((eb) =>
+    eb.or([named(eb), ...exact.map(({ id }) => eb('employees.id', '=', id))]),
+  );
+  return mapPage(await readPage(matching, page, BY_NAME), presentEmployee);
 }
 
 export async function viewEmployee({ db }, viewer, id) {

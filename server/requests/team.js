@@ -3,39 +3,46 @@ import { readPage } from '../db/paging.js';
 import { decidesOwnRequests } from './authority.js';
 import { selectRequests } from './queries.js';
 
-/**
- * Narrows a query that has `employees` to the viewer's direct reports, and for HR also to those with no active
- * supervisor. That is a join, because with a subquery PostgreSQL compares every request with every employee.
- */
-export function inTeamOf(query, viewer, { includingViewer = false } = {}) {
-  if (!isHr(viewer)) return query.where('employees.supervisorId', '=', viewer.id);
-  return query
-    .leftJoin('employees as supervisor', 'supervisor.id', 'employees.supervisorId')
-    .where(({ eb, or }) =>
-      or([
-        eb('supervisor.id', '=', viewer.id),
-        eb('supervisor.active', '=', 0),
-        eb('supervisor.id', 'is', null),
-      ]),
+const findInactiveSupervisors = (db) =>
+  db
+    .selectFrom('employees as supervisor')
+    .select('id')
+    // A literal, so that the index of inactive employees is used.
+    .where(({ eb, lit }) => eb('active', '=', lit(0)))
+    .where(({ exists, selectFrom }) =>
+      exists(selectFrom('employees').select('id').whereRef('supervisorId', '=', 'supervisor.id')),
     )
-    .$if(!includingViewer, (team) => team.where('employees.id', '<>', viewer.id));
+    .execute();
+
+/**
+ * The condition on `employees` for the viewer's direct reports, and for HR also for those with no active supervisor.
+ * It names the supervisors, because with a join or a subquery PostgreSQL reads the whole company.
+ */
+export async function teamOf(db, viewer, { includingViewer = false } = {}) {
+  if (!isHr(viewer)) return (eb) => eb('employees.supervisorId', '=', viewer.id);
+  const supervisorIds = [viewer, ...(await findInactiveSupervisors(db))].map(({ id }) => id);
+  return (eb) => {
+    const inTeam = eb('employees.supervisorId', 'in', supervisorIds).or('employees.supervisorId', 'is', null);
+    return includingViewer ? inTeam : eb.and([inTeam, eb('employees.id', '<>', viewer.id)]);
+  };
 }
+
+const decidedBy = async (db, viewer) =>
+  teamOf(db, viewer, { includingViewer: await decidesOwnRequests(db, viewer) });
 
 const pendingOf = (requests) => requests.where('requests.status', '=', 'pending');
 
 /** Oldest first, since those have waited longest. */
 export async function listAwaitingDecision({ db }, viewer, page) {
-  const includingViewer = await decidesOwnRequests(db, viewer);
-  const awaiting = inTeamOf(pendingOf(selectRequests(db)), viewer, { includingViewer });
+  const awaiting = pendingOf(selectRequests(db)).where(await decidedBy(db, viewer));
   return readPage(awaiting, page, { by: ['requests.id'] });
 }
 
 export async function countPending({ db }, viewer) {
-  const includingViewer = await decidesOwnRequests(db, viewer);
   const counted = pendingOf(db.selectFrom('requests'))
     .innerJoin('employees', 'employees.id', 'requests.employeeId')
     .select(({ fn }) => fn.countAll().as('count'));
   const own = await counted.where('employeeId', '=', viewer.id).executeTakeFirst();
-  const awaiting = await inTeamOf(counted, viewer, { includingViewer }).executeTakeFirst();
+  const awaiting = await counted.where(await decidedBy(db, viewer)).executeTakeFirst();
   return { pending: own.count, awaitingMyDecision: awaiting.count };
 }

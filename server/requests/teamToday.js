@@ -3,7 +3,7 @@ import { describeDay, describeOpenYesterday } from '../attendance/history.js';
 import { briefPunchesBetween } from '../attendance/records.js';
 import { mapPage, readPage } from '../db/paging.js';
 import { STANDING } from './queries.js';
-import { inTeamOf } from './team.js';
+import { teamOf } from './team.js';
 
 /** Unsorted, because sorting by status leads SQLite to walk every request ever approved. */
 const readAbsences = (db, employeeIds, first, last) =>
@@ -41,10 +41,9 @@ export async function listTeamToday({ db, clock, timeZone: companyZone }, viewer
       'employees.searchText',
       'locations.timeZone',
     ])
-    .where('employees.active', '=', 1);
-  const members = await readPage(inTeamOf(staff, viewer), page, {
-    by: ['employees.searchText', 'employees.id'],
-  });
+    .where('employees.active', '=', 1)
+    .where(await teamOf(db, viewer));
+  const members = await readPage(staff, page, { by: ['employees.searchText', 'employees.id'] });
   if (!members.items.length) return members;
 
   const now = clock.now();

@@ -1,0 +1,3 @@
+export async function indexTeams({ createIndex }) {
+  await createIndex('employees', ['id'], { where: 'active = 0' });
+}
