@@ -1,12 +1,26 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
+
+export const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+export const MONTH_PATTERN = /^[12]\d{3}-(0[1-9]|1[0-2])$/;
+
+const twoDigits = (number) => String(number).padStart(2, '0');
+
+const shifted = (instant, utcOffsetMinutes) =>
+  new Date(new Date(instant).getTime() + utcOffsetMinutes * MINUTE_MS);
+
+/** A wall clock's time alone, which is several times quicker to write than its date. */
+export function timeOfDay(instant, utcOffsetMinutes) {
+  const onTheWall = shifted(instant, utcOffsetMinutes);
+  return `${twoDigits(onTheWall.getUTCHours())}:${twoDigits(onTheWall.getUTCMinutes())}`;
+}
 
 /** The date and time on a wall clock that is `utcOffsetMinutes` ahead of UTC. */
 export function wallClock(instant, utcOffsetMinutes) {
-  const shifted = new Date(new Date(instant).getTime() + utcOffsetMinutes * MINUTE_MS).toISOString();
-  return { date: shifted.slice(0, 10), time: shifted.slice(11, 16), utcOffsetMinutes };
+  const date = shifted(instant, utcOffsetMinutes).toISOString().slice(0, 10);
+  return { date, time: timeOfDay(instant, utcOffsetMinutes), utcOffsetMinutes };
 }
 
 export const wallClockIn = (instant, timeZone) =>

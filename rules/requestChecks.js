@@ -1,11 +1,12 @@
 import { isCalendarDate } from './calendarForms.js';
+import { TIME_PATTERN } from './localTime.js';
 import { LEAST_OVERTIME_HOURS, MOST_OVERTIME_HOURS, overtimeHours } from './overtime.js';
 import { countCalendarDays, countWorkingDays } from './workingDays.js';
 
 const LONGEST_REQUEST_DAYS = 366;
 const MOST_SICK_DAYS_WITHOUT_DOCUMENT = 1;
 
-export const isTime = (time) => /^([01]\d|2[0-3]):[0-5]\d$/.test(time);
+export const isTime = (time) => TIME_PATTERN.test(time);
 
 const dayCount = (count, kind = '') => `${count} ${kind}${count === 1 ? 'day' : 'days'}`;
 

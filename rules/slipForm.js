@@ -1,5 +1,6 @@
 import { array, number, object, string } from 'yup';
 import { requiredText } from './formFields.js';
+import { MONTH_PATTERN } from './localTime.js';
 import { amountProblem, isCurrency, MOST_LINES } from './money.js';
 import { possibleValues, readWrittenNumber } from './writtenNumber.js';
 
@@ -8,7 +9,7 @@ export const LINE_KINDS = ['earning', 'deduction'];
 export const LONGEST_LABEL = 100;
 
 const PERIODS = {
-  pay: [/^[12]\d{3}-(0[1-9]|1[0-2])$/, 'Give the month, like 2027-03'],
+  pay: [MONTH_PATTERN, 'Give the month, like 2027-03'],
   holiday_bonus: [/^[12]\d{3}$/, 'Give the year, like 2027'],
 };
 

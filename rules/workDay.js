@@ -35,8 +35,9 @@ export function placePunch({ kind, time, date }, punches) {
 export function summariseDay(punches, now) {
   const clockIn = standingPunch(punches, 'in');
   const clockOut = standingPunch(punches, 'out');
-  const paired = Boolean(clockIn && clockOut) && timeOf(clockIn) <= timeOf(clockOut);
-  const hours = paired ? Math.round(((timeOf(clockOut) - timeOf(clockIn)) / HOUR_MS) * 100) / 100 : null;
+  const spanMs = clockIn && clockOut && timeOf(clockOut) - timeOf(clockIn);
+  const paired = spanMs >= 0;
+  const hours = paired ? Math.round((spanMs / HOUR_MS) * 100) / 100 : null;
   const worked = paired && clockIn.status === 'accepted' && clockOut.status === 'accepted';
   const missingClockOut = Boolean(clockIn && !clockOut) && now >= endOfDay(clockIn.date, clockIn.timeZone);
 

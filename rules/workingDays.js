@@ -1,12 +1,10 @@
-import { shiftDate } from './localTime.js';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS, shiftDate } from './localTime.js';
 
 /** ISO numbers: Monday is 1 and Sunday is 7. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const DEFAULT_WORK_WEEK = [1, 2, 3, 4, 5];
 
-const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
+export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
 
 /** Both ends count. */
 export const countCalendarDays = (first, last) => (Date.parse(last) - Date.parse(first)) / DAY_MS + 1;

@@ -69,7 +69,7 @@ test('every route, as every kind of caller', async (t) => {
         const sample = await ROUTE_SAMPLES[name](world, world.callers[kind] ?? world.owner);
         const reply = await caller.call(...requestFor(name, sample));
         const expected = allowed.includes(kind)
-          ? /^20[014] /
+          ? /^20[014]\b/
           : (REFUSALS[kind] ?? /^403 (forbidden|own_case)$/);
         assert.match(refusalOf(reply), expected, `as ${kind}: ${refusalOf(reply)} ${reply.body?.message}`);
       }

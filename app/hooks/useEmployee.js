@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { isHr } from '../../rules/access.js';
 
 // A screen can draw once more between sign-out and its removal.
 const NOBODY = Object.freeze({});
@@ -6,4 +7,4 @@ const NOBODY = Object.freeze({});
 /** The signed-in employee, as last heard from the server. */
 export const useEmployee = () => useSelector((state) => state.session.employee ?? NOBODY);
 
-export const useIsHr = () => useEmployee().role === 'hr_admin';
+export const useIsHr = () => isHr(useEmployee());

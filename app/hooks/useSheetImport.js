@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { fileTooLarge } from '../../rules/documents.js';
 import { LARGEST_SHEET_BYTES } from '../../rules/sheetFile.js';
 import { discardPicked, pickFile } from '../services/device/pickFile';
 import { queryClient } from '../services/queryClient';
@@ -15,7 +15,6 @@ const NO_SHEET = { file: null, choices: {} };
  * `fieldsOf(choices)` gives the form fields to send, or null while they are incomplete. `refreshes` is a query key.
  */
 export function useSheetImport({ send, fieldsOf = () => ({}), refreshes }) {
-  const { t } = useTranslation();
   const [sheet, setSheet] = useState(NO_SHEET);
   const { file, choices, worksheet } = sheet;
   const ownFields = fieldsOf(choices);
@@ -56,7 +55,7 @@ export function useSheetImport({ send, fieldsOf = () => ({}), refreshes }) {
       if (!picked) return;
       if (picked.size > LARGEST_SHEET_BYTES) {
         discardPicked(picked);
-        throw new Error(t('sheets.tooLarge'));
+        throw new Error(fileTooLarge(LARGEST_SHEET_BYTES));
       }
       change({ ...NO_SHEET, file: picked });
     } catch (error) {

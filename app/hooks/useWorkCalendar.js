@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../rules/writtenDate.js';
 import { addHoliday, fetchHolidays, saveWorkWeek, withdrawHoliday } from '../services/api/requests';
-import { formatDate } from '../utils/dates';
 import { messageOf } from '../utils/errors';
 import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatLongDay } from '../../rules/writtenDate.js';
 import { Button, IconButton, PagedList, Panel, Row, Screen, Stack } from '../components/common';
 import { HolidaySheet } from '../components/WorkCalendar/HolidaySheet';
 import { WeekSheet } from '../components/WorkCalendar/WeekSheet';
 import { refreshRequests } from '../hooks/useRequests';
 import { useWorkCalendar } from '../hooks/useWorkCalendar';
-import { formatLongDay } from '../utils/dates';
 
 export function WorkCalendar() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { isCalendarDate } from '../../rules/calendarForms.js';
 import { endsNextDay } from '../../rules/overtime.js';
+import { formatDate, formatDateRange } from '../../rules/writtenDate.js';
 import { i18n } from '../locales';
-import { formatDate, formatDateRange } from './dates';
 
 export const REQUEST_LOOKS = {
   sick: { icon: 'medkit-outline', tone: 'error' },

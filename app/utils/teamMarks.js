@@ -1,5 +1,5 @@
+import { formatShortDay } from '../../rules/writtenDate.js';
 import { i18n } from '../locales';
-import { formatShortDay } from './dates';
 
 const mark = (tone, key, values) => ({ tone, label: i18n.t(`requests.team.marks.${key}`, values) });
 

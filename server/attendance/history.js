@@ -1,9 +1,8 @@
+import { isHr } from '../../rules/access.js';
 import { wallClockIn } from '../../rules/localTime.js';
 import { placePunch, standingPunch, summariseDay } from '../../rules/workDay.js';
-import { isHr, maySeeWorkRecords } from '../auth/access.js';
-import { getEmployee } from '../employees/queries.js';
+import { getVisibleEmployee } from '../employees/queries.js';
 import { getReference } from '../faces/references.js';
-import { forbidden } from '../http/refusal.js';
 import { findLocation, workplaceOf } from '../places/locations.js';
 import { isBlocked } from './blocking.js';
 import { getPunch, localTimeOf, presentPunch, punchesBetween, punchesUpTo } from './records.js';
@@ -22,12 +21,6 @@ const dayWithRecords = (punches, now) => ({
   ...describeDay(punches, now),
   records: punches.map(presentPunch),
 });
-
-async function getVisibleEmployee(db, viewer, employeeId) {
-  const employee = employeeId === viewer.id ? viewer : await getEmployee(db, employeeId);
-  if (!maySeeWorkRecords(viewer, employee)) throw forbidden();
-  return employee;
-}
 
 /** A month's days, newest first. */
 export async function listMonth(parts, viewer, { month, employeeId = viewer.id }) {

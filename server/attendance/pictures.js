@@ -1,5 +1,5 @@
+import { JPEG } from '../../rules/documents.js';
 import { findMedia } from '../media/attachments.js';
-import { JPEG } from '../media/inspectFile.js';
 
 const PROOF_PURPOSES = ['attendance', 'face'];
 

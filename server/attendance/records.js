@@ -1,5 +1,5 @@
 import { FACE_PROBLEM_MESSAGES } from '../../rules/faceQuality.js';
-import { shiftDate, wallClock } from '../../rules/localTime.js';
+import { shiftDate, timeOfDay } from '../../rules/localTime.js';
 import { REASON_MESSAGES } from '../../rules/reasons.js';
 import { fromFlag, fromJson } from '../db/values.js';
 import { found } from '../http/refusal.js';
@@ -40,8 +40,7 @@ export const briefPunchesBetween = (db, employeeIds, first, last) =>
 export const punchesUpTo = (db, employeeId, date) =>
   punchesBetween(db, employeeId, shiftDate(date, -1), date);
 
-export const localTimeOf = (punch) =>
-  punch ? wallClock(punch.timestamp, punch.utcOffsetMinutes).time : null;
+export const localTimeOf = (punch) => (punch ? timeOfDay(punch.timestamp, punch.utcOffsetMinutes) : null);
 
 function explain(reason, { faceProblem }) {
   return (reason === 'no_face' && FACE_PROBLEM_MESSAGES[faceProblem]) || REASON_MESSAGES[reason];

@@ -1,5 +1,5 @@
 import * as s from '../http/schema.js';
-import { location } from '../places/locationRoutes.js';
+import { location } from '../places/schemas.js';
 import { describeToday, listMonth, viewPunch } from './history.js';
 import { day, punch, record } from './schemas.js';
 import { takePunch } from './takePunch.js';

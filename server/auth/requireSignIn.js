@@ -1,5 +1,5 @@
+import { isHr } from '../../rules/access.js';
 import { forbidden } from '../http/refusal.js';
-import { isHr } from './access.js';
 import { findSignedIn } from './sessions.js';
 
 /**

@@ -1,16 +1,18 @@
 import { randomInt } from 'node:crypto';
+import { isHr } from '../../rules/access.js';
+import { DAY_MS } from '../../rules/localTime.js';
 import { recordAudit } from '../audit/audit.js';
 import { insertAll } from '../db/batches.js';
 import { lockEmployee } from '../db/locks.js';
 import { iso } from '../db/values.js';
 import { findEmployeeByEmail, getEmployee } from '../employees/queries.js';
 import { conflict, forbidden, Refusal } from '../http/refusal.js';
-import { assertActive, isHr } from './access.js';
+import { assertActive } from './access.js';
 import { countAttempt } from './attempts.js';
 import { endOtherSessions, openSession } from './sessions.js';
 
 const MAILED_CODE_TRIES = 5;
-const LIFE_MS = { mailed: 10 * 60_000, handed: 7 * 86_400_000 };
+const LIFE_MS = { mailed: 10 * 60_000, handed: 7 * DAY_MS };
 
 // No 0, O, 1 or I: the code is read off paper. Sixteen of these hold 80 bits, too many to guess.
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';

@@ -1,8 +1,9 @@
 import { createHmac } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { DAY_MS } from '../../rules/localTime.js';
 
 const ACCESS_TOKEN_MS = 15 * 60_000;
-export const REFRESH_TOKEN_MS = 60 * 86_400_000;
+export const REFRESH_TOKEN_MS = 60 * DAY_MS;
 
 export function createTokens(secret, clock) {
   const sign = createSigner({ key: secret, algorithm: 'HS256', noTimestamp: true });

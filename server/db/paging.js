@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
+import { LARGEST_PAGE_SIZE } from '../../rules/paging.js';
 import { malformed } from '../http/refusal.js';
 
 const DEFAULT_PAGE_SIZE = 50;
-const LARGEST_PAGE_SIZE = 200;
 
 // A cursor is the last row's sort values, joined by the one character that stored text cannot hold.
 const SEPARATOR = '\0';

@@ -1,7 +1,7 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 
-// Counts and money are 64-bit, which pg returns as text. Ours stay within the safe integers.
+// Counts and sums are 64-bit, which pg returns as text. Ours stay within the safe integers.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 

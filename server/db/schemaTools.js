@@ -2,11 +2,10 @@ import { sql } from 'kysely';
 
 // Instants and dates are ISO text, booleans 0 or 1, so that the same queries run on both engines.
 const TYPES = {
-  sqlite: { text: 'text', int: 'integer', bigint: 'integer', real: 'real', bytes: 'blob' },
+  sqlite: { text: 'text', int: 'integer', real: 'real', bytes: 'blob' },
   postgres: {
     text: 'text collate "C"',
     int: 'integer',
-    bigint: 'bigint',
     real: 'double precision',
     bytes: 'bytea',
   },

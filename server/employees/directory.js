@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isHr, maySeePrivateRecords } from '../auth/access.js';
+import { isHr, maySeePrivateRecords } from '../../rules/access.js';
 import { mapPage, readPage } from '../db/paging.js';
 import { presentEmployee, readEmployee, selectEmployees } from './queries.js';
 

@@ -1,7 +1,15 @@
-import { found } from '../http/refusal.js';
+import { maySeeWorkRecords } from '../../rules/access.js';
+import { forbidden, found } from '../http/refusal.js';
 
 export const getEmployee = async (db, id) =>
   found(await db.selectFrom('employees').selectAll().where('id', '=', id).executeTakeFirst(), 'employee');
+
+/** The employee, if `viewer` may see their attendance and requests. */
+export async function getVisibleEmployee(db, viewer, employeeId) {
+  const employee = employeeId === viewer.id ? viewer : await getEmployee(db, employeeId);
+  if (!maySeeWorkRecords(viewer, employee)) throw forbidden();
+  return employee;
+}
 
 export const findEmployeeByEmail = (db, email) =>
   db.selectFrom('employees').selectAll().where('email', '=', email.trim().toLowerCase()).executeTakeFirst();

@@ -1,5 +1,6 @@
+import { isHr } from '../../rules/access.js';
 import { differences, recordAudit } from '../audit/audit.js';
-import { activeAdministrators, assertNotOwnCase, isHr } from '../auth/access.js';
+import { activeAdministrators, assertNotOwnCase } from '../auth/access.js';
 import { batches, insertAll } from '../db/batches.js';
 import { iso, toFlag } from '../db/values.js';
 import { noteGalleryChanges } from '../faces/gallerySync.js';

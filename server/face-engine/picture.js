@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { MOST_MEGAPIXELS } from '../../rules/documents.js';
 
 const LONG_SIDE = 640;
 
@@ -6,7 +7,7 @@ const LONG_SIDE = 640;
 export async function decodePicture(bytes) {
   try {
     const { data, info } = await sharp(bytes, {
-      limitInputPixels: 5e7,
+      limitInputPixels: MOST_MEGAPIXELS * 1e6,
       autoOrient: true,
       failOn: 'truncated',
     })

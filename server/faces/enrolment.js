@@ -1,3 +1,4 @@
+import { JPEG } from '../../rules/documents.js';
 import { FACE_PROBLEM_MESSAGES } from '../../rules/faceQuality.js';
 import { recordAudit } from '../audit/audit.js';
 import { assertNotOwnCase } from '../auth/access.js';
@@ -5,7 +6,6 @@ import { lockCompany, lockEmployee } from '../db/locks.js';
 import { iso, newId, toFlag, toJson } from '../db/values.js';
 import { conflict, found, Refusal, refused } from '../http/refusal.js';
 import { attachMedia, getAttachable } from '../media/attachments.js';
-import { JPEG } from '../media/inspectFile.js';
 import { noteGalleryChanges } from './gallerySync.js';
 import { readyFaceCheck } from './readyFaceCheck.js';
 import { getReference } from './references.js';

@@ -1,5 +1,6 @@
 import { insertAll } from '../db/batches.js';
 import { fromJson } from '../db/values.js';
+import { inForceOrPending } from './references.js';
 
 async function lastChangeNo(db) {
   const { last } = await db
@@ -24,7 +25,7 @@ async function recomputeOutdated({ db, files, faceCheck }) {
     .selectFrom('faceReferences')
     .select(['id', 'photoKeys'])
     .where('modelVersion', '<>', modelVersion)
-    .where(({ or, eb }) => or([eb('inForce', '=', 1), eb('status', '=', 'pending')]))
+    .where(inForceOrPending)
     .execute();
   for (const { id, photoKeys } of outdated) {
     const photos = await Promise.all(fromJson(photoKeys).map(files.read));

@@ -20,13 +20,16 @@ export const getReference = async (db, id) =>
     found(await selectReferences(db).where('faceReferences.id', '=', id).executeTakeFirst(), 'enrolment'),
   );
 
+/** The references that a punch can be compared with. */
+export const inForceOrPending = ({ or, eb }) => or([eb('inForce', '=', 1), eb('status', '=', 'pending')]);
+
 /** What a punch is compared with: the approved reference in force, else one that awaits HR. */
 export const findReferenceToMatch = (db, employeeId) =>
   db
     .selectFrom('faceReferences')
     .select(['id', 'status', 'template'])
     .where('employeeId', '=', employeeId)
-    .where(({ or, eb }) => or([eb('inForce', '=', 1), eb('status', '=', 'pending')]))
+    .where(inForceOrPending)
     .orderBy('inForce', 'desc')
     .executeTakeFirst();
 

@@ -4,10 +4,10 @@ import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import { generate } from 'selfsigned';
+import { DAY_MS } from '../../rules/localTime.js';
 import { DATA_FILES } from './dataFolder.js';
 import { readOrCreate } from './durableFiles.js';
 
-const DAY_MS = 86_400_000;
 const ALT_NAME = { dns: 2, ip: 7 };
 
 async function issue(commonName, days, options) {

@@ -2,9 +2,9 @@ import { ValidationError } from 'yup';
 import { refused } from './refusal.js';
 
 /** Runs one of the forms in `rules/`: the cleaned values, or a 422 with the app's own field messages. */
-export function checkForm(form, values, context) {
+export function checkForm(form, values) {
   try {
-    return form.validateSync(values, { abortEarly: false, stripUnknown: true, context });
+    return form.validateSync(values, { abortEarly: false, stripUnknown: true });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const fields = {};

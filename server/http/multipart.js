@@ -1,9 +1,9 @@
+import { fileTooLarge } from '../../rules/documents.js';
 import { malformed, Refusal } from './refusal.js';
 
-const MB = 1024 * 1024;
-const ROOM_FOR_FIELDS = MB;
+const ROOM_FOR_FIELDS = 1024 * 1024;
 
-const tooLarge = (bytes) => new Refusal(413, 'too_large', `A file can be at most ${bytes / MB} MB.`);
+const tooLarge = (bytes) => new Refusal(413, 'too_large', fileTooLarge(bytes));
 const unreadable = () => malformed('The upload is cut short or malformed. Send it again.');
 
 /**

@@ -1,5 +1,6 @@
 // Building blocks for routes' JSON schemas. They check shape only; the forms in `rules/` check the rest.
 // Nothing is coerced, so every query parameter is a string.
+import { MONTH_PATTERN, TIME_PATTERN } from '../../rules/localTime.js';
 
 export const string = { type: 'string' };
 export const number = { type: 'number' };
@@ -10,8 +11,8 @@ export const boolean = { type: 'boolean' };
 export const text = { ...string, maxLength: 5000, pattern: '^[^\\u0000]*$' };
 export const id = { ...text, maxLength: 100 };
 export const date = { ...string, format: 'date', pattern: '^[12]' };
-export const time = { ...string, pattern: '^([01]\\d|2[0-3]):[0-5]\\d$' };
-export const month = { ...string, pattern: '^[12]\\d{3}-(0[1-9]|1[0-2])$' };
+export const time = { ...string, pattern: TIME_PATTERN.source };
+export const month = { ...string, pattern: MONTH_PATTERN.source };
 /** The pattern leaves out the forms that the format allows and `Date` cannot read. */
 export const instant = {
   ...string,

@@ -1,4 +1,4 @@
-import { maySeePrivateRecords, maySeeWorkRecords } from '../auth/access.js';
+import { maySeePrivateRecords, maySeeWorkRecords } from '../../rules/access.js';
 import { forbidden, found, refusedField } from '../http/refusal.js';
 
 /** A file may be read by those who may read the record that it is attached to. */

@@ -1,10 +1,7 @@
 import sharp from 'sharp';
+import { JPEG, MOST_MEGAPIXELS, PDF, WRONG_FILE_TYPE } from '../../rules/documents.js';
 import { Refusal, refused } from '../http/refusal.js';
 
-export const JPEG = 'image/jpeg';
-export const PDF = 'application/pdf';
-
-const MOST_MEGAPIXELS = 26;
 // Readers accept a PDF whose marker lies this near its start.
 const PDF_MARKER_BYTES = 1024;
 
@@ -33,5 +30,5 @@ export async function inspectFile(bytes) {
     if (!bytes.includes('%%EOF')) throw damaged();
     return PDF;
   }
-  throw new Refusal(415, 'wrong_file_type', 'Use a JPG picture or a PDF.');
+  throw new Refusal(415, 'wrong_file_type', WRONG_FILE_TYPE);
 }

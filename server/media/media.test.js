@@ -85,7 +85,7 @@ test('uploads are turned away while the face check or earlier uploads are behind
   parts.files.read = read;
   assert.equal(await send(), '503 busy');
   held.forEach((release) => release());
-  assert.deepEqual([...(await Promise.all(sent)), await send()], Array(49).fill('201 undefined'));
+  assert.deepEqual([...(await Promise.all(sent)), await send()], Array(49).fill('201'));
 });
 
 test('unused uploads have a daily quota, for each account', async (t) => {

@@ -1,10 +1,9 @@
-import { LARGEST_FILE_BYTES } from '../../rules/documents.js';
+import { JPEG, LARGEST_FILE_BYTES, PDF } from '../../rules/documents.js';
 import { receiveFile } from '../http/multipart.js';
 import { found } from '../http/refusal.js';
 import { fileOf, id, integer, object, string } from '../http/schema.js';
 import { findSlipFile } from '../slips/slipFile.js';
 import { getReadable } from './attachments.js';
-import { JPEG, PDF } from './inspectFile.js';
 import { createUploader } from './uploads.js';
 
 export function mediaRoutes(api, parts) {

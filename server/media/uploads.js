@@ -1,10 +1,10 @@
+import { DAY_MS } from '../../rules/localTime.js';
 import { iso } from '../db/values.js';
 import { busy, Refusal, tooFast } from '../http/refusal.js';
 import { newFileKey } from './fileStore.js';
 import { inspectFile } from './inspectFile.js';
 
 const LONGEST_BACKLOG = 48;
-const DAY_MS = 86_400_000;
 const DAILY_UNATTACHED = { files: 2000, bytes: 200 * 1024 * 1024 };
 // Far longer than a phone waits between sending a frame and sending its punch.
 const UNATTACHED_LIFE_MS = 60 * DAY_MS;

@@ -1,5 +1,5 @@
+import { PDF } from '../../rules/documents.js';
 import { boolean, fileOf, id, idParams, integer, object, string, text } from '../http/schema.js';
-import { PDF } from '../media/inspectFile.js';
 import { addPlaceRoutes } from './placeRoutes.js';
 import { currentPayload, verifySiteCode } from './siteCodes.js';
 import { getSite, listSites, rotateSite, saveSite } from './sites.js';

@@ -1,4 +1,5 @@
-import { activeAdministrators, isHr } from '../auth/access.js';
+import { isHr } from '../../rules/access.js';
+import { isOnlyAdministrator } from '../auth/access.js';
 
 const hasActiveSupervisor = (db, { supervisorId }) =>
   db
@@ -7,9 +8,6 @@ const hasActiveSupervisor = (db, { supervisorId }) =>
     .where('id', '=', supervisorId)
     .where('active', '=', 1)
     .executeTakeFirst();
-
-const isOnlyAdministrator = async (db, employee) =>
-  isHr(employee) && (await activeAdministrators(db)).length === 1;
 
 /** Only an administrator who has neither a supervisor nor a colleague to ask. */
 export const decidesOwnRequests = async (db, employee) =>

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { leave, outcomeOf, submit, teamFor } from '../testing/requests.js';
+import { refusalOf } from '../testing/apiClient.js';
+import { leave, submit, teamFor } from '../testing/requests.js';
 
 const NYEPI = { date: '2027-03-09', name: 'Nyepi' };
 
@@ -26,10 +27,7 @@ test('the week is Monday to Friday until HR changes it', async (t) => {
 test('a date is a holiday once, even when added twice at once, and is listed in its year', async (t) => {
   const { report, hr } = await teamFor(t);
   const replies = await Promise.all([1, 2].map(() => hr.post('/holidays', NYEPI)));
-  assert.deepEqual(replies.map(outcomeOf).sort(), [
-    [201, undefined],
-    [409, 'already_holiday'],
-  ]);
+  assert.deepEqual(replies.map(refusalOf).sort(), ['201', '409 already_holiday']);
   await hr.post('/holidays', { date: '2028-01-01', name: 'New Year' });
   const { items } = (await report.get('/holidays?year=2027')).body;
   assert.deepEqual(

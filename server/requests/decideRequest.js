@@ -1,8 +1,9 @@
+import { isHr } from '../../rules/access.js';
 import { reasonForm } from '../../rules/decisionForms.js';
 import { hasWorkingDay, withinBalance } from '../../rules/requestChecks.js';
 import { countWorkingDays } from '../../rules/workingDays.js';
 import { differences, recordAudit } from '../audit/audit.js';
-import { isHr, ownCase } from '../auth/access.js';
+import { ownCase } from '../auth/access.js';
 import { lockEmployee } from '../db/locks.js';
 import { iso } from '../db/values.js';
 import { checkForm } from '../http/checkForm.js';

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { balanceOf, decide, leave, outcomeOf, overtime, sick, submit, teamFor } from '../testing/requests.js';
+import { refusalOf } from '../testing/apiClient.js';
+import { balanceOf, decide, leave, overtime, sick, submit, teamFor } from '../testing/requests.js';
 
-const tryTo = async (...decision) => outcomeOf(await decide(...decision));
+const tryTo = async (...decision) => refusalOf(await decide(...decision));
 const statusOf = async (person, { id }) => (await person.get(`/requests/${id}`)).body.status;
 const auditOf = async (hr, { id }) => (await hr.get(`/audit?entityId=${id}`)).body.items;
 
@@ -43,7 +44,7 @@ test('approving twice, even at once, deducts once', async (t) => {
     [supervisor, hr, supervisor, hr].map((one) => decide(one, request, 'approved')),
   );
   assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 409, 409, 409]);
-  assert.deepEqual(await tryTo(supervisor, request, 'approved'), [409, 'already_decided']);
+  assert.equal(await tryTo(supervisor, request, 'approved'), '409 already_decided');
   assert.equal(await balanceOf(report), 7);
 });
 
@@ -78,7 +79,7 @@ test('approval checks the balance again', async (t) => {
   const { report, supervisor, hr } = await teamFor(t);
   const request = await submit(report, leave(1, 2));
   await hr.patch(`/employees/${report.id}`, { leaveBalanceDays: 1 });
-  assert.deepEqual(await tryTo(supervisor, request, 'approved'), [422, 'over_balance']);
+  assert.equal(await tryTo(supervisor, request, 'approved'), '422 over_balance');
   assert.deepEqual([await statusOf(report, request), await balanceOf(report)], ['pending', 1]);
   assert.equal((await report.get('/requests/balance')).body.availableDays, 0);
 });
@@ -88,7 +89,7 @@ test('a holiday added while leave is pending is not deducted', async (t) => {
   const [longer, single] = [await submit(report, leave(5, 10)), await submit(report, leave(12))];
   for (const date of ['2027-03-09', '2027-03-12']) await hr.post('/holidays', { date, name: 'Holiday' });
   assert.equal((await decide(supervisor, longer, 'approved')).body.days, 3);
-  assert.deepEqual(await tryTo(supervisor, single, 'approved'), [422, 'no_working_days']);
+  assert.equal(await tryTo(supervisor, single, 'approved'), '422 no_working_days');
   assert.equal(await balanceOf(report), 9);
 });
 
@@ -112,8 +113,8 @@ test('an employee, a supervisor or one of two administrators cannot decide their
   for (const person of [report, supervisor, await hire({ role: 'hr_admin' })]) {
     const request = await submit(person, leave(1, 2));
     assert.equal(request.mayDecide, false);
-    assert.deepEqual(await tryTo(person, request, 'approved'), [403, 'own_case']);
-    assert.deepEqual(await tryTo(person, request, 'rejected', 'No'), [403, 'own_case']);
+    assert.equal(await tryTo(person, request, 'approved'), '403 own_case');
+    assert.equal(await tryTo(person, request, 'rejected', 'No'), '403 own_case');
     assert.deepEqual([await statusOf(person, request), await balanceOf(person)], ['pending', 12]);
   }
 });
@@ -122,16 +123,16 @@ test('the only administrator decides their own request, unless they have a super
   const { hr, supervisor } = await teamFor(t);
   assert.equal((await decide(hr, await submit(hr, sick(1)), 'approved')).status, 200);
   await hr.patch(`/employees/${hr.id}`, { supervisorId: supervisor.id });
-  assert.deepEqual(await tryTo(hr, await submit(hr, sick(2)), 'approved'), [403, 'own_case']);
+  assert.equal(await tryTo(hr, await submit(hr, sick(2)), 'approved'), '403 own_case');
 });
 
 test('the right to decide follows supervisorId, not the role', async (t) => {
   const { report, supervisor, hr, hire } = await teamFor(t);
   const request = await submit(report, leave(1));
   const successor = await hire();
-  assert.deepEqual(await tryTo(successor, request, 'approved'), [403, 'forbidden']);
+  assert.equal(await tryTo(successor, request, 'approved'), '403 forbidden');
   await hr.patch(`/employees/${report.id}`, { supervisorId: successor.id });
-  assert.deepEqual(await tryTo(supervisor, request, 'approved'), [403, 'forbidden']);
+  assert.equal(await tryTo(supervisor, request, 'approved'), '403 forbidden');
   assert.equal((await decide(successor, request, 'approved')).status, 200);
 });
 
@@ -139,11 +140,11 @@ test('a pending request is cancelled by its owner alone, and stays on record', a
   const { report, supervisor, hr } = await teamFor(t);
   const request = await submit(report, leave(1));
   for (const other of [supervisor, hr]) {
-    assert.deepEqual(await tryTo(other, request, 'cancelled', 'No'), [403, 'forbidden']);
+    assert.equal(await tryTo(other, request, 'cancelled', 'No'), '403 forbidden');
   }
   const { body } = await decide(report, request, 'cancelled');
   assert.deepEqual([body.status, body.approverId, body.mayCancel], ['cancelled', null, false]);
-  assert.deepEqual(await tryTo(supervisor, request, 'approved'), [409, 'already_decided']);
+  assert.equal(await tryTo(supervisor, request, 'approved'), '409 already_decided');
 });
 
 test('only HR cancels approved leave, with a reason, which restores the balance once', async (t) => {
@@ -152,8 +153,8 @@ test('only HR cancels approved leave, with a reason, which restores the balance 
   await decide(supervisor, request, 'approved');
   const { body } = await decide(report, request, 'cancelled');
   assert.equal(body.message, 'This request is already approved. Ask HR to cancel it.');
-  assert.deepEqual(await tryTo(supervisor, request, 'cancelled', 'Needed'), [403, 'forbidden']);
-  assert.deepEqual(await tryTo(hr, request, 'cancelled'), [422, 'invalid_field']);
+  assert.equal(await tryTo(supervisor, request, 'cancelled', 'Needed'), '403 forbidden');
+  assert.equal(await tryTo(hr, request, 'cancelled'), '422 invalid_field');
 
   const replies = await Promise.all([1, 2].map(() => decide(hr, request, 'cancelled', 'Came to work')));
   assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 409]);
@@ -167,6 +168,6 @@ test('one of two administrators cannot take back their own approved leave', asyn
   const second = await hire({ role: 'hr_admin' });
   const request = await submit(second, leave(1, 2));
   await decide(hr, request, 'approved');
-  assert.deepEqual(await tryTo(second, request, 'cancelled', 'Mine'), [403, 'own_case']);
+  assert.equal(await tryTo(second, request, 'cancelled', 'Mine'), '403 own_case');
   assert.equal(await balanceOf(second), 10);
 });

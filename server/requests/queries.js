@@ -1,6 +1,6 @@
-import { maySeeWorkRecords } from '../auth/access.js';
+import { maySeeWorkRecords } from '../../rules/access.js';
 import { readPage } from '../db/paging.js';
-import { getEmployee } from '../employees/queries.js';
+import { getVisibleEmployee } from '../employees/queries.js';
 import { forbidden, found } from '../http/refusal.js';
 import { powersOver } from './authority.js';
 
@@ -31,9 +31,7 @@ export async function viewRequest(db, viewer, id) {
 }
 
 export async function listRequests({ db }, viewer, { employeeId = viewer.id, status, type, ...page }) {
-  if (employeeId !== viewer.id && !maySeeWorkRecords(viewer, await getEmployee(db, employeeId))) {
-    throw forbidden();
-  }
+  await getVisibleEmployee(db, viewer, employeeId);
   const requests = selectRequests(db)
     .where('requests.employeeId', '=', employeeId)
     .$if(status != null, (query) => query.where('status', '=', status))

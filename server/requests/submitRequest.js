@@ -1,8 +1,7 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { overtimeEndDate } from '../../rules/overtime.js';
 import { measureRequest, overlaps } from '../../rules/requestChecks.js';
 import { requestForm } from '../../rules/requestForms.js';
+import { formatDate } from '../../rules/writtenDate.js';
 import { recordAudit } from '../audit/audit.js';
 import { lockEmployee } from '../db/locks.js';
 import { iso, newId } from '../db/values.js';
@@ -13,11 +12,9 @@ import { readBalance } from './balance.js';
 import { readCalendar } from './calendar.js';
 import { STANDING, viewRequest } from './queries.js';
 
-const written = (date) => format(parseISO(date), 'd MMM yyyy');
-
 function describePeriod({ startDate, endDate, startTime, endTime }) {
-  if (startTime) return `${written(startDate)}, ${startTime} to ${endTime}`;
-  return startDate === endDate ? written(startDate) : `${written(startDate)} to ${written(endDate)}`;
+  if (startTime) return `${formatDate(startDate)}, ${startTime} to ${endTime}`;
+  return startDate === endDate ? formatDate(startDate) : `${formatDate(startDate)} to ${formatDate(endDate)}`;
 }
 
 async function assertNoOverlap(trx, employeeId, request) {

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { balanceOf, decide, leave, outcomeOf, overtime, sick, submit, teamFor } from '../testing/requests.js';
+import { refusalOf } from '../testing/apiClient.js';
+import { balanceOf, decide, leave, overtime, sick, submit, teamFor } from '../testing/requests.js';
 import { freshPicture, samplePdf } from '../testing/samples.js';
 
-const tryTo = async (person, request) => outcomeOf(await person.post('/requests', request));
+const tryTo = async (person, request) => refusalOf(await person.post('/requests', request));
 const listOf = async (person, query = '') => (await person.get(`/requests${query}`)).body.items;
 
 test('leave is pending, annual by default, and counted by the server', async (t) => {
@@ -21,7 +22,7 @@ test('leave is pending, annual by default, and counted by the server', async (t)
 test('a holiday is not counted, and a weekend alone is refused', async (t) => {
   const { report, hr } = await teamFor(t);
   await hr.post('/holidays', { date: '2027-03-09', name: 'Nyepi' });
-  assert.deepEqual(await tryTo(report, leave(6, 7)), [422, 'no_working_days']);
+  assert.equal(await tryTo(report, leave(6, 7)), '422 no_working_days');
   assert.equal((await submit(report, leave(5, 10))).days, 3);
 });
 
@@ -39,7 +40,7 @@ test('pending leave reserves its days until it is cancelled', async (t) => {
   const first = await submit(report, leave(1, 2));
   const { body } = await report.get('/requests/balance');
   assert.deepEqual(body, { balanceDays: 3, reservedDays: 2, availableDays: 1 });
-  assert.deepEqual(await tryTo(report, leave(8, 9)), [422, 'over_balance']);
+  assert.equal(await tryTo(report, leave(8, 9)), '422 over_balance');
   await decide(report, first, 'cancelled');
   await submit(report, leave(8, 9));
 });
@@ -47,7 +48,7 @@ test('pending leave reserves its days until it is cancelled', async (t) => {
 test('requests sent at once cannot together pass the balance', async (t) => {
   const { report } = await teamFor(t, { leaveBalanceDays: 3 });
   const outcomes = await Promise.all([1, 8, 15, 22].map((day) => tryTo(report, leave(day, day + 1))));
-  assert.deepEqual(outcomes.map(([status]) => status).sort(), [201, 422, 422, 422]);
+  assert.deepEqual(outcomes.sort(), ['201', ...Array(3).fill('422 over_balance')]);
 });
 
 test('a request sent again, even at once, is stored once and told so', async (t) => {
@@ -66,7 +67,7 @@ test('only a pending or approved request of the same type and person is in the w
   await decide(report, await submit(report, leave(12)), 'cancelled');
   await decide(supervisor, await submit(report, leave(12)), 'rejected', 'Stock count');
   const standing = await submit(report, leave(12));
-  assert.deepEqual(await tryTo(report, leave(10, 12)), [409, 'overlap']);
+  assert.equal(await tryTo(report, leave(10, 12)), '409 overlap');
   await decide(supervisor, standing, 'approved');
   const { body } = await report.post('/requests', leave(12, 16));
   assert.equal(body.fields.startDate, 'This overlaps your approved leave request for 12 Mar 2027');
@@ -79,15 +80,15 @@ test('overtime ends on the next day when it crosses midnight, and overlaps by th
   const { report } = await teamFor(t);
   const late = await submit(report, { ...overtime(1, '22:30', '01:00'), endDate: '2027-03-01' });
   assert.deepEqual([late.hours, late.days, late.endDate], [2.5, null, '2027-03-02']);
-  assert.deepEqual(await tryTo(report, overtime(2, '00:59', '02:00')), [409, 'overlap']);
-  assert.deepEqual(await tryTo(report, overtime(3, '22:00', '04:01')), [422, 'overtime_too_long']);
+  assert.equal(await tryTo(report, overtime(2, '00:59', '02:00')), '409 overlap');
+  assert.equal(await tryTo(report, overtime(3, '22:00', '04:01')), '422 overtime_too_long');
   await submit(report, overtime(2, '01:00', '02:00'));
   await submit(report, overtime(1, '06:00', '08:00'));
 });
 
 test('sickness of more than a day needs a document, which only its readers can open', async (t) => {
   const { report, supervisor, hr, hire } = await teamFor(t);
-  assert.deepEqual(await tryTo(report, sick(1, 2, { attachmentKey: '' })), [422, 'attachment_required']);
+  assert.equal(await tryTo(report, sick(1, 2, { attachmentKey: '' })), '422 attachment_required');
   const attachmentKey = await report.upload(samplePdf());
   const request = await submit(report, sick(1, 3, { attachmentKey }));
   assert.deepEqual([request.days, request.attachmentType], [3, 'application/pdf']);
@@ -110,8 +111,8 @@ test('sickness of more than a day needs a document, which only its readers can o
 test('a document must be one that the sender uploaded', async (t) => {
   const { report, supervisor } = await teamFor(t);
   const attachmentKey = await supervisor.upload(freshPicture());
-  assert.deepEqual(await tryTo(report, sick(1, 3, { attachmentKey })), [403, 'forbidden']);
-  assert.deepEqual(await tryTo(report, sick(1, 3, { attachmentKey: 'none' })), [422, 'unknown_file']);
+  assert.equal(await tryTo(report, sick(1, 3, { attachmentKey })), '403 forbidden');
+  assert.equal(await tryTo(report, sick(1, 3, { attachmentKey: 'none' })), '422 unknown_file');
   assert.deepEqual(await listOf(report), []);
 });
 

@@ -1,4 +1,4 @@
-import { isHr } from '../auth/access.js';
+import { isHr } from '../../rules/access.js';
 import { readPage } from '../db/paging.js';
 import { decidesOwnRequests } from './authority.js';
 import { selectRequests } from './queries.js';

@@ -1,4 +1,5 @@
-import { getDaysInMonth, parseISO } from 'date-fns';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
 import { shiftDate } from '../../rules/localTime.js';
 import { listWorkingDays } from '../../rules/workingDays.js';
 import { describeDay } from '../attendance/history.js';

@@ -1,10 +1,10 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { PDF } from '../../rules/documents.js';
 import { LARGEST_SHEET_BYTES } from '../../rules/sheetFile.js';
 import { receiveFile } from '../http/multipart.js';
 import { malformed } from '../http/refusal.js';
 import { fileOf, month, object, oneOf } from '../http/schema.js';
-import { PDF } from '../media/inspectFile.js';
 import { BOM, csvFields, LINE_END, sendCsv } from './csvFile.js';
 import { exportAttendance } from './exportAttendance.js';
 import { importSlips } from './payroll/importSlips.js';

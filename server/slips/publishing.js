@@ -1,4 +1,5 @@
 import { reasonForm } from '../../rules/decisionForms.js';
+import { PDF } from '../../rules/documents.js';
 import { toMinor } from '../../rules/money.js';
 import { slipForm } from '../../rules/slipForm.js';
 import { recordAudit } from '../audit/audit.js';
@@ -10,7 +11,6 @@ import { checkForm } from '../http/checkForm.js';
 import { conflict, refusedField } from '../http/refusal.js';
 import { attachMedia, getAttachable } from '../media/attachments.js';
 import { newFileKey } from '../media/fileStore.js';
-import { PDF } from '../media/inspectFile.js';
 import { getSlip, presentSlip, selectCurrentSlips } from './queries.js';
 
 /** Lines as they are stored. Equal lines give equal text. */

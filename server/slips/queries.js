@@ -1,5 +1,5 @@
+import { isHr, maySeePrivateRecords } from '../../rules/access.js';
 import { addUp, toMajor } from '../../rules/money.js';
-import { isHr, maySeePrivateRecords } from '../auth/access.js';
 import { mapPage, readPage } from '../db/paging.js';
 import { fromJson } from '../db/values.js';
 import { forbidden, found, Refusal } from '../http/refusal.js';

@@ -1,7 +1,7 @@
+import { PDF } from '../../rules/documents.js';
 import { iso } from '../db/values.js';
 import { getEmployee } from '../employees/queries.js';
 import { newFileKey } from '../media/fileStore.js';
-import { PDF } from '../media/inspectFile.js';
 import { assertMayRead, getSlip, presentSlip } from './queries.js';
 import { renderSlip } from './slipPdf.js';
 

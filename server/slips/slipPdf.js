@@ -1,13 +1,11 @@
-import { format, parseISO } from 'date-fns';
 import { wallClockIn } from '../../rules/localTime.js';
 import { formatAmount, formatMoney } from '../../rules/money.js';
+import { formatDate, formatPeriod } from '../../rules/writtenDate.js';
 import { INK, MUTED, printableWidth, renderPdf, RULE } from '../pdf/renderPdf.js';
 
 const TITLES = { pay: 'Pay slip', holiday_bonus: 'Holiday bonus slip' };
 const AMOUNT_WIDTH = 190;
 const PADDING = 6;
-
-const periodName = ({ type, period }) => (type === 'pay' ? format(parseISO(period), 'MMMM yyyy') : period);
 
 function drawRow(doc, label, amount, { font = 'regular', size = 10 } = {}) {
   const [left, width] = [doc.page.margins.left, printableWidth(doc)];
@@ -36,10 +34,10 @@ function drawTable(doc, { lines, currency }, kind, title, total) {
 
 /** The PDF of a presented slip. */
 export function renderSlip(slip, employee, timeZone) {
-  const published = format(parseISO(wallClockIn(slip.publishedAt, timeZone).date), 'd MMMM yyyy');
-  return renderPdf(`${TITLES[slip.type]}, ${periodName(slip)}`, (doc) => {
+  const published = formatDate(wallClockIn(slip.publishedAt, timeZone).date);
+  return renderPdf(`${TITLES[slip.type]}, ${formatPeriod(slip.period)}`, (doc) => {
     doc.font('bold').fontSize(20).text(TITLES[slip.type]);
-    doc.font('regular').fontSize(12).fillColor(MUTED).text(periodName(slip)).moveDown(1.5);
+    doc.font('regular').fontSize(12).fillColor(MUTED).text(formatPeriod(slip.period)).moveDown(1.5);
     doc.font('bold').fillColor(INK).text(employee.fullName, { lineGap: 3 });
     doc.font('regular').fontSize(10).fillColor(MUTED);
     doc.text([employee.employeeNo, employee.position, employee.department].filter(Boolean).join(' · '));

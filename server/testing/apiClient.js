@@ -63,5 +63,5 @@ export function createApiClient(send, getToken = () => null) {
   };
 }
 
-/** A refusal in one line, such as '409 already_taken'. */
-export const refusalOf = ({ status, body }) => `${status} ${body?.code}`;
+/** A refusal in one line, such as '409 already_taken'. For a reply that is none, just its status. */
+export const refusalOf = ({ status, body }) => [status, body?.code].filter(Boolean).join(' ');

@@ -24,9 +24,6 @@ export const decide = (person, { id }, status, reason) => person.patch(`/request
 
 export const balanceOf = async (person) => (await person.get('/me')).body.leaveBalanceDays;
 
-/** A reply as `[status, code]`. */
-export const outcomeOf = ({ status, body }) => [status, body.code];
-
 /** A test company with a `supervisor` and their `report`, whose record takes `fields`. */
 export async function teamFor(t, fields) {
   const company = await companyFor(t);

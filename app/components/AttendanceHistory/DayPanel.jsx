@@ -1,7 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { formatShortDay } from '../../../rules/writtenDate.js';
 import { KIND_LOOKS } from '../../constants/attendance';
-import { formatShortDay } from '../../utils/dates';
 import { formatHours } from '../../utils/measures';
 import { AppText, Button, Panel, Row } from '../common';
 import { StatusChip } from '../Punch/StatusChip';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { formatInstant } from '../../../rules/writtenDate.js';
 import { SPACE } from '../../constants/theme';
-import { formatInstant } from '../../utils/dates';
 import { Button, Monogram, Notice, Panel, Row, Stack } from '../common';
 import { PhotoStrip } from '../Punch/PhotoStrip';
 

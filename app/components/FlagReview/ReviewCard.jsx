@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatShortDay } from '../../utils/dates';
+import { formatShortDay } from '../../../rules/writtenDate.js';
 import { reasonSentences } from '../../utils/punchOutcome';
 import { AppText, Chip, Monogram, Panel, Row } from '../common';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatPeriod } from '../../utils/dates';
+import { formatPeriod } from '../../../rules/writtenDate.js';
 import { Panel, Row } from '../common';
 
 /** The counters and the latest slip. A figure that has not loaded is left out, never shown as zero. */

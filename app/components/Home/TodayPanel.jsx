@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatShortDay } from '../../../rules/writtenDate.js';
 import { KIND_LOOKS } from '../../constants/attendance';
 import { timekeeper } from '../../services/offline/timekeeper';
 import { wallClockAt } from '../../services/offline/wallClock';
-import { formatShortDay } from '../../utils/dates';
 import { formatHours } from '../../utils/measures';
 import { AppText, Bone, Chip, IconTile, Panel, Stack } from '../common';
 

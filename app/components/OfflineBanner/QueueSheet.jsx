@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { formatShortDay } from '../../../rules/writtenDate.js';
 import { KIND_LOOKS } from '../../constants/attendance';
 import { isWaiting } from '../../services/offline/punchEntry';
-import { formatShortDay } from '../../utils/dates';
 import { OUTCOME_TONES, outcomeOf } from '../../utils/queueSummary';
 import { AppText, Button, Chip, IconTile, Panel, Sheet, Stack } from '../common';
 

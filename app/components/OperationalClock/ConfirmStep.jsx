@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { formatLongDay } from '../../../rules/writtenDate.js';
 import { openAppSettings, openLocationSettings } from '../../services/device/systemSettings';
-import { formatLongDay } from '../../utils/dates';
 import { formatAccuracy } from '../../utils/measures';
 import { StepDots } from '../Camera/StepDots';
 import { Button, MediaPhoto, Notice, Panel, Row, Screen } from '../common';

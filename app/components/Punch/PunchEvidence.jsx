@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../../rules/writtenDate.js';
 import { wallClockAt } from '../../services/offline/wallClock';
-import { formatDate } from '../../utils/dates';
 import { formatAccuracy, formatCoordinates, formatDistance, formatScore } from '../../utils/measures';
 import { reasonSentences } from '../../utils/punchOutcome';
 import { AppText, Chip, Notice, Panel, Row } from '../common';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../../rules/writtenDate.js';
 import { KIND_LOOKS } from '../../constants/attendance';
 import { useEmployee } from '../../hooks/useEmployee';
-import { formatDate } from '../../utils/dates';
 import { AppText, IconTile, Panel, Stack } from '../common';
 import { StatusChip } from './StatusChip';
 

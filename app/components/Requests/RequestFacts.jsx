@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatInstant } from '../../utils/dates';
+import { formatInstant } from '../../../rules/writtenDate.js';
 import { REQUEST_LOOKS, requestAmount, requestPeriod, requestTitle } from '../../utils/requestText';
 import { AppText, IconTile, MediaPhoto, Notice, Panel, Row, Stack } from '../common';
 import { DocumentRow } from './DocumentRow';

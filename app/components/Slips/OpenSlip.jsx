@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../../rules/writtenDate.js';
 import { useIsHr } from '../../hooks/useEmployee';
 import { useOpenSlip } from '../../hooks/useOpenSlip';
 import { hasShareSheet } from '../../services/device/shareFile';
-import { formatDate } from '../../utils/dates';
 import { Button, Loaded, Notice, ReasonSheet, Screen, Stack } from '../common';
 import { SlipFigures } from './SlipFigures';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatAmount, formatMoney } from '../../../rules/money.js';
+import { formatDate, formatPeriod } from '../../../rules/writtenDate.js';
 import { SPACE } from '../../constants/theme';
-import { formatDate, formatPeriod } from '../../utils/dates';
 import { AppText, Chip, Divider, Panel, Stack } from '../common';
 
 /** A name and its amount. The name wraps; the amount never does. */

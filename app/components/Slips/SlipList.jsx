@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatDate, formatPeriod } from '../../utils/dates';
+import { formatDate, formatPeriod } from '../../../rules/writtenDate.js';
 import { Chip, PagedList, Panel, Row } from '../common';
 import { SlipTypeSegments } from './SlipTypeSegments';
 

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { formatPeriod } from '../../../rules/writtenDate.js';
 import { CORNER, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
-import { formatPeriod, shiftMonth } from '../../utils/dates';
+import { shiftMonth } from '../../utils/dates';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Stack } from './Stack';

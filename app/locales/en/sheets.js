@@ -1,6 +1,5 @@
 export default {
   fileHint: 'CSV or Excel, up to 10 MB',
-  tooLarge: 'A file can be at most 10 MB.',
   worksheet: 'Worksheet',
   checking: 'Checking the sheet…',
   checkAgain: 'Check again',

@@ -1,6 +1,6 @@
+import { isHr } from '../../../rules/access.js';
 import { employeeForm } from '../../../rules/employeeForm.js';
 import { differences } from '../../audit/audit.js';
-import { isHr } from '../../auth/access.js';
 import { newId } from '../../db/values.js';
 import { presentEmployee } from '../../employees/queries.js';
 import { assertMayChange, lastAdministrator } from '../../employees/writeEmployees.js';
