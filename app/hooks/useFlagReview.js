@@ -9,15 +9,14 @@ import { showToast } from '../utils/toast';
 import { useScreenForm } from './useForm';
 import { usePagedQuery } from './usePagedQuery';
 
-const dayOf = ({ employee, date }) => `${employee.id} ${date}`;
-
-/** Blocked people come first, since they are waiting to clock. One card stands for their rejections. */
+/** Blocked people come first, since they are waiting to clock. */
 export function useReviewItems() {
   const query = usePagedQuery(['attendance', 'review'], fetchReviewItems);
-  const blocked = query.items.filter(({ type }) => type === 'blocked');
-  const blockedDays = new Set(blocked.map(dayOf));
-  const isCovered = (item) => ['blocked', 'rejected'].includes(item.type) && blockedDays.has(dayOf(item));
-  return { ...query, items: [...blocked, ...query.items.filter((item) => !isCovered(item))] };
+  const isBlock = ({ type }) => type === 'blocked';
+  return {
+    ...query,
+    items: [...query.items.filter(isBlock), ...query.items.filter((item) => !isBlock(item))],
+  };
 }
 
 /** Gives the function that ends a decision: it says so, and goes back to lists that show the change. */

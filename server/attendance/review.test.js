@@ -35,6 +35,18 @@ test('three unrecognised faces block the day and tell HR once', async (t) => {
   assert.equal(verdictOf(await punch()), 'accepted');
 });
 
+test('a block stands for its rejections in the review list and its count, until it ends', async (t) => {
+  const company = await headOfficeFor(t);
+  const awaiting = async () => [
+    (await company.review()).map(({ type }) => type),
+    (await company.hr.get('/attendance/review/counts')).body.review,
+  ];
+  await strikeOut(company);
+  assert.deepEqual(await awaiting(), [['blocked'], 1]);
+  company.clock.set('2027-03-02T00:00:00+07:00');
+  assert.deepEqual(await awaiting(), [['rejected', 'rejected', 'rejected'], 3]);
+});
+
 test('HR unblocks with a reason, which gives three new tries', async (t) => {
   const company = await headOfficeFor(t);
   const { punch, hr, worker, review } = company;

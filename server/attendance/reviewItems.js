@@ -9,20 +9,20 @@ const midnightAfter = ({ date, timeZone }) => iso(endOfDay(date, timeZone));
 
 function* doubtsIn(punches) {
   const { clockIn, clockOut, paired } = summariseDay(punches);
+  const lastStrike = isBlocked(punches) && punches.findLast(({ strike }) => strike);
+  const blockEnds = lastStrike ? midnightAfter(lastStrike) : null;
   for (const punch of punches) {
     if (punch.status === 'flagged' || (punch === clockOut && !paired)) yield { type: 'flagged', punch };
     else if (punch.status === 'rejected' && !punch.decidedBy && !standingPunch(punches, punch.kind)) {
-      yield { type: 'rejected', punch };
+      // While a block lasts, it stands for the day's rejections.
+      yield { type: 'rejected', punch, shownFrom: blockEnds };
     }
   }
   // These two appear and lapse by the clock, so no job has to run at midnight.
   if (clockIn && !clockOut) {
     yield { type: 'missing_clock_out', punch: clockIn, idSuffix: ':open', shownFrom: midnightAfter(clockIn) };
   }
-  if (isBlocked(punches)) {
-    const punch = punches.findLast(({ strike }) => strike);
-    yield { type: 'blocked', punch, idSuffix: ':blocked', shownUntil: midnightAfter(punch) };
-  }
+  if (lastStrike) yield { type: 'blocked', punch: lastStrike, idSuffix: ':blocked', shownUntil: blockEnds };
 }
 
 /** Derives one day's entries in HR's review list again, after any change to it. Returns the day's punches. */
