@@ -62,6 +62,8 @@ export function createNetwork({ world, inject }) {
       network.online = false;
       fail('ECONNABORTED', config);
     },
+    busy: () => ({ ...refusal(503)(), headers: { 'retry-after': '3' } }),
+    overQuota: () => ({ ...refusal(429)(), headers: { 'retry-after': '60' } }),
     badGateway: () => ({ status: 502, data: '<html>Bad gateway</html>' }),
     loginPage: () => ({ status: 200, data: LOGIN_PAGE }),
     loginPageForbids: () => ({ status: 403, data: LOGIN_PAGE }),

@@ -86,6 +86,29 @@ describe('three retries, then "Will send when online", then the timer', () => {
   }
 });
 
+test('a busy server is left alone for as long as it asks, and the punch stays live', async (t) => {
+  const { world, network, punch, records, requests } = await workplaceFor(t);
+  network.faults = onPost('busy', 2);
+  await punch();
+  assert.equal(requests('/attendance').length, 2);
+  await world.pass(4000);
+  assert.deepEqual(
+    (await records()).map(({ status, offlineQueued }) => [status, offlineQueued]),
+    [['accepted', false]],
+  );
+});
+
+test('told to wait long, the queue lets the person go and sends afterwards', async (t) => {
+  const { world, network, punch, records, requests, entries } = await workplaceFor(t);
+  network.faults = onPost('overQuota');
+  await punch();
+  assert.equal(entries()[0].offlineQueued, true);
+  await world.pass(MINUTE);
+  assert.equal(requests('/attendance').length, 1);
+  await world.pass(20_000);
+  assert.deepEqual(outline(await records()), ['in 08:00 accepted']);
+});
+
 test('once the person has stopped waiting, a fault they could have put right flags instead of rejecting', async (t) => {
   const { company, world, network, phone, queue, punch, records } = await workplaceFor(t);
   company.faceCheck.answer({ livenessPassed: false });

@@ -45,5 +45,6 @@ export async function toApiError(error) {
   const body = await readBody(error.response.data);
   if (typeof body?.code !== 'string' || typeof body.message !== 'string')
     return unanswered('unexpected_reply');
-  return new ApiError({ ...body, status: error.response.status });
+  const { status, headers } = error.response;
+  return new ApiError({ ...body, status, retryAfterMs: 1000 * headers['retry-after'] || 0 });
 }

@@ -5,16 +5,18 @@ const LONGEST_REST_MS = 5 * 60_000;
 /**
  * Runs `step` until it returns false. A step that throws is retried three times; then the loop calls
  * `onGiveUp` and rests, longer each time, until its timer or `wake` starts it again.
+ * An error's `retryAfterMs` is added to the next pause or rest.
  */
 export function createRetryLoop({ step, onGiveUp, onBusy, setTimer, random }) {
   let running = null;
   let woken = false;
   let stopped = false;
   let restMs = FIRST_REST_MS;
+  let toldToWaitMs = 0;
   let cancelTimer = () => {};
 
   // Spread out, so that a whole office does not retry in step after an outage.
-  const jittered = (ms) => ms * (0.75 + random() / 2);
+  const jittered = (ms) => toldToWaitMs + ms * (0.75 + random() / 2);
 
   function pause(ms) {
     return new Promise((resolve) => {
@@ -33,8 +35,9 @@ export function createRetryLoop({ step, onGiveUp, onBusy, setTimer, random }) {
         if (!(await step())) return true;
         failures = 0;
         restMs = FIRST_REST_MS;
-      } catch {
-        if (failures === RETRY_PAUSES_MS.length) return false;
+      } catch (error) {
+        toldToWaitMs = Math.min(error?.retryAfterMs ?? 0, LONGEST_REST_MS);
+        if (failures === RETRY_PAUSES_MS.length || toldToWaitMs > FIRST_REST_MS) return false;
         if (!stopped) await pause(RETRY_PAUSES_MS[failures++]);
       }
     }
