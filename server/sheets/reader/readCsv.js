@@ -3,7 +3,7 @@ import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { LARGEST_SHEET_BYTES } from '../../../rules/sheetFile.js';
 import { refused } from '../../http/refusal.js';
-import { isBlank, textCell, tidy } from './cells.js';
+import { isBlank, quoted, textCell, tidy } from './cells.js';
 import { findHeadings } from './headings.js';
 import { MOST_COLUMNS, MOST_ROWS, MOST_TITLE_ROWS, tooManyColumns, tooManyRows } from './limits.js';
 
@@ -11,15 +11,38 @@ const DELIMITERS = [',', ';', '\t', '|'];
 // What spreadsheets save. Given every code page to choose from, a detector reads "Muñoz" as "Muńoz".
 const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252'];
 
+// How Polish, Czech and Turkish letters look in Windows-1252: “Micha³”, “Èerný”, “Ayþe”. The bytes cannot tell which is meant.
+const OTHER_ALPHABET = /[ðþýœ]|\p{L}[£¥¯³¹¿]|[£¥¯³¹]\p{L}/iu;
+
+function assertWesternLetters(text) {
+  const found = OTHER_ALPHABET.exec(text);
+  if (!found) return;
+  const line = text.slice(0, found.index).split(/\r\n?|\n/).length;
+  throw refused(
+    'unreadable_sheet',
+    `This file does not say which alphabet it uses, so ${quoted(found[0])} in line ${line} may be the wrong letter. Save it as “CSV UTF-8” or .xlsx.`,
+  );
+}
+
 function decode(bytes) {
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: LARGEST_SHEET_BYTES });
-  if (encoding) return iconv.decode(bytes, encoding);
-  throw refused('unreadable_sheet', 'This file cannot be read as a sheet. Save it as “CSV UTF-8” or .xlsx.');
+  if (!encoding) {
+    throw refused(
+      'unreadable_sheet',
+      'This file cannot be read as a sheet. Save it as “CSV UTF-8” or .xlsx.',
+    );
+  }
+  const text = iconv.decode(bytes, encoding);
+  if (encoding === 'Windows-1252') assertWesternLetters(text);
+  return text;
 }
+
+// Papa's fast mode splits the whole file before it gives the first row.
+const ROW_BY_ROW = { newline: '\n', fastMode: false };
 
 const showsHeadings = (text, delimiter) =>
   findHeadings(
-    Papa.parse(text, { delimiter, preview: MOST_TITLE_ROWS }).data.map((cells) => ({
+    Papa.parse(text, { ...ROW_BY_ROW, delimiter, preview: MOST_TITLE_ROWS }).data.map((cells) => ({
       cells: cells.slice(0, MOST_COLUMNS).map(tidy),
     })),
   );
@@ -43,6 +66,6 @@ export function readCsv(bytes) {
     if (!cells.every(isBlank)) rows.push({ number, cells });
     if (rows.length > MOST_ROWS + MOST_TITLE_ROWS) throw tooManyRows();
   }
-  Papa.parse(text, { delimiter, newline: '\n', step });
+  Papa.parse(text, { ...ROW_BY_ROW, delimiter, step });
   return [{ name: '', rows }];
 }

@@ -34,7 +34,13 @@ function editedWorkbook(edit) {
   return Buffer.from(CFB.write(zip, { type: 'buffer', fileType: 'zip', compression: true }));
 }
 
+const withLink = (range) =>
+  editedWorkbook((xml) =>
+    xml.replace('</worksheet>', `<hyperlinks><hyperlink ref="${range}" location="A1"/></hyperlinks>$&`),
+  );
+
 for (const [form, file] of Object.entries({
+  'a link on its names': withLink('B2:B3'),
   commas: CLEAN,
   semicolons: csv(ROWS, { delimiter: ';' }),
   tabs: csv(ROWS, { delimiter: '\t' }),
@@ -75,6 +81,10 @@ test('an accent far down a long file still decides the encoding', async () => {
   for (const encoding of ['utf-8', 'windows-1252']) {
     assert.equal((await read(iconv.encode(text, encoding))).rows.at(-1).cells[1], 'Muñoz');
   }
+});
+
+test('letters that are in doubt in a code page are read from Unicode', async () => {
+  assert.equal((await read('Employee No,Full Name\n1,Þórður Černý')).rows[0].cells[1], 'Þórður Černý');
 });
 
 test('rows keep the sheet’s own numbers', async () => {
@@ -127,6 +137,17 @@ for (const [fault, file, message] of [
   ['no bytes', '', /No “Employee No” heading/],
   ['a picture', Buffer.from('ffd8ffe000104a4649460001', 'hex'), /cannot be read as a sheet/],
   ['UTF-16 that lacks its BOM', Buffer.from(CLEAN, 'utf16le'), /CSV UTF-8/],
+  ...[
+    ['Michał Nowak', 1250],
+    ['Łukasz Nowak', 1250],
+    ['Jiří Černý', 1250],
+    ['Ayşe Yılmaz', 1254],
+  ].map(([name, page]) => [
+    `${name} in Windows-${page}`,
+    iconv.encode(`Employee No,Full Name\r\n1,${name}`, `windows-${page}`),
+    /which alphabet .* line 2 .*CSV UTF-8/,
+  ]),
+  ['a link that covers three whole columns', withLink('A1:C1048576'), /unpacks/],
   ['headings alone', 'Employee No,Pay\n', /no employees/],
   ['an open quotation mark', 'Employee No,Name\n1,"Ana\n2,Budi\n', /Row 2 has a quotation mark/],
   ['a cut-off workbook', workbook({ Staff: ROWS }).subarray(0, 3000), /damaged/],

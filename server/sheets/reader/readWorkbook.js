@@ -1,23 +1,36 @@
-import { finished } from 'node:stream/promises';
-import { read, SSF } from '@e965/xlsx';
+import { text } from 'node:stream/consumers';
+import { read, SSF, utils } from '@e965/xlsx';
 import yauzl from 'yauzl';
 import { Refusal, refused } from '../../http/refusal.js';
 import { isBlank, textCell } from './cells.js';
-import { LARGEST_UNPACKED_BYTES, tooHeavy } from './limits.js';
+import { LARGEST_UNPACKED_BYTES, MOST_CELLS, tooHeavy } from './limits.js';
 
 const MOST_PARTS = 2000;
 // A format that spells a code, such as 00000 or "E"-0000, and not a quantity.
 const CODE_FORMAT = /^(?:"[^"]*"|\\.|[0 -])+$/;
 
+const LINKED_RANGE = /<(?:\w+:)?hyperlink [^<>]*?\bref="([^"<>]*)"/g;
+
+/** The reader makes a cell for each one that a link covers, and one link can cover the whole worksheet. */
+function countLinkedCells(xml) {
+  let count = 0;
+  for (const [, range] of xml.matchAll(LINKED_RANGE)) {
+    const { s: first, e: last } = utils.decode_range(range);
+    count += Math.abs((last.r - first.r + 1) * (last.c - first.c + 1));
+  }
+  return count;
+}
+
 /** yauzl stops a part that outgrows its stated size, so a false size cannot get past the limit. */
 async function assertUnpacksSafely(bytes) {
   const zip = await yauzl.fromBufferPromise(bytes);
   if (zip.entryCount > MOST_PARTS) throw tooHeavy();
-  let unpacked = 0;
+  let [unpacked, linkedCells] = [0, 0];
   for await (const entry of zip.eachEntry()) {
     unpacked += entry.uncompressedSize;
     if (unpacked > LARGEST_UNPACKED_BYTES) throw tooHeavy();
-    await finished((await zip.openReadStreamPromise(entry)).resume());
+    linkedCells += countLinkedCells(await text(await zip.openReadStreamPromise(entry)));
+    if (linkedCells > MOST_CELLS) throw tooHeavy();
   }
 }
 

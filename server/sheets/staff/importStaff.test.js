@@ -121,7 +121,7 @@ test('each error names its cell and cause, and nothing is imported', async (t) =
     [`${NEW}\n${good}\n3.17E+15,Ana,ana@company.example,Operational`, 'A3', /Format the column as text/],
     [`${NEW}\n${good}\n7,JosÃ© Luis,ana@company.example,Operational`, 'B3', /garbled/],
     [
-      iconv.encode(`${NEW}\n${good}\n7,Дарья,ana@company.example,Operational`, 'windows-1251'),
+      iconv.encode(`${NEW}\n${good}\n7,Татьяна,ana@company.example,Operational`, 'windows-1251'),
       'B3',
       /garbled/,
     ],
