@@ -7,5 +7,9 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [...config.watchFolders, path.resolve(__dirname, '../rules')];
 // The browser's QR reader is served from our own origin.
 config.resolver.assetExts.push('wasm');
+// A module runs when it is first used, so that launch does not pay for every screen and library.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;
