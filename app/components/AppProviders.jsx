@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { i18n } from '../locales';
 import { store } from '../redux/store';
 import { queryClient } from '../services/queryClient';
+import { ThemeProvider } from './common/ThemeProvider';
 
 export function AppProviders({ children }) {
   return (
@@ -13,7 +14,9 @@ export function AppProviders({ children }) {
       <SafeAreaProvider>
         <Provider store={store}>
           <QueryClientProvider client={queryClient}>
-            <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+            <I18nextProvider i18n={i18n}>
+              <ThemeProvider>{children}</ThemeProvider>
+            </I18nextProvider>
           </QueryClientProvider>
         </Provider>
       </SafeAreaProvider>

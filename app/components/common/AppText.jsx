@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { TYPE } from '../../constants/theme';
 import { useInk } from '../../hooks/useInk';
 
@@ -8,14 +8,14 @@ export function AppText({ variant = 'body', color = 'text', center, tabular, sty
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[
-        TYPE[variant],
-        { color: ink },
-        center && { textAlign: 'center' },
-        tabular && { fontVariant: ['tabular-nums'] },
-        style,
-      ]}
+      style={[styles[variant], { color: ink }, center && styles.center, tabular && styles.tabular, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  center: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

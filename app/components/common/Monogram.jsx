@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CORNER } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -14,16 +14,7 @@ export function Monogram({ name = '', size = 40 }) {
   return (
     <View
       aria-hidden
-      style={{
-        width: size,
-        height: size,
-        borderRadius: CORNER.round,
-        borderWidth: 1,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: fill,
-        borderColor: border,
-      }}
+      style={[styles.circle, { width: size, height: size, backgroundColor: fill, borderColor: border }]}
     >
       <AppText
         color="accent"
@@ -35,3 +26,7 @@ export function Monogram({ name = '', size = 40 }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  circle: { borderRadius: CORNER.round, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,1 +1,0 @@
-export { useColorScheme as useSystemScheme } from 'react-native';
