@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { READABLE, SPACE } from '../../constants/theme';
 import { messageOf } from '../../utils/errors';
+import { LongList } from './LongList';
 import { Notice } from './Notice';
 import { LoadFailure, LoadingRows, Placeholder } from './Placeholder';
 import { useBottomInset, usePullToRefresh } from './Screen';
@@ -38,7 +38,7 @@ export function PagedList({ query, items = query.items, renderItem, keyOf = idOf
   );
 
   return (
-    <FlashList
+    <LongList
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View style={styles.slot}>{renderItem(item)}</View>}
@@ -48,6 +48,7 @@ export function PagedList({ query, items = query.items, renderItem, keyOf = idOf
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
       onEndReached={loadMore}
+      onEndReachedThreshold={0.5}
       ListHeaderComponent={
         <View style={[styles.slot, styles.header, !header && !failure && styles.bare]}>
           {header}
