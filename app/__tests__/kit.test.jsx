@@ -11,8 +11,8 @@ import {
   PagedList,
   TextField,
 } from '../components/common';
-import { useScreenForm } from '../hooks/useForm';
 import { usePagedQuery } from '../hooks/usePagedQuery';
+import { useScreenForm } from '../hooks/useScreenForm';
 import { api } from '../services/api/client';
 import { network, press, renderScreen, reply, server, type } from './support';
 

@@ -4,8 +4,8 @@ import { siteForm } from '../../rules/locationForm.js';
 import { changeSite, createSite } from '../services/api/sites';
 import { queryClient } from '../services/queryClient';
 import { showToast } from '../utils/toast';
-import { useScreenForm } from './useForm';
 import { useLocationOptions } from './useLocationOptions';
+import { useScreenForm } from './useScreenForm';
 
 /** Changes `site`, or adds one and then shows its code. */
 export function useEditSite(site) {

@@ -8,8 +8,8 @@ import { changesBetween, valuesFrom } from '../utils/changes';
 import { messageOf } from '../utils/errors';
 import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
-import { useScreenForm } from './useForm';
 import { useLocationOptions } from './useLocationOptions';
+import { useScreenForm } from './useScreenForm';
 
 const BLANK = {
   fullName: '',

@@ -1,10 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { messageOf } from '../utils/errors';
-import { useConfirm } from './useConfirm';
 
 /**
  * Formik, with the server's refusals. `onSubmit` gets the values as the Yup schema casts them. When it throws,
@@ -47,29 +44,4 @@ export function useForm({ initialValues, schema, onSubmit, ...options }) {
       formik.submitForm();
     },
   };
-}
-
-/** Asks before the screen is left while `unsaved`. */
-export function useLeaveGuard(unsaved) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-
-  usePreventRemove(unsaved, async ({ data }) => {
-    const agreed = await confirm({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      danger: true,
-    });
-    if (agreed) navigation.dispatch(data.action);
-  });
-}
-
-/** `useForm` for a form that is a whole screen. Leaving from inside `onSubmit` asks nothing. */
-export function useScreenForm(options) {
-  const form = useForm(options);
-  useLeaveGuard(form.dirty && !form.isSubmitting);
-  return form;
 }

@@ -11,8 +11,8 @@ import { queryClient } from '../services/queryClient';
 import { messageOf } from '../utils/errors';
 import { currentPeriodOf } from '../utils/slipPeriod';
 import { showToast } from '../utils/toast';
-import { useScreenForm } from './useForm';
 import { useNoScreenshots } from './useNoScreenshots';
+import { useScreenForm } from './useScreenForm';
 
 /** The net total as the typed amounts will be read, or null while one of them cannot be. */
 function netOf(values) {

@@ -5,11 +5,10 @@ import { useDispatch } from 'react-redux';
 import { contactForm } from '../../rules/employeeForm.js';
 import { newPasswordForm, passwordSignInForm } from '../../rules/signInForms.js';
 import { profileUpdated } from '../redux/sessionSlice';
-import { setPassword } from '../services/api/account';
-import { changeContact } from '../services/api/profile';
+import { changeContact, setPassword } from '../services/api/profile';
 import { showToast } from '../utils/toast';
 import { useEmployee } from './useEmployee';
-import { useScreenForm } from './useForm';
+import { useScreenForm } from './useScreenForm';
 
 const passwordChangeForm = newPasswordForm.shape({ currentPassword: passwordSignInForm.fields.password });
 

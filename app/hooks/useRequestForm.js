@@ -8,9 +8,10 @@ import { uploadFile } from '../services/api/client';
 import { submitRequest } from '../services/api/requests';
 import { toDay } from '../utils/dates';
 import { showToast } from '../utils/toast';
-import { useForm, useLeaveGuard } from './useForm';
+import { useForm } from './useForm';
 import { useDraftActions } from './useRequestDrafts';
 import { refreshRequests, useCalendar, useLeaveBalance } from './useRequests';
+import { useLeaveGuard } from './useScreenForm';
 
 const BLANK = {
   sick: () => ({ startDate: toDay(), endDate: toDay(), note: '', attachmentKey: null }),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { fetchSignInOptions } from '../services/api/account';
 import { getServerAddress, setServerAddress } from '../services/api/client';
+import { fetchSignInOptions } from '../services/api/signIn';
 import { useForm } from './useForm';
 
 /** Moves on only once the address answers, so that a typo is caught before a password is typed. */

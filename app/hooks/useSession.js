@@ -4,8 +4,8 @@ import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { sessionResumed, signedIn, signedOut } from '../redux/sessionSlice';
 import { store, storeRestored } from '../redux/store';
-import { fetchProfile } from '../services/api/account';
 import { onSessionEnded, restoreSession, signOut, startSession } from '../services/api/client';
+import { fetchProfile } from '../services/api/profile';
 import { queryClient } from '../services/queryClient';
 
 function leave(dispatch, reason) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { newPasswordForm } from '../../rules/signInForms.js';
-import { setPassword } from '../services/api/account';
+import { setPassword } from '../services/api/profile';
 import { queryClient } from '../services/queryClient';
 import { showToast } from '../utils/toast';
 import { useForm } from './useForm';

@@ -4,10 +4,10 @@ import { useSelector } from 'react-redux';
 import { codeSignInForm, passwordSignInForm } from '../../rules/signInForms.js';
 import {
   fetchSignInOptions,
-  requestMailedCode,
-  signInWithCode,
   signInWithPassword,
-} from '../services/api/account';
+  signInWithCode,
+  requestMailedCode,
+} from '../services/api/signIn';
 import { useForm } from './useForm';
 import { useEnterSession } from './useSession';
 

@@ -1,4 +1,4 @@
 import { fetchSites } from '../services/api/sites';
 import { usePagedQuery } from './usePagedQuery';
 
-export const useSites = () => usePagedQuery(['sites', 'list'], (cursor) => fetchSites({ cursor }));
+export const useSites = () => usePagedQuery(['sites', 'list'], fetchSites);

@@ -1,4 +1,4 @@
-import { TitleBar } from '../components/common/TitleBar';
+import { TitleBar } from '../components/common';
 
 export const renderHeader = ({ navigation, options, back }) => (
   <TitleBar

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Panel, TextField } from '../components/common';
-import { FormPage } from '../components/common/FormPage';
+import { FormPage, Panel, TextField } from '../components/common';
 import { usePasswordForm } from '../hooks/useProfileForms';
 
 export function ChangePassword() {

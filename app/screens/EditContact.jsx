@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Panel, TextField } from '../components/common';
-import { FormPage } from '../components/common/FormPage';
+import { FormPage, Panel, TextField } from '../components/common';
 import { useContactForm } from '../hooks/useProfileForms';
 
 export function EditContact() {

@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, LoadFailure, Notice, Panel, SwitchField, TextField } from '../components/common';
-import { FormPage } from '../components/common/FormPage';
+import {
+  ChoiceField,
+  FormPage,
+  LoadFailure,
+  Notice,
+  Panel,
+  SwitchField,
+  TextField,
+} from '../components/common';
 import { useEditSite } from '../hooks/useEditSite';
 
 export function EditSite({ route }) {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Outcome, Screen } from '../components/common';
-import { TitleBar } from '../components/common/TitleBar';
+import { Button, Outcome, Screen, TitleBar } from '../components/common';
 import { ConsentStep } from '../components/FaceEnrolment/ConsentStep';
 import { PhotoStep } from '../components/FaceEnrolment/PhotoStep';
 import { ReviewStep } from '../components/FaceEnrolment/ReviewStep';

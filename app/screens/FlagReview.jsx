@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, PagedList, Screen } from '../components/common';
 import { ReviewCard } from '../components/FlagReview/ReviewCard';
-import { useReviewItems } from '../hooks/useFlagReview';
+import { useReviewItems } from '../hooks/useReviewItems';
 
 export function FlagReview({ navigation }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TitleBar } from '../components/common/TitleBar';
+import { TitleBar } from '../components/common';
 import { FaceStep } from '../components/HeadOfficeClock/FaceStep';
 import { WhereStep } from '../components/HeadOfficeClock/WhereStep';
 import { PunchResult } from '../components/Punch/PunchResult';

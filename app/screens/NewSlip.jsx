@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LINE_KINDS } from '../../rules/slipForm.js';
-import { FileSlot, Notice, Panel } from '../components/common';
-import { FormPage } from '../components/common/FormPage';
-import { AmountLine } from '../components/Slips/SlipFigures';
+import { FileSlot, FormPage, Notice, Panel } from '../components/common';
+import { AmountLine } from '../components/Slips/AmountLine';
 import { SlipLineFields } from '../components/Slips/SlipLineFields';
 import { SlipPeriodFields } from '../components/Slips/SlipPeriodFields';
 import { useNewSlip } from '../hooks/useNewSlip';

@@ -2,27 +2,14 @@ import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
   DateField,
+  FormPage,
   Monogram,
   Panel,
   Row,
-  Screen,
   TextField,
   TimeField,
 } from '../components/common';
-import { FormPage } from '../components/common/FormPage';
-import { PeopleList } from '../components/Directory/PeopleList';
-import { usePunchEntry } from '../hooks/useFlagReview';
-import { toDay } from '../utils/dates';
-
-export function PunchEntryPerson({ navigation }) {
-  const choose = ({ id, fullName }) =>
-    navigation.navigate('PunchEntry', { employeeId: id, name: fullName, date: toDay() });
-  return (
-    <Screen scroll={false}>
-      <PeopleList onChoose={choose} />
-    </Screen>
-  );
-}
+import { usePunchEntry } from '../hooks/usePunchEntry';
 
 export function PunchEntry({ route: { params } }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Form, FormError, Loaded, Notice, Screen, Stack } from '../components/common';
+import { Button, Form, FormError, LoadedScreen, Notice, Screen, Stack } from '../components/common';
 import { DetailsPanel } from '../components/RequestForm/DetailsPanel';
 import { PeriodPanel } from '../components/RequestForm/PeriodPanel';
 import { Summary } from '../components/RequestForm/Summary';
@@ -68,12 +68,8 @@ function Editor({ type, draft }) {
 }
 
 function DraftEditor({ type, draftId }) {
-  const draft = useDraft(draftId);
-  if (draft.data !== undefined) return <Editor type={type} draft={draft.data} />;
   return (
-    <Screen>
-      <Loaded query={draft} />
-    </Screen>
+    <LoadedScreen query={useDraft(draftId)}>{(draft) => <Editor type={type} draft={draft} />}</LoadedScreen>
   );
 }
 

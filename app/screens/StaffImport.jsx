@@ -3,7 +3,7 @@ import { AppText, Button, Panel } from '../components/common';
 import { ImportPage } from '../components/Sheets/ImportPage';
 import { SheetPreview } from '../components/Sheets/SheetPreview';
 import { SheetSlot } from '../components/Sheets/SheetSlot';
-import { AmountLine } from '../components/Slips/SlipFigures';
+import { AmountLine } from '../components/Slips/AmountLine';
 import { useStaffImport } from '../hooks/useStaffImport';
 
 export function StaffImport() {

@@ -5,8 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, ON_DARK, READABLE, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { CameraPreview } from '../../services/device/camera';
-import { AppText, Screen } from '../common';
-import { TitleBar } from '../common/TitleBar';
+import { AppText, Screen, TitleBar } from '../common';
 import { CameraMask } from './CameraMask';
 import { CameraObstacle } from './CameraObstacle';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePunchDecisions } from '../../hooks/useFlagReview';
+import { usePunchDecisions } from '../../hooks/usePunchDecisions';
 import { Button, ReasonSheet, Stack } from '../common';
 
 const SHARE = { flex: 1 };

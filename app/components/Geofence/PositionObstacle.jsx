@@ -1,18 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { openAppSettings, openLocationSettings } from '../../services/device/systemSettings';
+import { POSITION_SETTINGS } from '../../services/device/systemSettings';
 import { Button, Notice, Stack } from '../common';
-
-const SETTINGS = {
-  denied: openAppSettings,
-  approximate: openAppSettings,
-  services_off: openLocationSettings,
-};
 
 /** Why `usePosition()` has no position, and the way on. Draws nothing while it is waiting or ready. */
 export function PositionObstacle({ status, retry }) {
   const { t } = useTranslation();
   if (status === 'ready' || status === 'waiting') return null;
-  const openSettings = SETTINGS[status];
+  const openSettings = POSITION_SETTINGS[status];
   const advice = status === 'denied' && !openSettings ? 'inBrowser' : 'message';
 
   return (

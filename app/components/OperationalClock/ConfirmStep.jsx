@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { formatLongDay } from '../../../rules/writtenDate.js';
-import { openAppSettings, openLocationSettings } from '../../services/device/systemSettings';
+import { POSITION_SETTINGS } from '../../services/device/systemSettings';
 import { formatAccuracy } from '../../utils/measures';
 import { StepDots } from '../Camera/StepDots';
-import { Button, MediaPhoto, Notice, Panel, Row, Screen } from '../common';
-import { TitleBar } from '../common/TitleBar';
-
-const WAY_OUT = { denied: openAppSettings, approximate: openAppSettings, services_off: openLocationSettings };
+import { Button, MediaPhoto, Notice, Panel, Row, Screen, TitleBar } from '../common';
 
 function NoPositionNotice({ status }) {
   const { t } = useTranslation();
-  const openSettings = WAY_OUT[status];
+  const openSettings = POSITION_SETTINGS[status];
   return (
     <Notice
       tone="warning"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, ON_DARK, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { formatDays } from '../../utils/requestText';
 import { AppText, Icon, Monogram, Stack } from '../common';
 
 export function ProfileHero({ employee }) {
@@ -28,7 +29,7 @@ export function ProfileHero({ employee }) {
           {t('profile.leaveBalance')}
         </AppText>
         <AppText variant="heading" color={ON_DARK.text} tabular>
-          {t('profile.days', { count: employee.leaveBalanceDays })}
+          {formatDays(employee.leaveBalanceDays)}
         </AppText>
       </Stack>
     </View>

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../../rules/writtenDate.js';
-import { wallClockAt } from '../../services/offline/wallClock';
-import { formatAccuracy, formatCoordinates, formatDistance, formatScore } from '../../utils/measures';
 import { reasonSentences } from '../../utils/punchOutcome';
-import { AppText, Chip, Notice, Panel, Row } from '../common';
-import { GeofenceMap } from '../Geofence/GeofenceMap';
+import { Notice, Panel } from '../common';
 import { PhotoStrip } from './PhotoStrip';
+import { PunchChecks } from './PunchChecks';
+import { PunchPlace } from './PunchPlace';
 
 // Each part takes a record from GET /attendance/:id, and draws nothing when the record has nothing for it.
 
@@ -52,111 +50,6 @@ function PunchPhotos({ record }) {
     <Panel icon="camera-outline" title={t('attendance.photos')}>
       <PhotoStrip photos={photos} />
       {enrolled.length > 0 && <PhotoStrip photos={enrolled} columns={4} />}
-    </Panel>
-  );
-}
-
-function PunchPlace({ record }) {
-  const { t } = useTranslation();
-  if (record.enteredByHr) return null;
-  const { lat, lng, accuracyM, distanceM, location } = record;
-  const position = lat == null ? null : { lat, lng, accuracyM };
-  const outside = record.reasons.includes('outside_geofence');
-
-  return (
-    <Panel
-      rows
-      icon="location-outline"
-      title={t('attendance.location')}
-      subtitle={[record.siteName, record.locationName].filter(Boolean).join(' · ')}
-    >
-      {location && position && (
-        <GeofenceMap location={location} position={position} tone={outside ? 'error' : 'success'} />
-      )}
-      {distanceM != null && (
-        <Row
-          title={t('clock.distance')}
-          value={formatDistance(distanceM)}
-          right={outside && <Chip tone="error" label={t('clock.outside')} />}
-        />
-      )}
-      {position && <Row title={t('clock.accuracy')} value={formatAccuracy(accuracyM)} />}
-      <Row
-        title={t('attendance.position')}
-        value={position ? formatCoordinates(lat, lng) : t('attendance.unavailable')}
-        right={record.mocked && <Chip tone="error" label={t('attendance.mocked')} />}
-      />
-    </Panel>
-  );
-}
-
-function faceTone({ reasons }) {
-  if (reasons.includes('face_not_recognised')) return 'error';
-  return reasons.includes('face_uncertain') ? 'warning' : 'success';
-}
-
-function PunchChecks({ record }) {
-  const { t } = useTranslation();
-  const { faceScore, livenessPassed, originalStatus, originalTimestamp, deviceTimestamp, reasons } = record;
-  const officeTime = (instant) => {
-    const { date, localTime } = wallClockAt(Date.parse(instant), record.utcOffsetMinutes);
-    return date === record.date ? localTime : `${formatDate(date)}, ${localTime}`;
-  };
-  const timeInDoubt = reasons.includes('clock_drift') || reasons.includes('time_unverified');
-  const byFace = record.mode === 'head_office' && !record.enteredByHr;
-  const notChecked = <AppText color="secondary">{t('attendance.notChecked')}</AppText>;
-
-  const facts = [
-    ['method', t(`attendance.methods.${record.enteredByHr ? 'hr' : record.mode}`)],
-    record.qrVersion != null && ['qrVersion', record.qrVersion],
-    record.lens && ['lens', record.lens],
-    record.platform && ['device', t(`attendance.platforms.${record.platform}`)],
-    !record.enteredByHr && [
-      'sent',
-      t(record.offlineQueued ? 'attendance.sentLater' : 'attendance.sentAtOnce'),
-    ],
-    timeInDoubt && ['phoneClock', officeTime(deviceTimestamp)],
-    originalTimestamp &&
-      originalTimestamp !== record.timestamp && ['originalTime', officeTime(originalTimestamp)],
-    originalStatus &&
-      originalStatus !== record.status && ['originalStatus', t(`attendance.status.${originalStatus}`)],
-  ].filter(Boolean);
-
-  return (
-    <Panel rows icon="shield-checkmark-outline" title={t('attendance.checks')}>
-      {byFace && (
-        <Row
-          title={t('attendance.faceMatch')}
-          right={
-            faceScore == null ? (
-              notChecked
-            ) : (
-              <Chip
-                tone={faceTone(record)}
-                label={t(`attendance.face.${faceTone(record)}`, { score: formatScore(faceScore) })}
-              />
-            )
-          }
-        />
-      )}
-      {byFace && (
-        <Row
-          title={t('attendance.liveness')}
-          right={
-            livenessPassed == null ? (
-              notChecked
-            ) : (
-              <Chip
-                tone={livenessPassed ? 'success' : 'error'}
-                label={t(livenessPassed ? 'attendance.passed' : 'attendance.failed')}
-              />
-            )
-          }
-        />
-      )}
-      {facts.map(([name, value]) => (
-        <Row key={name} title={t(`attendance.facts.${name}`)} value={value} />
-      ))}
     </Panel>
   );
 }

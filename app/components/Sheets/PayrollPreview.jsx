@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatAmount, formatMoney } from '../../../rules/money.js';
 import { Panel, SwitchRow } from '../common';
-import { AmountLine } from '../Slips/SlipFigures';
+import { AmountLine } from '../Slips/AmountLine';
 import { DecimalMarkChoice } from './DecimalMarkChoice';
 import { PayrollColumns } from './PayrollColumns';
 import { SheetPreview } from './SheetPreview';

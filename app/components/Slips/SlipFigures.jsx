@@ -4,21 +4,7 @@ import { formatAmount, formatMoney } from '../../../rules/money.js';
 import { formatDate, formatPeriod } from '../../../rules/writtenDate.js';
 import { SPACE } from '../../constants/theme';
 import { AppText, Chip, Divider, Panel, Stack } from '../common';
-
-/** A name and its amount. The name wraps; the amount never does. */
-export function AmountLine({ label, amount, strong }) {
-  const variant = strong ? 'label' : 'body';
-  return (
-    <Stack row accessible style={styles.line}>
-      <AppText variant={variant} color={strong ? 'text' : 'secondary'} style={styles.name}>
-        {label}
-      </AppText>
-      <AppText variant={variant} tabular>
-        {amount}
-      </AppText>
-    </Stack>
-  );
-}
+import { AmountLine } from './AmountLine';
 
 function LinesTable({ slip, kind, total }) {
   const { t } = useTranslation();
@@ -75,6 +61,4 @@ export function SlipFigures({ slip }) {
 
 const styles = StyleSheet.create({
   summary: { paddingVertical: SPACE.xs },
-  line: { alignItems: 'flex-start' },
-  name: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from './Button';
-import { Captioned } from './Form';
+import { Captioned } from './Captioned';
 import { Row } from './Row';
 
 /** A dashed row that asks for a file and turns green once it holds one: `{name, uri?, type?}`. */

@@ -1,4 +1,4 @@
-import { Loaded } from './Placeholder';
+import { Loaded } from './Loaded';
 import { Screen } from './Screen';
 
 /** Like Loaded, for `children(data)` that draw a Screen of their own. */

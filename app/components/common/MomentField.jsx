@@ -1,5 +1,5 @@
 import { useFormField } from '../../hooks/useFormField';
-import { Captioned } from './Form';
+import { Captioned } from './Captioned';
 import { MomentInput } from './MomentInput';
 
 function MomentField({ name, label, hint, style, onChange, ...input }) {

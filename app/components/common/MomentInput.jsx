@@ -7,7 +7,7 @@ import { formatDate } from '../../../rules/writtenDate.js';
 import { useTheme } from '../../hooks/useTheme';
 import { toDay, toTime } from '../../utils/dates';
 import { Button } from './Button';
-import { OpenerBox } from './ChoiceField';
+import { OpenerBox } from './OpenerBox';
 import { Sheet } from './Sheet';
 
 const MODES = {

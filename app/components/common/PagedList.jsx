@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { READABLE, SPACE } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { messageOf } from '../../utils/errors';
+import { LoadFailure } from './Loaded';
 import { LongList } from './LongList';
 import { Notice } from './Notice';
-import { LoadFailure, LoadingRows, Placeholder } from './Placeholder';
-import { useBottomInset, usePullToRefresh } from './Screen';
+import { Placeholder } from './Placeholder';
+import { LoadingRows } from './Skeleton';
 
 const idOf = (item) => item.id;
 

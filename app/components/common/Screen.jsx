@@ -1,29 +1,9 @@
-import { createContext, useContext, useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_HEIGHT, READABLE, SPACE } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useTheme } from '../../hooks/useTheme';
-
-export const AboveTabs = createContext(false);
-
-/** The room to leave for the home bar. On a tab, the tab bar has already left it. */
-export function useBottomInset() {
-  const { bottom } = useSafeAreaInsets();
-  return useContext(AboveTabs) ? 0 : bottom;
-}
-
-/** A `refreshControl` that spins only while the person's own pull is being answered. */
-export function usePullToRefresh(onRefresh) {
-  const { colors } = useTheme();
-  const [refreshing, setRefreshing] = useState(false);
-  if (!onRefresh) return undefined;
-
-  const refresh = () => {
-    setRefreshing(true);
-    Promise.allSettled([onRefresh()]).then(() => setRefreshing(false));
-  };
-  return <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.muted} />;
-}
 
 /**
  * A page: it scrolls, stays above the keyboard and clear of the system bars, and keeps a readable width.

@@ -3,7 +3,7 @@ import { ON_DARK, TOUCH_TARGET } from '../../constants/theme';
 import { useFormField } from '../../hooks/useFormField';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
-import { Captioned } from './Form';
+import { Captioned } from './Captioned';
 import { Stack } from './Stack';
 
 /** A labelled switch, for use outside a Form. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormField } from '../../hooks/useFormField';
 import { IconButton } from './Button';
-import { Captioned } from './Form';
+import { Captioned } from './Captioned';
 import { Input } from './Input';
 
 /** A text field of a Form. `secret` hides the text behind a reveal button. Other props go to the TextInput. */

@@ -1,7 +1,5 @@
 export default {
   leaveBalance: 'Leave balance',
-  days_one: '{{count}} day',
-  days_other: '{{count}} days',
   email: 'Email',
   notSet: 'Not set',
   employment: 'Employment',

@@ -129,9 +129,6 @@ export default {
     noApprovalsHint: 'Your team’s new requests will appear here.',
     nobody: 'Nobody reports to you',
     nobodyHint: 'HR sets each employee’s supervisor.',
-    search: 'Search by name or department',
-    noMatch: 'Nobody found',
-    noMatchHint: 'Check the spelling, or try part of the name.',
     records: { EmployeeAttendance: 'Attendance history', EmployeeRequests: 'Requests' },
     marks: {
       notIn: 'Not clocked in',

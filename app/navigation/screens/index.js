@@ -1,11 +1,11 @@
-import core from './core';
+import attendance from './attendance';
+import people from './people';
+import places from './places';
 import requests from './requests';
-import review from './review';
 import sheets from './sheets';
-import sites from './sites';
 import slips from './slips';
 
-// Each subject lists its screens as `{name, component, title, options?}`. `title` is a text key, or a function
+// Each subject lists its screens as `{name, component, title, ownHeader?}`. `title` is a text key, or a function
 // of the route's params that gives the text. A screen named here is a tab; the rest open above the tabs.
 export const TAB_ICONS = {
   Home: 'home',
@@ -15,18 +15,18 @@ export const TAB_ICONS = {
   Profile: 'person',
 };
 
-const SCREENS = [...core, ...slips, ...requests, ...sites, ...review, ...sheets];
+const SCREENS = [...attendance, ...people, ...places, ...requests, ...sheets, ...slips];
 
 export const TAB_SCREENS = Object.keys(TAB_ICONS).flatMap((tab) =>
   SCREENS.filter(({ name }) => name === tab),
 );
 export const STACK_SCREENS = SCREENS.filter(({ name }) => !(name in TAB_ICONS));
 
-export const screenProps = ({ name, component, title, options }, t) => ({
+export const screenProps = ({ name, component, title, ownHeader }, t) => ({
   name,
   component,
   options: ({ route }) => ({
     title: typeof title === 'function' ? title(route.params ?? {}, t) : t(title),
-    ...options,
+    headerShown: !ownHeader,
   }),
 });

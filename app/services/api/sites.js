@@ -1,7 +1,9 @@
+import { fetchAllPages } from './allPages';
 import { api } from './client';
 
-/** `params` are `cursor` and `limit`. */
-export const fetchSites = async (params) => (await api.get('/sites', { params })).data;
+export const fetchSites = async (cursor) => (await api.get('/sites', { params: { cursor } })).data;
+
+export const fetchAllSites = () => fetchAllPages('/sites');
 export const createSite = async (fields) => (await api.post('/sites', fields)).data;
 export const changeSite = async (id, fields) => (await api.patch(`/sites/${id}`, fields)).data;
 export const siteSheetUrl = (id) => `/sites/${id}/sheet`;

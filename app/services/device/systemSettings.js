@@ -4,7 +4,14 @@ import { Linking, Platform } from 'react-native';
 export const openAppSettings = Platform.OS === 'web' ? null : () => Linking.openSettings();
 
 /** Opens the switch for location services where the platform allows, else the nearest page. */
-export const openLocationSettings =
+const openLocationSettings =
   Platform.OS === 'android'
     ? () => Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
     : openAppSettings;
+
+/** For each obstacle to a position, what opens the settings that lift it. */
+export const POSITION_SETTINGS = {
+  denied: openAppSettings,
+  approximate: openAppSettings,
+  services_off: openLocationSettings,
+};

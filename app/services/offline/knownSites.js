@@ -1,18 +1,13 @@
-import { fetchSites } from '../api/sites';
+import { fetchAllSites } from '../api/sites';
 import { keyValueStore } from '../device/keyValueStore';
 
 const STORAGE_KEY = 'known-sites';
-const LARGEST_PAGE = 200;
 
 /** Keeps every site's name and code version on the phone, for scans with no network. Gives their number. */
 export async function refreshKnownSites() {
   const known = {};
-  let cursor;
-  do {
-    const { items, next } = await fetchSites({ cursor, limit: LARGEST_PAGE });
-    for (const { id, name, qrVersion, active } of items) known[id] = { name, qrVersion, active };
-    cursor = next;
-  } while (cursor);
+  for (const { id, name, qrVersion, active } of await fetchAllSites())
+    known[id] = { name, qrVersion, active };
   await keyValueStore.setItem(STORAGE_KEY, JSON.stringify(known));
   return Object.keys(known).length;
 }

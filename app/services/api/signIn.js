@@ -4,5 +4,3 @@ export const fetchSignInOptions = async () => (await api.get('/auth/options')).d
 export const signInWithPassword = async (credentials) => (await api.post('/auth/login', credentials)).data;
 export const signInWithCode = async (credentials) => (await api.post('/auth/otp/verify', credentials)).data;
 export const requestMailedCode = (email) => api.post('/auth/otp/request', { email });
-export const fetchProfile = async () => (await api.get('/me')).data;
-export const setPassword = (passwords) => api.put('/me/password', passwords);

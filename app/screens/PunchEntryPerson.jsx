@@ -1,0 +1,13 @@
+import { Screen } from '../components/common';
+import { PeopleList } from '../components/Directory/PeopleList';
+import { toDay } from '../utils/dates';
+
+export function PunchEntryPerson({ navigation }) {
+  const choose = ({ id, fullName }) =>
+    navigation.navigate('PunchEntry', { employeeId: id, name: fullName, date: toDay() });
+  return (
+    <Screen scroll={false}>
+      <PeopleList onChoose={choose} />
+    </Screen>
+  );
+}
