@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { skipWithoutFaces } from '../server/testing/faces.js';
-import { clockAtHeadOffice, companyInBrowser, posesOf, skipWithoutBrowser } from './support/index.js';
-
-const punchesOf = async (person) =>
-  (await person.get('/attendance?month=2027-03')).body.items.flatMap((day) => day.records);
+import {
+  clockAtHeadOffice,
+  companyInBrowser,
+  posesOf,
+  punchesOf,
+  skipWithoutBrowser,
+} from './support/index.js';
 
 test(
   'head office clocking with the real face engine',

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { freshPicture } from '../server/testing/samples.js';
-import { clockAtHeadOffice, companyInBrowser, skipWithoutBrowser } from './support/index.js';
+import { clockAtHeadOffice, companyInBrowser, punchesOf, skipWithoutBrowser } from './support/index.js';
 
 const API = /\/(attendance|media|health|me|auth|requests|slips)\b/;
 
@@ -22,9 +22,7 @@ test('clocking with no connection', { skip: skipWithoutBrowser }, async (t) => {
     const phone = await company.phoneOf(person);
     await phone.camera.show(freshPicture());
     await phone.see('Not clocked in');
-    const records = async () =>
-      (await person.get('/attendance?month=2027-03')).body.items.flatMap((day) => day.records);
-    return { person, phone, records };
+    return { person, phone, records: () => punchesOf(person) };
   }
 
   async function clockOffline(phone, button) {

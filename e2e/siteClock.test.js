@@ -4,13 +4,10 @@ import { REASON_MESSAGES } from '../rules/reasons.js';
 import { expectSuccess } from '../server/testing/apiClient.js';
 import { readPdf } from '../server/testing/readPdf.js';
 import { downloadBy } from './support/download.js';
-import { companyInBrowser, skipWithoutBrowser } from './support/index.js';
+import { companyInBrowser, punchesOf, skipWithoutBrowser } from './support/index.js';
 import { printOf, takeSiteSelfie } from './support/sites.js';
 
 const CLOCKED_IN = /^Clocked in \d\d:\d\d$/;
-
-const punchesOf = async (person) =>
-  (await person.get('/attendance?month=2027-03')).body.items.flatMap((day) => day.records);
 
 test('clocking at a site', { skip: skipWithoutBrowser }, async (t) => {
   const company = await companyInBrowser(t);

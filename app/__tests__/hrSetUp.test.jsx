@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { EMPLOYEE, location, press, renderScreen, reply, server, type } from './support';
 import { OFFICE } from './support/attendance';
+import { page } from './support/requests';
 
 const HR = { id: 'hr-1', role: 'hr_admin' };
 const BUDI = { id: 'budi', fullName: 'Budi Santoso', employeeNo: '00100', active: true };
-const page = (...items) => ({ items, next: null });
 
 beforeEach(() => server.on('GET /locations', page({ ...OFFICE, active: true })));
 

@@ -90,3 +90,7 @@ export async function companyInBrowser(
     },
   };
 }
+
+/** A person's punches in the month in which the test company's clock starts. */
+export const punchesOf = async (person) =>
+  (await person.get('/attendance?month=2027-03')).body.items.flatMap((day) => day.records);

@@ -6,6 +6,7 @@ export async function openMailbox() {
   const mails = [];
   const smtp = new SMTPServer({
     authOptional: true,
+    greetingDelay: 0,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, { envelope }, done) {

@@ -13,7 +13,7 @@ function sequence(valueAt) {
 }
 const next = sequence((count) => count);
 const pastDate = sequence((count) => shiftDate('2020-01-01', -count));
-const comingMonday = sequence((count) => shiftDate('2028-01-03', 7 * count));
+const comingWeekday = sequence((count) => shiftDate('2028-01-03', 7 * Math.floor(count / 5) + (count % 5)));
 const comingSunday = sequence((count) => shiftDate('2028-01-02', 7 * count));
 const newPeriod = sequence((count) => shiftDate('2028-01-01', 31 * count).slice(0, 7));
 
@@ -32,7 +32,7 @@ const newSlip = ({ owner }) => ({
   currency: 'USD',
   lines: [{ label: 'Salary', amount: 1200.1, kind: 'earning' }],
 });
-const newLeave = (date = comingMonday()) => ({
+const newLeave = (date = comingWeekday()) => ({
   type: 'leave',
   startDate: date,
   endDate: date,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderScreen, reply, server, type } from '../support';
+import { press, renderScreen, reply, server, type } from './support';
 
 const record = {
   id: 'punch',
