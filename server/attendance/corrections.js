@@ -9,7 +9,7 @@ import { iso, newId } from '../db/values.js';
 import { checkForm } from '../http/checkForm.js';
 import { conflict, found, malformed, refusedField } from '../http/refusal.js';
 import { workplaceOf } from '../places/locations.js';
-import { getPunch, presentPunch, punchesBetween, punchesUpTo } from './records.js';
+import { getPunch, presentPunch, sequenceBetween, withDayBefore } from './records.js';
 import { rebuildReviewItems } from './reviewItems.js';
 
 const alreadyStands = (kind) =>
@@ -36,7 +36,9 @@ function givenTime({ timestamp, date, time }, timeZone, now) {
 /** The date and time columns for a standing punch at `time`, refused unless it fits that day's sequence. */
 async function placeByHr(trx, { id, employeeId, kind, timeZone }, time) {
   const local = wallClockIn(time, timeZone);
-  const others = (await punchesUpTo(trx, employeeId, local.date)).filter((other) => other.id !== id);
+  const others = (await sequenceBetween(trx, employeeId, ...withDayBefore(local.date))).filter(
+    (other) => other.id !== id,
+  );
   const { date, reason } = placePunch({ kind, time, date: local.date }, others);
   if (reason === `already_clocked_${kind}`) throw alreadyStands(kind);
   if (reason === 'not_clocked_in') throw refusedField('time', reason, `${REASON_MESSAGES[reason]}.`);
@@ -52,7 +54,7 @@ async function placeByHr(trx, { id, employeeId, kind, timeZone }, time) {
 }
 
 async function assertNoneOtherStands(trx, { id, employeeId, date, kind }) {
-  const standing = standingPunch(await punchesBetween(trx, employeeId, date, date), kind);
+  const standing = standingPunch(await sequenceBetween(trx, employeeId, date, date), kind);
   if (standing && standing.id !== id) throw alreadyStands(kind);
 }
 

@@ -5,7 +5,7 @@ import { getVisibleEmployee } from '../employees/queries.js';
 import { getReference } from '../faces/references.js';
 import { findLocation, workplaceOf } from '../places/locations.js';
 import { isBlocked } from './blocking.js';
-import { getPunch, localTimeOf, presentPunch, punchesBetween, punchesUpTo } from './records.js';
+import { getPunch, localTimeOf, presentPunch, punchesBetween, withDayBefore } from './records.js';
 
 /** One day of one employee, from its punch rows. */
 export function describeDay(punches, now) {
@@ -54,7 +54,7 @@ export async function describeToday(parts, employee) {
   const now = parts.clock.now();
   const { location, timeZone } = await workplaceOf(parts, employee);
   const { date, utcOffsetMinutes } = wallClockIn(now, timeZone);
-  const punches = await punchesUpTo(parts.db, employee.id, date);
+  const punches = await punchesBetween(parts.db, employee.id, ...withDayBefore(date));
   const today = punches.filter((punch) => punch.date === date);
   return {
     date,

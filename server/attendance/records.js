@@ -16,15 +16,29 @@ export const findPunch = (db, id) => selectPunches(db).where('attendance.id', '=
 
 export const getPunch = async (db, id) => found(await findPunch(db, id), 'punch');
 
-/** An employee's punches on the days from `first` to `last`, oldest first. */
-export const punchesBetween = (db, employeeId, first, last) =>
-  selectPunches(db)
+const between = (punches, employeeId, first, last) =>
+  punches
     .where('employeeId', '=', employeeId)
     .where('date', '>=', first)
     .where('date', '<=', last)
     .orderBy('timestamp')
     .orderBy('receivedAt')
     .execute();
+
+/** An employee's punches on the days from `first` to `last`, oldest first. */
+export const punchesBetween = (db, ...days) => between(selectPunches(db), ...days);
+
+/** The same without their proof: what a verdict and the review list need, read while the employee is locked. */
+export const sequenceBetween = (db, ...days) =>
+  between(
+    db
+      .selectFrom('attendance')
+      .select(['id', 'date', 'kind', 'timestamp', 'timeZone', 'status', 'reasons', 'strike', 'decidedBy']),
+    ...days,
+  );
+
+/** The day before matters too, for a shift that runs past midnight. */
+export const withDayBefore = (date) => [shiftDate(date, -1), date];
 
 /** Many employees' punches, with only what `describeDay` needs. */
 export const briefPunchesBetween = (db, employeeIds, first, last) =>
@@ -35,10 +49,6 @@ export const briefPunchesBetween = (db, employeeIds, first, last) =>
     .where('date', '>=', first)
     .where('date', '<=', last)
     .execute();
-
-/** The day before matters too, for a shift that runs past midnight. */
-export const punchesUpTo = (db, employeeId, date) =>
-  punchesBetween(db, employeeId, shiftDate(date, -1), date);
 
 export const localTimeOf = (punch) => (punch ? timeOfDay(punch.timestamp, punch.utcOffsetMinutes) : null);
 

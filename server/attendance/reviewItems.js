@@ -3,7 +3,7 @@ import { standingPunch, summariseDay } from '../../rules/workDay.js';
 import { insertAll } from '../db/batches.js';
 import { iso } from '../db/values.js';
 import { isBlocked } from './blocking.js';
-import { punchesBetween } from './records.js';
+import { sequenceBetween } from './records.js';
 
 const midnightAfter = ({ date, timeZone }) => iso(endOfDay(date, timeZone));
 
@@ -25,9 +25,9 @@ function* doubtsIn(punches) {
   if (lastStrike) yield { type: 'blocked', punch: lastStrike, idSuffix: ':blocked', shownUntil: blockEnds };
 }
 
-/** Derives one day's entries in HR's review list again, after any change to it. Returns the day's punches. */
-export async function rebuildReviewItems(trx, employeeId, date) {
-  const punches = await punchesBetween(trx, employeeId, date, date);
+/** Derives one day's entries in HR's review list again, after any change to it. Its `punches` are read unless given. */
+export async function rebuildReviewItems(trx, employeeId, date, punches) {
+  punches ??= await sequenceBetween(trx, employeeId, date, date);
   const items = [...doubtsIn(punches)].map(
     ({ type, punch, idSuffix = '', shownFrom = null, shownUntil = null }) => {
       return { id: punch.id + idSuffix, type, employeeId, date, recordId: punch.id, shownFrom, shownUntil };
@@ -35,5 +35,4 @@ export async function rebuildReviewItems(trx, employeeId, date) {
   );
   await trx.deleteFrom('reviewItems').where('employeeId', '=', employeeId).where('date', '=', date).execute();
   await insertAll(trx, 'reviewItems', items);
-  return punches;
 }

@@ -8,7 +8,7 @@ import { attachMedia } from '../media/attachments.js';
 import { isBlocked, tellHrOfBlock } from './blocking.js';
 import { examinePunch } from './examinePunch.js';
 import { wereUsedBefore } from './pictures.js';
-import { findPunch, presentPunch, punchesUpTo } from './records.js';
+import { findPunch, presentPunch, sequenceBetween, withDayBefore } from './records.js';
 import { rebuildReviewItems } from './reviewItems.js';
 
 /** The stored record, when this punch was sent before. */
@@ -26,7 +26,7 @@ async function findEarlierCopy(db, employee, punch) {
 
 async function judgeAndStore(trx, { time, row, reasons, circumstances, pictures }) {
   const { employeeId } = row;
-  const nearby = await punchesUpTo(trx, employeeId, row.date);
+  const nearby = await sequenceBetween(trx, employeeId, ...withDayBefore(row.date));
   const { date, reason: sequenceReason } = placePunch({ ...row, time }, nearby);
   const sameDay = nearby.filter((other) => other.date === date);
   const wasBlocked = row.mode === 'head_office' && isBlocked(sameDay);
@@ -54,8 +54,9 @@ async function judgeAndStore(trx, { time, row, reasons, circumstances, pictures 
     { purpose: 'attendance', ownerId: employeeId },
   );
 
-  const dayPunches = await rebuildReviewItems(trx, employeeId, date);
-  const record = dayPunches.find(({ id }) => id === row.id);
+  const record = await findPunch(trx, row.id);
+  const dayPunches = [...sameDay, record];
+  await rebuildReviewItems(trx, employeeId, date, dayPunches);
   return { record, created: true, nowBlocked: strike && !wasBlocked && isBlocked(dayPunches) };
 }
 

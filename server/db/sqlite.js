@@ -1,8 +1,8 @@
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { KEPT_STATEMENTS } from './keptStatements.js';
 
 const WAIT_FOR_OTHER_WRITER_MS = 10_000;
-const KEPT_STATEMENTS = { count: 500, longest: 4000 };
 
 /** Kysely prepares each query anew, which takes longer than running most of them. */
 function reusingStatements(database) {
