@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { isHr, maySeePrivateRecords } from '../../rules/access.js';
 import { mapPage, readPage } from '../db/paging.js';
-import { presentEmployee, readEmployee, selectEmployees } from './queries.js';
+import { presentEmployee, readEmployee, selectEmployees, selectInactiveIds } from './queries.js';
 
 const MOST_SEARCH_WORDS = 8;
 
@@ -31,18 +31,25 @@ const findByNumberOrEmail = (db, text) =>
     .where((row) => row.or({ employeeNo: text, email: folded(text) }))
     .execute();
 
-export async function searchDirectory({ db }, viewer, { q = '', ...page }) {
+/** A page of ids. It reads only indexes, because a search may have to pass every name in the company. */
+async function findMatches(db, viewer, q, page) {
   const words = folded(q).split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
-  const named = ({ and }) => and(words.map(containing));
-  if (!isHr(viewer)) {
-    const colleagues = db.selectFrom('employees').selectAll().where('active', '=', 1).where(named);
-    return mapPage(await readPage(colleagues, page, BY_NAME), directoryEntry);
-  }
-  const exact = words.length ? await findByNumberOrEmail(db, q.trim()) : [];
-  const matching = selectEmployees(db).where((eb) =>
-    eb.or([named(eb), ...exact.map(({ id }) => eb('employees.id', '=', id))]),
-  );
-  return mapPage(await readPage(matching, page, BY_NAME), presentEmployee);
+  const exact = isHr(viewer) && words.length ? await findByNumberOrEmail(db, q.trim()) : [];
+  const matching = db
+    .selectFrom('employees')
+    .select(['id', 'searchText'])
+    .where((eb) => eb.or([eb.and(words.map(containing)), ...exact.map(({ id }) => eb('id', '=', id))]))
+    .$if(!isHr(viewer), (everyone) => everyone.where('id', 'not in', selectInactiveIds(db)));
+  return mapPage(await readPage(matching, page, BY_NAME), ({ id }) => id);
+}
+
+export async function searchDirectory({ db }, viewer, { q = '', ...page }) {
+  const matches = await findMatches(db, viewer, q, page);
+  if (!matches.items.length) return matches;
+  const rows = await selectEmployees(db).where('employees.id', 'in', matches.items).execute();
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  const present = isHr(viewer) ? presentEmployee : directoryEntry;
+  return mapPage(matches, (id) => present(byId.get(id)));
 }
 
 export async function viewEmployee({ db }, viewer, id) {

@@ -14,6 +14,13 @@ export async function getVisibleEmployee(db, viewer, employeeId) {
 export const findEmployeeByEmail = (db, email) =>
   db.selectFrom('employees').selectAll().where('email', '=', email.trim().toLowerCase()).executeTakeFirst();
 
+/** The condition is a literal, so that the index of inactive employees is used. */
+export const selectInactiveIds = (db) =>
+  db
+    .selectFrom('employees as inactive')
+    .select('id')
+    .where(({ eb, lit }) => eb('active', '=', lit(0)));
+
 /** Employees with the names of their supervisor and location. */
 export const selectEmployees = (db) =>
   db

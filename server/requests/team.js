@@ -1,16 +1,13 @@
 import { isHr } from '../../rules/access.js';
 import { readPage } from '../db/paging.js';
+import { selectInactiveIds } from '../employees/queries.js';
 import { decidesOwnRequests } from './authority.js';
 import { selectRequests } from './queries.js';
 
 const findInactiveSupervisors = (db) =>
-  db
-    .selectFrom('employees as supervisor')
-    .select('id')
-    // A literal, so that the index of inactive employees is used.
-    .where(({ eb, lit }) => eb('active', '=', lit(0)))
+  selectInactiveIds(db)
     .where(({ exists, selectFrom }) =>
-      exists(selectFrom('employees').select('id').whereRef('supervisorId', '=', 'supervisor.id')),
+      exists(selectFrom('employees').select('id').whereRef('supervisorId', '=', 'inactive.id')),
     )
     .execute();
 
