@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { isHr, maySeePrivateRecords } from '../../rules/access.js';
 import { mapPage, readPage } from '../db/paging.js';
-import { presentEmployee, readEmployee, selectEmployees, selectInactiveIds } from './queries.js';
+import { BY_NAME, presentEmployee, readEmployee, selectEmployees, selectInactiveIds } from './queries.js';
 
 const MOST_SEARCH_WORDS = 8;
 
@@ -20,8 +20,6 @@ const directoryEntry = ({ id, fullName, position, department, workMode }) => ({
 
 const containing = (word) =>
   sql`employees."searchText" like ${`%${word.replace(/[%_!]/g, '!$&')}%`} escape '!'`;
-
-const BY_NAME = { by: ['employees.searchText', 'employees.id'] };
 
 /** Asked apart, because as part of the search it would be tried on every name. */
 const findByNumberOrEmail = (db, text) =>

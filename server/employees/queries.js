@@ -21,6 +21,9 @@ export const selectInactiveIds = (db) =>
     .select('id')
     .where(({ eb, lit }) => eb('active', '=', lit(0)));
 
+/** The order in which people are paged. */
+export const BY_NAME = { by: ['employees.searchText', 'employees.id'] };
+
 /** Employees with the names of their supervisor and location. */
 export const selectEmployees = (db) =>
   db

@@ -2,6 +2,7 @@ import { shiftDate, wallClockIn } from '../../rules/localTime.js';
 import { describeDay, describeOpenYesterday } from '../attendance/history.js';
 import { briefPunchesBetween } from '../attendance/records.js';
 import { mapPage, readPage } from '../db/paging.js';
+import { BY_NAME } from '../employees/queries.js';
 import { STANDING } from './queries.js';
 import { teamOf } from './team.js';
 
@@ -43,7 +44,7 @@ export async function listTeamToday({ db, clock, timeZone: companyZone }, viewer
     ])
     .where('employees.active', '=', 1)
     .where(await teamOf(db, viewer));
-  const members = await readPage(staff, page, { by: ['employees.searchText', 'employees.id'] });
+  const members = await readPage(staff, page, BY_NAME);
   if (!members.items.length) return members;
 
   const now = clock.now();
