@@ -1,49 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { expectSuccess, refusalOf } from './testing/apiClient.js';
-import { requestFor, ROUTE_SAMPLES, routesWithoutSample } from './testing/routeSamples.js';
+import { ACCESS, requestFor, ROUTE_SAMPLES, routesWithoutSample } from './testing/routeSamples.js';
 import { sampleWorldFor } from './testing/sampleWorld.js';
-
-const SIGNED_IN = ['owner', 'colleague', 'supervisor', 'otherSupervisor', 'hr'];
-
-/** Who may call what. Each request is about the owner's records. */
-const ACCESS = [
-  [
-    ['nobody', 'deactivated', ...SIGNED_IN],
-    `GET /health, GET /openapi.json, GET /auth/options, POST /auth/login, POST /auth/otp/request,
-     POST /auth/otp/verify, POST /auth/refresh, POST /auth/logout`,
-  ],
-  [
-    SIGNED_IN,
-    `GET /me, PATCH /me, PUT /me/password, POST /me/password/confirm, GET /employees, GET /employees searching,
-     GET /employees/{id}, GET /locations, GET /locations/{id}, GET /sites, GET /sites/{id}, POST /sites/verify,
-     POST /media, POST /face-references, POST /attendance, GET /attendance/today, GET /calendar, GET /holidays,
-     POST /requests, GET /requests/counts, GET /requests/balance, GET /team/pending, GET /team/today,
-     GET /slips/latest`,
-  ],
-  [
-    ['owner', 'supervisor', 'hr'],
-    `GET /attendance, GET /attendance/{id}, GET /media/{key} of a punch, GET /requests, GET /requests/{id},
-     GET /media/{key} of a sick note`,
-  ],
-  [
-    ['owner', 'hr'],
-    `GET /slips, GET /slips/{id}, GET /media/{key} of a slip, GET /media/{key} of a slip from HR,
-     GET /media/{key} of an enrolment`,
-  ],
-  [['supervisor', 'hr'], 'PATCH /requests/{id} approving'],
-  [['owner'], 'GET /media/{key} unattached, PATCH /requests/{id} cancelling'],
-  [
-    ['hr'],
-    `POST /employees, PATCH /employees/{id}, POST /employees/{id}/sign-in-code, POST /employees/{id}/unblock,
-     POST /employees/import, GET /employees/import/template, POST /employees/sign-in-codes, POST /locations,
-     PATCH /locations/{id}, POST /sites, PATCH /sites/{id}, GET /sites/{id}/qr, GET /sites/{id}/sheet,
-     POST /sites/{id}/rotate, GET /face-references, PATCH /face-references/{id}, PATCH /attendance/{id},
-     POST /attendance/manual, GET /attendance/review, GET /attendance/review/counts, GET /attendance/export,
-     PATCH /calendar, POST /holidays, PATCH /holidays/{id}, POST /slips, POST /slips/import,
-     GET /slips for everyone, PATCH /slips/{id}, GET /audit`,
-  ],
-].flatMap(([allowed, names]) => names.split(/,\s+/).map((name) => [name, allowed]));
 
 const REFUSALS = { nobody: /^401 invalid_token$/, deactivated: /^403 account_inactive$/ };
 
@@ -56,7 +15,6 @@ test('every route, as every kind of caller', async (t) => {
 
   await t.test('the table has every route, and no route deletes', async () => {
     assert.deepEqual(await routesWithoutSample(world.nobody), []);
-    assert.deepEqual(ACCESS.map(([name]) => name).sort(), Object.keys(ROUTE_SAMPLES).sort());
     assert.deepEqual(
       ACCESS.filter(([name]) => name.startsWith('DELETE')),
       [],

@@ -1,0 +1,5 @@
+import { HR } from '../sampleKit.js';
+
+export const SAMPLES = {
+  'GET /audit': [HR, ({ owner }) => ({ query: { entityId: owner.id } })],
+};

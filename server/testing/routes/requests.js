@@ -1,0 +1,38 @@
+import { shiftDate } from '../../../rules/localTime.js';
+import { made, OWNER, OWNER_AND_SUPERIORS, sequence, SIGNED_IN, SUPERIORS } from '../sampleKit.js';
+import { samplePdf } from '../samples.js';
+
+const comingWeekday = sequence((count) => shiftDate('2028-01-03', 7 * Math.floor(count / 5) + (count % 5)));
+const newLeave = (date = comingWeekday()) => ({
+  type: 'leave',
+  startDate: date,
+  endDate: date,
+});
+const addLeave = (world) => made(world.owner.post('/requests', newLeave()));
+export async function addSickNote({ owner }) {
+  const attachmentKey = await owner.upload(samplePdf());
+  return made(owner.post('/requests', { ...newLeave(), type: 'sick', attachmentKey }));
+}
+
+export const SAMPLES = {
+  'POST /requests': [SIGNED_IN, () => ({ body: newLeave() })],
+  'GET /requests': [OWNER_AND_SUPERIORS, ({ owner }) => ({ query: { employeeId: owner.id } })],
+  'GET /requests/counts': [SIGNED_IN, () => ({})],
+  'GET /requests/balance': [SIGNED_IN, () => ({})],
+  'GET /requests/{id}': [OWNER_AND_SUPERIORS, async (world) => ({ id: (await addLeave(world)).id })],
+  'PATCH /requests/{id} approving': [
+    SUPERIORS,
+    async (world) => ({
+      id: (await addLeave(world)).id,
+      body: { status: 'approved' },
+    }),
+  ],
+  'PATCH /requests/{id} cancelling': [
+    OWNER,
+    async (world) => ({
+      id: (await addLeave(world)).id,
+      body: { status: 'cancelled' },
+    }),
+  ],
+  'GET /team/pending': [SIGNED_IN, () => ({})],
+};

@@ -1,0 +1,6 @@
+import { HR } from '../sampleKit.js';
+import { addEmployee } from './employees.js';
+
+export const SAMPLES = {
+  'POST /employees/sign-in-codes': [HR, async (world) => (await addEmployee(world)) && {}],
+};
