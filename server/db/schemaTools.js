@@ -29,14 +29,18 @@ const quoted = (names) => names.map((name) => `"${name}"`).join(', ');
 /** What a migration works with: the few places where the engines' SQL differs are settled here. */
 export function schemaTools(db, engine) {
   const run = (statement) => sql.raw(statement).execute(db);
+  const define = ([name, definition]) =>
+    `"${name}" ${definition.replace(/^\w+/, (type) => TYPES[engine][type])}`;
   return {
+    db,
     /** `columns` maps a name to its definition, which starts with a key of TYPES. */
-    createTable(table, columns) {
-      const definitions = Object.entries(columns).map(
-        ([name, definition]) => `"${name}" ${definition.replace(/^\w+/, (type) => TYPES[engine][type])}`,
-      );
-      return run(`create table "${table}" (${definitions.join(', ')})`);
+    createTable: (table, columns) =>
+      run(`create table "${table}" (${Object.entries(columns).map(define).join(', ')})`),
+    async addColumns(table, columns) {
+      for (const column of Object.entries(columns))
+        await run(`alter table "${table}" add column ${define(column)}`);
     },
+    dropIndex: (table, columns) => run(`drop index "${table}_${columns.join('_')}"`),
     createIndex: (table, columns, { unique = false, where } = {}) =>
       run(
         `create ${unique ? 'unique' : ''} index "${table}_${columns.join('_')}"

@@ -1,14 +1,11 @@
-import { createPeople } from './001-people.js';
-import { createAttendance } from './002-attendance.js';
-import { createRequests } from './003-requests.js';
-import { createSlips } from './004-slips.js';
-import { indexTeams } from './005-team-indexes.js';
+import fs from 'node:fs/promises';
 
-/** Applied in order. A released migration never changes: add the next one. */
-export const MIGRATIONS = {
-  '001-people': createPeople,
-  '002-attendance': createAttendance,
-  '003-requests': createRequests,
-  '004-slips': createSlips,
-  '005-team-indexes': indexTeams,
-};
+const FOLDER = new URL('.', import.meta.url);
+const files = (await fs.readdir(FOLDER)).filter((file) => /^\d{3}-[a-z-]+\.js$/.test(file));
+
+/** Each numbered file's one export, applied in order. A released migration never changes: add the next one. */
+export const MIGRATIONS = Object.fromEntries(
+  await Promise.all(
+    files.map(async (file) => [file.slice(0, -3), ...Object.values(await import(new URL(file, FOLDER)))]),
+  ),
+);
