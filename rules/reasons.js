@@ -16,6 +16,8 @@ export const REASON_MESSAGES = {
   no_face: 'No usable face in the picture',
   liveness_failed: 'The head turns could not be confirmed. Follow each prompt and try again',
   mock_location: 'The phone reported a mock location',
+  frames_copied: 'These pictures repeat an earlier punch or the enrolment',
+  selfie_without_face: 'No face can be seen in the selfie',
   face_uncertain: 'The face match is uncertain',
   face_not_approved: 'The enrolled face is still pending approval',
   after_midnight: 'Clocked out after midnight',

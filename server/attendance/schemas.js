@@ -16,7 +16,7 @@ const synced = s.nullable(s.object(readingFields, ['bootId', 'elapsedMs', 'serve
 
 const liveness = s.nullable(
   s.object(
-    { steps: s.arrayOf(pose, { maxItems: 8 }), frameKeys: s.arrayOf(s.nullable(s.id), { maxItems: 8 }) },
+    { steps: s.arrayOf(pose, { maxItems: 8 }), frameKeys: s.arrayOf(s.nullable(s.id), { maxItems: 16 }) },
     ['steps', 'frameKeys'],
   ),
 );
@@ -42,6 +42,8 @@ export const punch = s.object(
     platform: s.oneOf('android', 'ios', 'web'),
     clock: s.nullable(s.object({ captured: reading, sent: reading, scanned: reading, synced })),
     qrPayload: s.nullable(s.text),
+    note: s.nullable(s.text),
+    deviceId: s.nullable(s.id),
     ...evidence,
   },
   ['id', 'kind', 'timestamp', 'platform'],

@@ -1,7 +1,9 @@
 import attendance from './attendance';
+import inbox from './inbox';
 import people from './people';
 import places from './places';
 import requests from './requests';
+import server from './server';
 import sheets from './sheets';
 import slips from './slips';
 
@@ -15,7 +17,7 @@ export const TAB_ICONS = {
   Profile: 'person',
 };
 
-const SCREENS = [...attendance, ...people, ...places, ...requests, ...sheets, ...slips];
+const SCREENS = [attendance, inbox, people, places, requests, server, sheets, slips].flat();
 
 export const TAB_SCREENS = Object.keys(TAB_ICONS).flatMap((tab) =>
   SCREENS.filter(({ name }) => name === tab),
