@@ -5,8 +5,8 @@ import { createPunchQueue } from '../../app/services/offline/createPunchQueue.js
 import { createTimekeeper } from '../../app/services/offline/createTimekeeper.js';
 
 /** What a phone keeps across restarts. `camera` maps a picture's uri to its bytes. */
-export function createDisk() {
-  return { values: new Map(), frames: new Map(), camera: new Map(), tokens: null, isFull: false };
+export function createDisk(deviceId = randomUUID()) {
+  return { values: new Map(), frames: new Map(), camera: new Map(), tokens: null, deviceId, isFull: false };
 }
 
 function driversFor(disk, guard) {
@@ -62,8 +62,20 @@ export function launchApp({
   const timekeeper = createTimekeeper({ readElapsed, wallTime, storage });
   const toUploadPart = ({ bytes, type }) => new Blob([bytes], { type });
   const client = createClient({ serverAddress, tokenStore, timekeeper, toUploadPart, adapter });
+  const readDeviceId = async () => disk.deviceId;
   const queue = createPunchQueue(
-    tamper({ client, timekeeper, storage, frames, withLock, newId: randomUUID, platform, setTimer, random }),
+    tamper({
+      client,
+      timekeeper,
+      storage,
+      frames,
+      withLock,
+      readDeviceId,
+      newId: randomUUID,
+      platform,
+      setTimer,
+      random,
+    }),
   );
   client.session.onEnded(() => queue.open(null));
 

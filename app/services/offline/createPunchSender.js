@@ -7,7 +7,7 @@ const VERDICTS = ['accepted', 'flagged', 'rejected'];
 const isRefusal = (error) => error.status >= 400 && error.status !== 401 && !error.isTemporary;
 
 /** Takes one entry as far as its verdict or refusal, or throws if it must be tried again. Safe to repeat. */
-export function createPunchSender({ client, store, frames, timekeeper }) {
+export function createPunchSender({ client, store, frames, timekeeper, readDeviceId }) {
   async function upload(entry, frame) {
     const file = await frames.find(frame.name);
     if (!file) return null;
@@ -38,7 +38,11 @@ export function createPunchSender({ client, store, frames, timekeeper }) {
     for (const frame of entry.frames) keys.push(frame.key ?? (await upload(entry, frame)));
     // The person may have been told "Will send when online" while the frames went up.
     const offlineQueued = (await store.get(entry))?.offlineQueued ?? true;
-    const body = toRequestBody({ ...entry, offlineQueued }, keys, await readSentClock(entry));
+    const deviceId = await readDeviceId();
+    const body = {
+      ...toRequestBody({ ...entry, offlineQueued }, keys, await readSentClock(entry)),
+      deviceId,
+    };
     const { data } = await client.api.post('/attendance', body, { asEmployee: entry.employeeId });
     if (data?.id !== entry.id || !VERDICTS.includes(data.status)) throw unanswered('unexpected_reply');
     return data;

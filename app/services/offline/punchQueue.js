@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { client } from '../api/client';
+import { readDeviceId } from '../device/deviceId';
 import { keyValueStore } from '../device/keyValueStore';
 import { withLock } from '../device/sharedStorage';
 import { createPunchQueue } from './createPunchQueue';
@@ -14,6 +15,7 @@ export const punchQueue = createPunchQueue({
   storage: keyValueStore,
   frames: queuedFrames,
   withLock,
+  readDeviceId,
   newId: randomUUID,
   platform: Platform.OS,
   setTimer,
