@@ -31,9 +31,11 @@ export function differences(before, after) {
 export async function listAudit({ db }, { entityId, ...page }) {
   const entries = db
     .selectFrom('auditEntries')
-    .selectAll()
+    .leftJoin('employees as actor', 'actor.id', 'auditEntries.actorId')
+    .selectAll('auditEntries')
+    .select('actor.fullName as actorName')
     .$if(entityId != null, (query) => query.where('entityId', '=', entityId));
-  return mapPage(await readPage(entries, page, { by: ['id'], descending: true }), (entry) => ({
+  return mapPage(await readPage(entries, page, { by: ['auditEntries.id'], descending: true }), (entry) => ({
     ...entry,
     before: fromJson(entry.before),
     after: fromJson(entry.after),

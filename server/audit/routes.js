@@ -6,6 +6,7 @@ const values = nullable({ type: 'object', additionalProperties: true });
 const entry = object({
   id: string,
   actorId: nullable(string),
+  actorName: nullable(string),
   entity: string,
   entityId: string,
   action: string,

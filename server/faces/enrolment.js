@@ -5,6 +5,7 @@ import { assertNotOwnCase } from '../auth/access.js';
 import { lockCompany, lockEmployee } from '../db/locks.js';
 import { iso, newId, toFlag, toJson } from '../db/values.js';
 import { conflict, found, Refusal, refused } from '../http/refusal.js';
+import { tell } from '../inbox/tell.js';
 import { attachMedia, getAttachable } from '../media/attachments.js';
 import { noteGalleryChanges } from './gallerySync.js';
 import { readyFaceCheck } from './readyFaceCheck.js';
@@ -54,6 +55,12 @@ export async function enrolFace(parts, employee, { photoKeys, consent }) {
   });
 }
 
+const NEWS = {
+  approved: { tone: 'success', title: 'Your face is approved' },
+  rejected: { tone: 'error', title: 'Your face photos were not approved' },
+  withdrawn: { tone: 'warning', title: 'Your face’s approval was withdrawn' },
+};
+
 /** Approves or rejects a pending enrolment, or withdraws an approval that was a mistake. */
 export function decideEnrolment({ db, clock }, actor, id, { status, reason }) {
   return db.transaction().execute(async (trx) => {
@@ -91,6 +98,14 @@ export function decideEnrolment({ db, clock }, actor, id, { status, reason }) {
         after: { status },
       },
     );
+    const news = NEWS[before.inForce ? 'withdrawn' : status];
+    await tell(trx, clock.now(), {
+      to: employeeId,
+      about: 'faceReference',
+      aboutId: id,
+      ...news,
+      text: reason,
+    });
     return getReference(trx, id);
   });
 }

@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import { readPage } from '../db/paging.js';
+
+/** The steps to being able to clock in, in order. Site staff enrol no face, so they are ready once signed in. */
+export const STAGES = ['notSignedIn', 'notEnrolled', 'awaitingApproval', 'ready'];
+
+const hasFace = (condition) =>
+  sql`"employees"."id" in (select "employeeId" from "faceReferences" where ${condition})`;
+
+const stage = sql`case
+  when "firstSignInAt" is null then 'notSignedIn'
+  when "workMode" <> 'head_office' or ${hasFace(sql`"inForce" = 1`)} then 'ready'
+  when ${hasFace(sql`"status" = 'pending'`)} then 'awaitingApproval'
+  else 'notEnrolled' end`;
+
+const selectStaff = (db, locationId) =>
+  db
+    .selectFrom('employees')
+    .where('employees.active', '=', 1)
+    .$if(locationId != null, (all) => all.where('locationId', '=', locationId));
+
+async function countStages(staff) {
+  const rows = await staff
+    .select([stage.as('stage'), ({ fn }) => fn.countAll().as('count')])
+    .groupBy('stage')
+    .execute();
+  return Object.fromEntries(STAGES.map((name) => [name, rows.find((row) => row.stage === name)?.count ?? 0]));
+}
+
+/** How many of the active staff are at each stage, and a page of them by name: at `stage`, or all not yet ready. */
+export async function describeRollout({ db }, { stage: wanted, locationId, ...page }) {
+  const staff = selectStaff(db, locationId);
+  const people = staff
+    .leftJoin('locations', 'locations.id', 'employees.locationId')
+    .select(['employees.id', 'searchText', 'fullName', 'employeeNo', 'department'])
+    .select(['locations.name as locationName', stage.as('stage')])
+    .where(stage, wanted ? '=' : '<>', wanted ?? 'ready');
+  return {
+    counts: await countStages(staff),
+    ...(await readPage(people, page, { by: ['searchText', 'employees.id'] })),
+  };
+}
