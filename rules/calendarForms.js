@@ -1,5 +1,5 @@
 import { array, number, object, string } from 'yup';
-import { requiredText } from './formFields.js';
+import { optionalText, requiredText, textOrNull } from './formFields.js';
 import { shiftDate } from './localTime.js';
 import { WEEKDAYS } from './workingDays.js';
 
@@ -10,14 +10,21 @@ export const LAST_DATE = '2099-12-31';
 export const isCalendarDate = (date) =>
   /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(date) && shiftDate(date, 0) === date;
 
-export const dateField = (whenMissing) =>
-  string()
-    .required(whenMissing)
-    .test({
-      message: 'Choose a date from 2000 to 2099',
-      params: { code: 'invalid_date' },
-      test: (date) => !date || isCalendarDate(date),
-    });
+const inCalendar = {
+  message: 'Choose a date from 2000 to 2099',
+  params: { code: 'invalid_date' },
+  test: (date) => !date || isCalendarDate(date),
+};
+
+export const dateField = (whenMissing) => string().required(whenMissing).test(inCalendar);
+
+export const optionalDate = () => textOrNull().test(inCalendar);
+
+// Only the server checks that a zone exists: a phone's list of zones may be incomplete.
+export const companyForm = object({
+  name: optionalText(100).default(''),
+  timeZone: requiredText(60, 'Enter a time zone such as Asia/Jakarta'),
+});
 
 export const holidayForm = object({
   date: dateField('Choose the date'),
@@ -30,4 +37,5 @@ export const workWeekForm = object({
   workWeek: array(number().oneOf(WEEKDAYS, 'Use 1 for Monday to 7 for Sunday'))
     .required(NO_WORKING_DAY)
     .min(1, NO_WORKING_DAY),
+  startsOn: optionalDate(),
 });

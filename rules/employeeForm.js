@@ -1,14 +1,9 @@
 import { boolean, object, string } from 'yup';
-import { emailField, numberBetween, optionalText, requiredText } from './formFields.js';
+import { optionalDate } from './calendarForms.js';
+import { emailField, numberBetween, optionalText, requiredText, textOrNull } from './formFields.js';
 
 export const WORK_MODES = ['head_office', 'operational'];
 export const ROLES = ['employee', 'supervisor', 'hr_admin'];
-
-const optionalId = () =>
-  string()
-    .transform((id) => id || null)
-    .nullable()
-    .default(null);
 
 /** The fields that employees keep up to date themselves. */
 export const contactForm = object({
@@ -26,8 +21,10 @@ export const employeeForm = contactForm.shape({
   position: optionalText(100).default(''),
   workMode: string().required('Choose a work mode').oneOf(WORK_MODES, 'Choose head office or operational'),
   role: string().oneOf(ROLES, 'Choose employee, supervisor or HR administrator').default('employee'),
-  supervisorId: optionalId(),
-  locationId: optionalId(),
+  supervisorId: textOrNull(),
+  locationId: textOrNull(),
   active: boolean().default(true),
   leaveBalanceDays: numberBetween(0, 999, 'Enter a number of days from 0 to 999').default(0),
+  joinedOn: optionalDate(),
+  leftOn: optionalDate(),
 });

@@ -4,6 +4,13 @@ export const optionalText = (most) => string().trim().max(most, `Use at most ${m
 
 export const requiredText = (most, whenMissing) => optionalText(most).required(whenMissing);
 
+/** A choice that may be left open: an empty field is null. */
+export const textOrNull = () =>
+  string()
+    .transform((text) => text || null)
+    .nullable()
+    .default(null);
+
 export const emailField = () =>
   requiredText(254, 'Enter the email address').lowercase().email('Enter a valid email address');
 

@@ -1,7 +1,9 @@
 import { boolean, object, string } from 'yup';
-import { numberBetween, optionalText, requiredText } from './formFields.js';
+import { numberBetween, optionalText, requiredText, textOrNull } from './formFields.js';
+import { TIME_PATTERN } from './localTime.js';
 
 const RADIUS = 'Enter a whole number of metres from 50 to 500';
+const GRACE = 'Enter a whole number of minutes from 0 to 240';
 
 export const locationForm = object({
   name: requiredText(100, 'Enter a name'),
@@ -10,6 +12,9 @@ export const locationForm = object({
   radiusM: numberBetween(50, 500, RADIUS).integer(RADIUS).required(RADIUS),
   // Only the server checks that the zone exists: a phone's list of zones may be incomplete.
   timeZone: optionalText(60),
+  overnight: boolean().default(false),
+  startsAt: textOrNull().matches(TIME_PATTERN, 'Use a time such as 08:00'),
+  graceMinutes: numberBetween(0, 240, GRACE).integer(GRACE).default(0),
   active: boolean().default(true),
 });
 

@@ -9,12 +9,26 @@ export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
 /** Both ends count. */
 export const countCalendarDays = (first, last) => (Date.parse(last) - Date.parse(first)) / DAY_MS + 1;
 
-/** The dates from `first` to `last` on which people work. The calendar's `holidays` are dates. */
-export function listWorkingDays(first, last, { workWeek, holidays }) {
-  const daysOff = new Set(holidays);
-  const length = Math.max(0, countCalendarDays(first, last));
-  return Array.from({ length }, (_, offset) => shiftDate(first, offset)).filter(
-    (date) => workWeek.includes(weekdayOf(date)) && !daysOff.has(date),
+export const listDates = (first, last) =>
+  Array.from({ length: Math.max(0, countCalendarDays(first, last)) }, (_, offset) =>
+    shiftDate(first, offset),
+  );
+
+/**
+ * @typedef {object} Calendar
+ * @property {number[]} [workWeek] The working weekdays of any date that `workWeeks` does not reach.
+ * @property {{startsOn: string, workWeek: number[]}[]} [workWeeks] Each week that HR has set, oldest first.
+ * @property {string[]} holidays
+ */
+
+export const workWeekOn = (date, { workWeek, workWeeks = [] }) =>
+  workWeeks.findLast(({ startsOn }) => startsOn <= date)?.workWeek ?? workWeek;
+
+/** The dates from `first` to `last` on which people work, by a {@link Calendar}. */
+export function listWorkingDays(first, last, calendar) {
+  const daysOff = new Set(calendar.holidays);
+  return listDates(first, last).filter(
+    (date) => workWeekOn(date, calendar).includes(weekdayOf(date)) && !daysOff.has(date),
   );
 }
 

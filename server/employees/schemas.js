@@ -1,5 +1,5 @@
 import { ROLES, WORK_MODES } from '../../rules/employeeForm.js';
-import { boolean, id, nullable, number, object, oneOf, string, text } from '../http/schema.js';
+import { boolean, date, id, nullable, number, object, oneOf, string, text } from '../http/schema.js';
 
 export const contactFields = { phone: nullable(text), emergencyContact: nullable(text) };
 
@@ -16,6 +16,8 @@ export const employeeFields = {
   locationId: nullable(id),
   active: boolean,
   leaveBalanceDays: number,
+  joinedOn: nullable(date),
+  leftOn: nullable(date),
 };
 
 export const employee = object({

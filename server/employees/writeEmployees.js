@@ -6,6 +6,7 @@ import { iso, toFlag } from '../db/values.js';
 import { noteGalleryChanges } from '../faces/gallerySync.js';
 import { conflict, forbidden } from '../http/refusal.js';
 import { searchTextOf } from './directory.js';
+import { withEmploymentDates } from './employment.js';
 
 export const lastAdministrator = () =>
   conflict('last_administrator', 'The last active administrator cannot be deactivated or demoted.');
@@ -63,7 +64,8 @@ async function insertNew(trx, added, now) {
  * Each entry is `{id, before, values}`: the presented record or null for a new one, and checked form values.
  * Only the fields that differ are written, and each change is audited.
  */
-export async function writeEmployees(trx, change, entries) {
+export async function writeEmployees(trx, change, given) {
+  const entries = await withEmploymentDates(trx, change.now, given);
   const added = entries.filter(({ before }) => !before);
   const edited = entries
     .filter(({ before }) => before)

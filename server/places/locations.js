@@ -1,5 +1,5 @@
-import { isTimeZone } from '../../rules/localTime.js';
 import { locationForm } from '../../rules/locationForm.js';
+import { assertTimeZone, readCompany } from '../calendar/company.js';
 import { mapPage, readPage } from '../db/paging.js';
 import { checkForm } from '../http/checkForm.js';
 import { found, refusedField } from '../http/refusal.js';
@@ -18,23 +18,22 @@ export async function assertLocationExists(db, id) {
 }
 
 /** Where an employee works, and the zone in which their days are counted. */
-export async function workplaceOf({ db, timeZone }, employee) {
+export async function workplaceOf({ db }, employee) {
   const location = await findLocation(db, employee.locationId);
-  return { location: location?.active ? location : null, timeZone: location?.timeZone ?? timeZone };
+  const { timeZone } = location ?? (await readCompany(db));
+  return { location: location?.active ? location : null, timeZone };
 }
 
 export const listLocations = async ({ db }, page) =>
   mapPage(await readPage(db.selectFrom('locations').selectAll(), page, { by: ['name', 'id'] }), presentPlace);
 
 /** Changes the location `existingId`, or adds one when that is null. */
-export function saveLocation({ db, clock, timeZone }, actor, existingId, { reason, ...fields }) {
+export function saveLocation({ db, clock }, actor, existingId, { reason, ...fields }) {
   return db.transaction().execute(async (trx) => {
     const before = existingId == null ? null : await getLocation(trx, existingId);
     const values = checkForm(locationForm, { ...before, ...fields });
-    values.timeZone ||= timeZone;
-    if (!isTimeZone(values.timeZone)) {
-      throw refusedField('timeZone', 'invalid_time_zone', 'Enter a time zone such as Asia/Jakarta.');
-    }
+    values.timeZone ||= (await readCompany(trx)).timeZone;
+    assertTimeZone(values.timeZone);
     const id = await savePlace(
       trx,
       { actor, now: clock.now(), reason },

@@ -1,13 +1,20 @@
 import { differences, recordAudit } from '../audit/audit.js';
-import { newId, toFlag } from '../db/values.js';
+import { fromFlag, newId, toFlag } from '../db/values.js';
 
 const TABLES = { location: 'locations', site: 'sites' };
 
-export const presentPlace = (row) => ({ ...row, active: row.active === 1 });
+const FLAGS = ['active', 'overnight'];
+
+const convertFlags = (place, convert) => ({
+  ...place,
+  ...Object.fromEntries(FLAGS.filter((flag) => flag in place).map((flag) => [flag, convert(place[flag])])),
+});
+
+export const presentPlace = (row) => convertFlags(row, fromFlag);
 
 /** Writes and audits a location or a site, and returns its id. `secrets` go into a new row, unaudited. */
 export async function savePlace(trx, change, { entity, before, values, secrets }) {
-  const row = { ...values, active: toFlag(values.active) };
+  const row = convertFlags(values, toFlag);
   if (!before) {
     const id = newId();
     await trx

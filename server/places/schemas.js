@@ -1,4 +1,4 @@
-import { boolean, number, object, string, text } from '../http/schema.js';
+import { boolean, nullable, number, object, string, text, time } from '../http/schema.js';
 
 export const locationFields = {
   name: text,
@@ -6,6 +6,9 @@ export const locationFields = {
   longitude: number,
   radiusM: number,
   timeZone: text,
+  overnight: boolean,
+  startsAt: nullable(time),
+  graceMinutes: number,
   active: boolean,
 };
 

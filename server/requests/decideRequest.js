@@ -1,15 +1,16 @@
 import { isHr } from '../../rules/access.js';
 import { reasonForm } from '../../rules/decisionForms.js';
 import { hasWorkingDay, withinBalance } from '../../rules/requestChecks.js';
-import { countWorkingDays } from '../../rules/workingDays.js';
+import { listWorkingDays } from '../../rules/workingDays.js';
 import { differences, recordAudit } from '../audit/audit.js';
 import { ownCase } from '../auth/access.js';
+import { readCalendar } from '../calendar/calendar.js';
 import { lockEmployee } from '../db/locks.js';
 import { iso } from '../db/values.js';
 import { checkForm } from '../http/checkForm.js';
 import { conflict, forbidden, refused } from '../http/refusal.js';
+import { releaseApprovedTime, storeApprovedTime } from './approvedTime.js';
 import { moveBalance } from './balance.js';
-import { readCalendar } from './calendar.js';
 import { viewRequest } from './queries.js';
 
 const alreadySettled = ({ status }, advice = '') =>
@@ -32,12 +33,12 @@ function assertMayCancel(request, actor) {
 
 /** The days to deduct. The calendar and the balance may both have changed since the request was made. */
 async function recountLeave(trx, { startDate, endDate }, employee) {
-  const days = countWorkingDays(startDate, endDate, await readCalendar(trx, startDate, endDate));
+  const dates = listWorkingDays(startDate, endDate, await readCalendar(trx, startDate, endDate));
   for (const { code, problem } of [hasWorkingDay, withinBalance]) {
-    const message = problem({ days, balance: { availableDays: employee.leaveBalanceDays } });
+    const message = problem({ days: dates.length, balance: { availableDays: employee.leaveBalanceDays } });
     if (message) throw refused(code, message);
   }
-  return days;
+  return dates;
 }
 
 /** Approves, rejects or cancels a request. Its status and the balance change together or not at all. */
@@ -58,9 +59,12 @@ export function decideRequest({ db, clock }, actor, id, { status, reason: given 
 
     let { days } = request;
     if (request.type === 'leave' && status === 'approved') {
-      days = await recountLeave(trx, request, employee);
+      const dates = await recountLeave(trx, request, employee);
+      days = dates.length;
       await moveBalance(trx, change, employee, -days);
-    }
+      await storeApprovedTime(trx, request, dates);
+    } else if (status === 'approved') await storeApprovedTime(trx, request);
+    if (undoesApproval) await releaseApprovedTime(trx, id);
     if (request.type === 'leave' && undoesApproval) await moveBalance(trx, change, employee, days);
 
     const approverId = status === 'cancelled' && !undoesApproval ? null : actor.id;

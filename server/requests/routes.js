@@ -1,6 +1,6 @@
+import { calendarRoutes } from '../calendar/routes.js';
 import * as s from '../http/schema.js';
 import { readBalance } from './balance.js';
-import { calendarRoutes } from './calendarRoutes.js';
 import { decideRequest } from './decideRequest.js';
 import { listRequests, viewRequest } from './queries.js';
 import { decision, listedRequest, newRequest, request, status, type } from './schemas.js';

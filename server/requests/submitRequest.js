@@ -3,13 +3,13 @@ import { measureRequest, overlaps } from '../../rules/requestChecks.js';
 import { requestForm } from '../../rules/requestForms.js';
 import { formatDate } from '../../rules/writtenDate.js';
 import { recordAudit } from '../audit/audit.js';
+import { readCalendar } from '../calendar/calendar.js';
 import { lockEmployee } from '../db/locks.js';
 import { iso, newId } from '../db/values.js';
 import { checkForm } from '../http/checkForm.js';
 import { conflict } from '../http/refusal.js';
 import { attachMedia, getAttachable } from '../media/attachments.js';
 import { readBalance } from './balance.js';
-import { readCalendar } from './calendar.js';
 import { STANDING, viewRequest } from './queries.js';
 
 function describePeriod({ startDate, endDate, startTime, endTime }) {

@@ -1,22 +1,48 @@
 import * as s from '../http/schema.js';
-import { addHoliday, listHolidays, readCalendar, saveWorkWeek, withdrawHoliday } from './calendar.js';
+import { addHoliday, listHolidays, saveWorkWeek, viewCalendar, withdrawHoliday } from './calendar.js';
+import { readCompany, saveCompany } from './company.js';
 
 const config = { access: 'hr' };
 
 const workWeek = s.arrayOf(s.integer, { maxItems: 7 });
-const calendar = s.object({ workWeek, holidays: s.arrayOf(s.string) });
+const calendar = s.object({
+  workWeek,
+  workWeeks: s.arrayOf(s.object({ startsOn: s.string, workWeek })),
+  holidays: s.arrayOf(s.string),
+});
 const holiday = s.object({ id: s.string, date: s.string, name: s.string, withdrawn: s.boolean });
+const company = s.object({ name: s.string, timeZone: s.string, needsTimeZone: s.boolean });
 
 export function calendarRoutes(api, parts) {
+  api.get(
+    '/company',
+    { schema: { summary: 'The company’s name and time zone', response: { 200: company } } },
+    () => readCompany(parts.db),
+  );
+
+  api.patch(
+    '/company',
+    {
+      config,
+      schema: {
+        summary: 'Set the company’s name or time zone',
+        body: s.object({ name: s.text, timeZone: s.text }),
+        response: { 200: company },
+      },
+    },
+    ({ caller, body }) => saveCompany(parts, caller, body),
+  );
+
   api.get(
     '/calendar',
     {
       schema: {
-        summary: 'The working weekdays (Monday is 1) and the dates of all holidays',
+        summary:
+          'Today’s working weekdays (Monday is 1), each week that was set, and the dates of all holidays',
         response: { 200: calendar },
       },
     },
-    () => readCalendar(parts.db),
+    () => viewCalendar(parts.db, parts.clock.now()),
   );
 
   api.patch(
@@ -24,8 +50,8 @@ export function calendarRoutes(api, parts) {
     {
       config,
       schema: {
-        summary: 'Set the working weekdays',
-        body: s.object({ workWeek }, ['workWeek']),
+        summary: 'Set the working weekdays, from today or a later date',
+        body: s.object({ workWeek, startsOn: s.date }, ['workWeek']),
         response: { 200: calendar },
       },
     },

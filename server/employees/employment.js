@@ -1,0 +1,31 @@
+import { wallClockIn } from '../../rules/localTime.js';
+import { formatDate } from '../../rules/writtenDate.js';
+import { readCompany } from '../calendar/company.js';
+import { refusedField } from '../http/refusal.js';
+
+function employmentDates(before, after, today) {
+  const joinedOn = after.joinedOn ?? before?.joinedOn ?? today;
+  const cameBack = before?.active === false && after.active && after.leftOn === before.leftOn;
+  const lastDay = today > joinedOn ? today : joinedOn;
+  const leftOn = cameBack ? null : (after.leftOn ?? (after.active ? null : lastDay));
+  if (leftOn && leftOn < joinedOn) {
+    const message = `The last day cannot be before the first, which is ${formatDate(joinedOn)}.`;
+    throw refusedField('leftOn', 'left_before_joining', message);
+  }
+  return { joinedOn, leftOn };
+}
+
+/**
+ * The entries with `joinedOn` and `leftOn` filled in. Unless HR says otherwise, people join on the day that they
+ * are added and leave on the day that they are deactivated, by the clock at their location.
+ */
+export async function withEmploymentDates(trx, now, entries) {
+  const locations = await trx.selectFrom('locations').select(['id', 'timeZone']).execute();
+  const places = [...locations, { ...(await readCompany(trx)), id: null }];
+  const todayAt = new Map(places.map(({ id, timeZone }) => [id, wallClockIn(now, timeZone).date]));
+  return entries.map((entry) => {
+    const after = { ...entry.before, ...entry.values };
+    const dates = employmentDates(entry.before, after, todayAt.get(after.locationId ?? null));
+    return { ...entry, values: { ...entry.values, ...dates } };
+  });
+}
