@@ -1,5 +1,7 @@
 export const LARGEST_FILE_BYTES = 5 * 1024 * 1024;
 export const MOST_MEGAPIXELS = 26;
+/** For a picture that the face check reads. The app's largest, a site selfie, has 1.6. */
+export const MOST_FRAME_MEGAPIXELS = 3;
 
 export const JPEG = 'image/jpeg';
 export const PDF = 'application/pdf';

@@ -1,4 +1,5 @@
 import { maySeePrivateRecords, maySeeWorkRecords } from '../../rules/access.js';
+import { MOST_FRAME_MEGAPIXELS } from '../../rules/documents.js';
 import { forbidden, found, refusedField } from '../http/refusal.js';
 
 /** A file may be read by those who may read the record that it is attached to. */
@@ -8,6 +9,25 @@ const MAY_READ = {
   face: maySeePrivateRecords,
   slip: maySeePrivateRecords,
 };
+
+/**
+ * @typedef {object} Media A stored file's row. It has no `purpose` or `ownerId` until a record takes it.
+ * @property {string} key
+ * @property {string} uploaderId
+ * @property {string} contentType
+ * @property {number} size
+ * @property {string} sha256
+ * @property {?number} pixels
+ * @property {?('attendance' | 'request' | 'face' | 'slip')} purpose
+ * @property {?string} ownerId
+ * @property {string} createdAt
+ */
+
+/** Records a file that is already on disk. */
+export const addMedia = (trx, media) => trx.insertInto('media').values(media).execute();
+
+/** A larger picture would hold up everyone's face checks while it is decoded. */
+export const isFrameSized = ({ pixels }) => (pixels ?? 0) <= MOST_FRAME_MEGAPIXELS * 1e6;
 
 export const findMedia = (db, keys) =>
   keys.length ? db.selectFrom('media').selectAll().where('key', 'in', keys).execute() : [];

@@ -27,8 +27,11 @@ export function createFileStore(root) {
       return { size, sha256: digest.digest('hex') };
     },
 
-    /** Null when the file is gone. */
-    read: (key) => fs.readFile(pathOf(key)).catch(nullIfMissing),
+    /** Null when the file is gone or emptied: none is stored empty. */
+    async read(key) {
+      const bytes = await fs.readFile(pathOf(key)).catch(nullIfMissing);
+      return bytes?.length ? bytes : null;
+    },
 
     remove: (key) => fs.rm(pathOf(key), { force: true }),
   };

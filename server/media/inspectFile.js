@@ -7,28 +7,27 @@ const PDF_MARKER_BYTES = 1024;
 
 const damaged = () => refused('damaged_file', 'This file is cut short or damaged. Take or save it again.');
 
-async function assertWholePicture(bytes) {
+async function countPixelsOfWhole(bytes) {
   try {
+    const picture = sharp(bytes, { failOn: 'error', limitInputPixels: MOST_MEGAPIXELS * 1e6 });
+    const { width, height } = await picture.metadata();
     // Decoding at an eighth of the size reads every byte for a fraction of the work.
-    await sharp(bytes, { failOn: 'error', limitInputPixels: MOST_MEGAPIXELS * 1e6 })
-      .resize(8, 8, { fit: 'fill', kernel: 'nearest' })
-      .raw()
-      .toBuffer();
+    await picture.resize(8, 8, { fit: 'fill', kernel: 'nearest' }).raw().toBuffer();
+    return width * height;
   } catch (error) {
     if (!error.message.includes('pixel limit')) throw damaged();
     throw new Refusal(413, 'too_large', `A picture can have at most ${MOST_MEGAPIXELS} megapixels.`);
   }
 }
 
-/** A file's type, told from its content. Anything but a whole JPEG or PDF is refused. */
+/** A file's `{contentType, pixels}`, told from its content. Anything but a whole JPEG or PDF is refused. */
 export async function inspectFile(bytes) {
   if (bytes.toString('hex', 0, 3) === 'ffd8ff') {
-    await assertWholePicture(bytes);
-    return JPEG;
+    return { contentType: JPEG, pixels: await countPixelsOfWhole(bytes) };
   }
   if (bytes.subarray(0, PDF_MARKER_BYTES).includes('%PDF-')) {
     if (!bytes.includes('%%EOF')) throw damaged();
-    return PDF;
+    return { contentType: PDF, pixels: null };
   }
   throw new Refusal(415, 'wrong_file_type', WRONG_FILE_TYPE);
 }

@@ -1,13 +1,28 @@
+import { createHash } from 'node:crypto';
 import { JPEG, LARGEST_FILE_BYTES, PDF } from '../../rules/documents.js';
 import { receiveFile } from '../http/multipart.js';
-import { found } from '../http/refusal.js';
+import { Refusal } from '../http/refusal.js';
 import { fileOf, id, integer, object, string } from '../http/schema.js';
-import { findSlipFile } from '../slips/slipFile.js';
-import { getReadable } from './attachments.js';
+import { findSlipFile as findFileOfSlip } from '../slips/slipFile.js';
+import { findMedia, getReadable } from './attachments.js';
 import { createUploader } from './uploads.js';
 
-export function mediaRoutes(api, parts) {
+/** The bytes that were stored, and never what a failing disk has left of them. */
+async function readWhole({ files, log }, { key, sha256 }) {
+  const bytes = await files.read(key);
+  if (bytes && createHash('sha256').update(bytes).digest('hex') === sha256) return bytes;
+  log.error('A stored file is missing or damaged. `hris backup` names every such file.');
+  throw new Refusal(404, 'not_found', 'This file is missing or damaged on the server. Tell HR.');
+}
+
+/** A slip's PDF is made when first asked for: `findSlipFile(parts, viewer, key)` gives its `{key}`, or null. */
+export function mediaRoutes(api, parts, { findSlipFile = findFileOfSlip } = {}) {
   const upload = createUploader(parts);
+
+  async function getFile(viewer, key) {
+    const ofSlip = await findSlipFile(parts, viewer, key);
+    return ofSlip ? (await findMedia(parts.db, [ofSlip.key]))[0] : getReadable(parts.db, viewer, key);
+  }
 
   api.post(
     '/media',
@@ -34,10 +49,9 @@ export function mediaRoutes(api, parts) {
       },
     },
     async ({ caller, params }, reply) => {
-      const { key, contentType } =
-        (await findSlipFile(parts, caller, params.key)) ?? (await getReadable(parts.db, caller, params.key));
-      const bytes = found(await parts.files.read(key), 'file');
-      return reply.type(contentType).send(bytes);
+      const file = await getFile(caller, params.key);
+      const bytes = await readWhole(parts, file);
+      return reply.type(file.contentType).send(bytes);
     },
   );
 }

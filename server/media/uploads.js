@@ -1,69 +1,88 @@
 import { DAY_MS } from '../../rules/localTime.js';
 import { iso } from '../db/values.js';
-import { busy, Refusal, tooFast } from '../http/refusal.js';
+import { busy } from '../http/refusal.js';
+import { allowanceDate, assertAllowanceLeft, countUse } from '../limits/allowances.js';
+import { createAccountLines } from '../limits/turns.js';
+import { addMedia } from './attachments.js';
 import { newFileKey } from './fileStore.js';
 import { inspectFile } from './inspectFile.js';
 
 const LONGEST_BACKLOG = 48;
-const DAILY_UNATTACHED = { files: 2000, bytes: 200 * 1024 * 1024 };
 // Far longer than a phone waits between sending a frame and sending its punch.
 const UNATTACHED_LIFE_MS = 60 * DAY_MS;
 
-async function assertWithinQuota({ db, clock }, uploader) {
-  const waiting = await db
-    .selectFrom('media')
-    .select(({ fn }) => [fn.countAll().as('files'), fn.sum('size').as('bytes')])
-    .where('uploaderId', '=', uploader.id)
-    .where('purpose', 'is', null)
-    .where('createdAt', '>', iso(clock.now() - DAY_MS))
-    .executeTakeFirst();
-  if (waiting.files >= DAILY_UNATTACHED.files || waiting.bytes >= DAILY_UNATTACHED.bytes) {
-    throw tooFast('Too many files were uploaded today and not used. Try again later.', 3600);
-  }
-}
+const assertMayUpload = (parts, uploader) => assertAllowanceLeft(parts, uploader, 'files', 'bytes');
 
-/** Streams an upload to disk, so that slow senders hold no memory, then checks and records it. */
-async function storeUpload(parts, uploader, stream) {
+/** Checks and records a file that has reached the disk. A refused one counts too, as it cost the same work. */
+async function admitFile(parts, uploader, { key, size, sha256 }) {
   const { db, files, clock } = parts;
-  await assertWithinQuota(parts, uploader);
-  const key = newFileKey();
-  const measured = await files.write(key, stream);
-  try {
-    const contentType = await inspectFile(await files.read(key));
-    await db
-      .insertInto('media')
-      .values({ key, uploaderId: uploader.id, contentType, ...measured, createdAt: iso(clock.now()) })
-      .execute();
-    return { key, contentType, size: measured.size };
-  } catch (error) {
-    if (error instanceof Refusal) await files.remove(key);
-    throw error;
-  }
+  await assertMayUpload(parts, uploader);
+  const count = (trx) => countUse(trx, uploader.id, allowanceDate(parts), { files: 1, bytes: size });
+  const content = await inspectFile((await files.read(key)) ?? Buffer.alloc(0)).catch(async (refusal) => {
+    await count(db);
+    throw refusal;
+  });
+  await db.transaction().execute(async (trx) => {
+    await count(trx);
+    await addMedia(trx, {
+      key,
+      size,
+      sha256,
+      ...content,
+      uploaderId: uploader.id,
+      createdAt: iso(clock.now()),
+    });
+  });
+  return { key, contentType: content.contentType, size };
 }
 
 /**
  * `upload(uploader, stream)`, which refuses at once while the server is behind, so that punches already
- * uploaded get the processor. Only files that have arrived whole count: a slow sender holds up nobody.
+ * uploaded get the processor. A file streams to disk, so a slow sender holds no memory and holds up nobody.
+ * An account's files are then checked one at a time, so it takes one place in the backlog at most.
  */
 export function createUploader(parts) {
-  const backlog = new Set();
-  return async function upload(uploader, stream) {
-    if (backlog.size >= LONGEST_BACKLOG || parts.faceCheck.isBusy()) throw busy();
-    async function* joiningBacklog() {
-      yield* stream;
-      backlog.add(stream);
-    }
-    return storeUpload(parts, uploader, joiningBacklog()).finally(() => backlog.delete(stream));
-  };
+  const { files } = parts;
+  const joinLine = createAccountLines();
+  let backlog = 0;
+
+  function admitInBacklog(uploader, file) {
+    backlog += 1;
+    return admitFile(parts, uploader, file).finally(() => (backlog -= 1));
+  }
+
+  return (uploader, stream) =>
+    joinLine(uploader.id, async (inTurn) => {
+      if (backlog >= LONGEST_BACKLOG || parts.faceCheck.isBusy()) throw busy();
+      await assertMayUpload(parts, uploader);
+      const key = newFileKey();
+      try {
+        const measured = await files.write(key, stream);
+        return await inTurn(() => admitInBacklog(uploader, { key, ...measured }));
+      } catch (error) {
+        await files.remove(key);
+        throw error;
+      }
+    });
+}
+
+/** The row goes first: a crash between the two leaves a stray file, never a key without its file. */
+async function removeUnattached({ db, files }, ...condition) {
+  const removed = await db
+    .deleteFrom('media')
+    .where('purpose', 'is', null)
+    .where(...condition)
+    .returning('key')
+    .execute();
+  await Promise.all(removed.map(({ key }) => files.remove(key)));
+}
+
+/** Removes these uploads, except any that a record holds. Call it after the transaction that attaches the rest. */
+export async function discardUploads(parts, mediaRows) {
+  const keys = mediaRows.map(({ key }) => key);
+  if (keys.length) await removeUnattached(parts, 'key', 'in', keys);
 }
 
 /** Removes uploads that no record ever used. */
-export async function sweepUnattached({ db, files, clock }) {
-  const swept = await db
-    .deleteFrom('media')
-    .where('purpose', 'is', null)
-    .where('createdAt', '<', iso(clock.now() - UNATTACHED_LIFE_MS))
-    .returning('key')
-    .execute();
-  for (const { key } of swept) await files.remove(key);
-}
+export const sweepUnattached = (parts) =>
+  removeUnattached(parts, 'createdAt', '<', iso(parts.clock.now() - UNATTACHED_LIFE_MS));

@@ -3,6 +3,8 @@ import { openSite } from './punching.js';
 import { PASSWORD } from './routeSamples.js';
 import { companyFor, NO_RATE_LIMITS } from './testCompany.js';
 
+const ENDLESS_ALLOWANCES = { files: Infinity, bytes: Infinity, punches: Infinity, enrolments: Infinity };
+
 /** A company for the route samples, with one caller of each kind that can act. */
 export async function sampleWorldFor(t, options) {
   const company = await companyFor(t, {
@@ -10,6 +12,8 @@ export async function sampleWorldFor(t, options) {
     rateLimits: NO_RATE_LIMITS,
     ...options,
   });
+  // A few accounts send every sample and its malformed variants, on one day.
+  company.parts.allowances = ENDLESS_ALLOWANCES;
   const hire = (fields) => company.hire({ workMode: 'operational', leaveBalanceDays: 900, ...fields });
   const supervisor = await hire({ role: 'supervisor' });
   const otherSupervisor = await hire({ role: 'supervisor' });
