@@ -1,7 +1,6 @@
 import * as s from '../http/schema.js';
-import { correctPunch, enterPunch, unblockEmployee } from './corrections.js';
 import { countReview, listReview } from './reviewList.js';
-import { kind, record } from './schemas.js';
+import { record } from './schemas.js';
 
 const config = { access: 'hr' };
 
@@ -11,12 +10,6 @@ const item = s.object({
   date: s.string,
   employee: s.object({ id: s.string, fullName: s.string, employeeNo: s.string }),
   record,
-});
-
-/** A time is a `timestamp`, or a `date` and `time` on the location's wall clock. */
-const timedDecision = (fields, required) => ({
-  ...s.object({ ...fields, timestamp: s.instant, date: s.date, time: s.time, reason: s.text }, required),
-  dependencies: { date: ['time'], time: ['date'] },
 });
 
 export function reviewRoutes(api, parts) {
@@ -43,46 +36,5 @@ export function reviewRoutes(api, parts) {
       },
     },
     () => countReview(parts),
-  );
-
-  api.patch(
-    '/attendance/:id',
-    {
-      config,
-      schema: {
-        summary: 'Accept, reject or correct a punch, with a reason',
-        params: s.idParams,
-        body: timedDecision({ status: s.oneOf('accepted', 'rejected') }),
-        response: { 200: record },
-      },
-    },
-    ({ caller, params, body }) => correctPunch(parts, caller, params.id, body),
-  );
-
-  api.post(
-    '/attendance/manual',
-    {
-      config,
-      schema: {
-        summary: 'Enter a punch, with a reason',
-        body: timedDecision({ employeeId: s.id, kind }, ['employeeId', 'kind']),
-        response: { 201: record },
-      },
-    },
-    async ({ caller, body }, reply) => reply.code(201).send(await enterPunch(parts, caller, body)),
-  );
-
-  api.post(
-    '/employees/:id/unblock',
-    {
-      config,
-      schema: {
-        summary: 'Clear an employee’s unrecognised faces, with a reason',
-        params: s.idParams,
-        body: s.object({ reason: s.text }),
-        response: { 200: s.object({ blocked: s.boolean }) },
-      },
-    },
-    ({ caller, params, body }) => unblockEmployee(parts, caller, params.id, body),
   );
 }

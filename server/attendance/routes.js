@@ -1,5 +1,6 @@
 import * as s from '../http/schema.js';
 import { location } from '../places/schemas.js';
+import { decisionRoutes } from './decisionRoutes.js';
 import { describeToday, listMonth, viewPunch } from './history.js';
 import { day, punch, record } from './schemas.js';
 import { takePunch } from './takePunch.js';
@@ -22,6 +23,8 @@ const detail = s.object({
 });
 
 export function attendanceRoutes(api, parts) {
+  decisionRoutes(api, parts);
+
   api.post(
     '/attendance',
     {

@@ -1,4 +1,5 @@
 import attendance from './attendance';
+import desk from './desk';
 import inbox from './inbox';
 import people from './people';
 import places from './places';
@@ -17,7 +18,7 @@ export const TAB_ICONS = {
   Profile: 'person',
 };
 
-const SCREENS = [attendance, inbox, people, places, requests, server, sheets, slips].flat();
+const SCREENS = [attendance, desk, inbox, people, places, requests, server, sheets, slips].flat();
 
 export const TAB_SCREENS = Object.keys(TAB_ICONS).flatMap((tab) =>
   SCREENS.filter(({ name }) => name === tab),
