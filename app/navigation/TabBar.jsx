@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Tappable } from '../components/common';
-import { OfflineBanner } from '../components/OfflineBanner';
+import { QueueBanner } from '../components/QueueBanner';
 import { CORNER, READABLE, SPACE } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { TAB_ICONS } from './screens';
@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }) {
   const { colors, lift } = useTheme();
   return (
     <View style={READABLE}>
-      <OfflineBanner />
+      <QueueBanner />
       <View
         role="tablist"
         style={[

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, PagedList, Panel, Row, Screen } from '../components/common';
 import { useLocations } from '../hooks/useLocations';
-import { formatDistance } from '../utils/measures';
+import { formatMetres } from '../utils/measures';
 
 export function Locations() {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function Locations() {
               icon="location-outline"
               tone={active ? 'accent' : 'neutral'}
               title={name}
-              subtitle={t('locations.summary', { radius: formatDistance(radiusM), zone: timeZone })}
+              subtitle={t('locations.summary', { radius: formatMetres(radiusM), zone: timeZone })}
               right={!active && <Chip label={t('locations.inactive')} />}
               onPress={() => edit(id)}
             />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useInk } from '../../hooks/useInk';
-import { formatAccuracy, formatDistance } from '../../utils/measures';
+import { formatAccuracy, formatMetres } from '../../utils/measures';
 import { AppText, Button, Chip, LoadFailure, LoadingRows, Notice, Panel, Row, Screen } from '../common';
 import { GeofenceMap } from '../Geofence/GeofenceMap';
 import { PositionObstacle } from '../Geofence/PositionObstacle';
@@ -21,7 +21,7 @@ function Readings({ location, tracking: { position, status }, fence }) {
         <Row
           icon="navigate-outline"
           title={t('clock.distance')}
-          value={fence && formatDistance(fence.distanceM)}
+          value={fence && formatMetres(fence.distanceM)}
           right={
             fence
               ? !weak && <Chip dot tone={TONES[fence.problem] ?? 'success'} label={t(`clock.${side}`)} />
@@ -69,7 +69,7 @@ export function WhereStep({ today, tracking, fence, canContinue, onContinue }) {
         style={{ minHeight: 36 }}
       >
         {t([`clock.why.${why}`, 'clock.why.noPosition'], {
-          distance: fence && formatDistance(fence.distanceM),
+          distance: fence && formatMetres(fence.distanceM),
           name: location?.name,
         })}
       </AppText>
@@ -84,7 +84,7 @@ export function WhereStep({ today, tracking, fence, canContinue, onContinue }) {
             icon="business-outline"
             tone="accent"
             title={location.name}
-            subtitle={t('clock.radius', { radius: formatDistance(location.radiusM) })}
+            subtitle={t('clock.radius', { radius: formatMetres(location.radiusM) })}
           />
           <GeofenceMap
             last

@@ -29,7 +29,7 @@ function useVerdictToasts(entries, covered) {
   }, [entries, covered, t]);
 }
 
-export function useOfflineBanner() {
+export function useQueueBanner() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const inView = useIsFocused();
