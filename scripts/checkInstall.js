@@ -18,6 +18,8 @@ const env = Object.fromEntries(
 const npm = (cwd, ...words) =>
   String(execFileSync('npm', words, { cwd, env: { ...env, ONNXRUNTIME_NODE_INSTALL: 'skip' } })).trim();
 
+const FOR_BUILDING_ONLY = /node_modules\/@?(expo|react-native|mediapipe|vladmandic|onnx-proto|flatbuffers)\b/;
+
 const SOURCES = {
   tarball: (folder) => path.join(folder, npm('.', 'pack', '--silent', '--pack-destination', folder)),
   'git URL': () => `git+${pathToFileURL(process.cwd())}`,
@@ -35,12 +37,16 @@ for (const [source, locate] of Object.entries(SOURCES)) {
         JSON.parse(fs.readFileSync(path.join(folder, 'package-lock.json'))).packages,
       );
       assert.deepEqual(
-        installed.filter((name) => /node_modules\/@?(expo|react-native)\b/.test(name)),
+        installed.filter((name) => FOR_BUILDING_ONLY.test(name)),
         [],
       );
+      const root = path.join(folder, 'node_modules/company-hris');
+      assert.equal(fs.existsSync(path.join(root, 'scripts')), false);
+      assert.deepEqual(fs.readdirSync(path.join(root, 'models')), fs.readdirSync('models'));
 
-      const server = await start({}, { program: [path.join(folder, 'node_modules/.bin/hris')] });
-      const packed = path.join(folder, 'node_modules/company-hris/web');
+      const program = [path.join(folder, 'node_modules/.bin/hris')];
+      const server = await start({}, { program });
+      const packed = path.join(root, 'web');
       assert.equal(filesUnder(packed).length, filesUnder('web').length);
       for (const file of filesUnder(packed).filter((name) => !name.endsWith('.br'))) {
         assert.equal((await server.clientFor().get(`/${path.relative(packed, file)}`)).status, 200, file);
@@ -50,6 +56,9 @@ for (const [source, locate] of Object.entries(SOURCES)) {
       const worker = await hire();
       await enrol(worker, { pictures: await enrolmentPhotos() });
       assert.equal((await clockInWithFace(worker)).status, 'accepted');
+
+      fs.truncateSync(path.join(root, 'models/dlib.onnx'), 1000);
+      await assert.rejects(start({}, { program }), /dlib\.onnx is missing, damaged or of another version/);
     },
   );
 }

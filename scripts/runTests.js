@@ -13,7 +13,7 @@ const nodeTests = (folders, ...flags) =>
 
 const SUITES = {
   lint: { command: 'eslint --max-warnings 0 . && prettier --check .' },
-  server: { command: nodeTests(['rules', 'server']) },
+  server: { command: nodeTests(['rules', 'server', 'scripts']) },
   postgres: {
     command: nodeTests(['server']),
     env: process.env,
