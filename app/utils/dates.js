@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { formatLongDay, formatShortDay } from '../../rules/writtenDate.js';
 
 // Days (`YYYY-MM-DD`), months (`YYYY-MM`) and times (`HH:mm`) are wall-clock text with no zone, so they read
 // the same on a phone set to any zone.
@@ -9,3 +10,7 @@ export const toDay = (date = new Date()) => lightFormat(date, 'yyyy-MM-dd');
 export const toMonth = (date = new Date()) => lightFormat(date, 'yyyy-MM');
 export const toTime = (date = new Date()) => lightFormat(date, 'HH:mm');
 export const shiftMonth = (month, by) => toMonth(addMonths(parseISO(month), by));
+
+/** "Fri 5 Mar" and "Friday 5 March", each with the year unless it is this one. */
+export const shortDayOf = (day) => formatShortDay(day, toDay());
+export const longDayOf = (day) => formatLongDay(day, toDay());
