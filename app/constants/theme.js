@@ -74,11 +74,14 @@ export const CORNER = { chip: 8, tile: 12, field: 16, card: 20, sheet: 24, round
 export const ICON_SIZE = { sm: 16, md: 20, lg: 24 };
 
 export const TOUCH_TARGET = 44;
-export const FIELD_HEIGHT = 56;
+export const ROW_HEIGHT = 56;
 export const HEADER_HEIGHT = 56;
 
 /** Keeps a column readable in a desk browser. */
 export const READABLE = { width: '100%', maxWidth: 640, alignSelf: 'center' };
+
+/** From this window width a list and its detail stand side by side, in a page no wider than `widest`. */
+export const DESK = { from: 1000, widest: 1200 };
 
 const face = (fontSize, lineHeight, fontWeight) => ({ fontSize, lineHeight, fontWeight });
 

@@ -1,23 +1,38 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { createContext, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from './useConfirm';
 import { useForm } from './useForm';
 
-/** Asks before the screen is left while `unsaved`. */
-export function useLeaveGuard(unsaved) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
+/** Hears whether there is unsaved text, around a screen that can be replaced without being navigated from. */
+export const UnsavedListener = createContext(null);
 
-  usePreventRemove(unsaved, async ({ data }) => {
-    const agreed = await confirm({
+export function useConfirmDiscard() {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
       confirmLabel: t('common.discard.confirm'),
       cancelLabel: t('common.discard.cancel'),
       danger: true,
     });
-    if (agreed) navigation.dispatch(data.action);
+}
+
+/** Asks before the screen is left while `unsaved`. */
+export function useLeaveGuard(unsaved) {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const noteUnsaved = useContext(UnsavedListener);
+
+  useEffect(() => {
+    noteUnsaved?.(unsaved);
+    return () => noteUnsaved?.(false);
+  }, [noteUnsaved, unsaved]);
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 }
 

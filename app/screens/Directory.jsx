@@ -1,21 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Screen } from '../components/common';
+import { Button, ListAndDetail, Screen } from '../components/common';
 import { PeopleList } from '../components/Directory/PeopleList';
 import { useIsHr } from '../hooks/useEmployee';
+import { usePane } from '../hooks/usePane';
+import { EditEmployee } from './EditEmployee';
 
-export function Directory({ navigation }) {
+function DirectoryForHr() {
   const { t } = useTranslation();
-  const isHr = useIsHr();
-  const edit = (params) => navigation.navigate('EditEmployee', params);
+  const pane = usePane('EditEmployee');
+  const add = (
+    <Button large icon="person-add-outline" title={t('directory.add')} onPress={() => pane.open({})} />
+  );
 
   return (
-    <Screen
-      scroll={false}
-      footer={
-        isHr && <Button large icon="person-add-outline" title={t('directory.add')} onPress={() => edit({})} />
-      }
+    <ListAndDetail
+      pane={pane}
+      Detail={EditEmployee}
+      vacant={{ icon: 'id-card-outline', title: t('directory.choose'), message: t('directory.chooseWhy') }}
     >
-      <PeopleList onChoose={isHr ? ({ id }) => edit({ id }) : undefined} />
+      <Screen scroll={false} footer={add}>
+        <PeopleList chosenId={pane.params?.id} onChoose={({ id }) => pane.open({ id })} />
+      </Screen>
+    </ListAndDetail>
+  );
+}
+
+/** Only HR may see more of a person than their row. */
+export function Directory() {
+  if (useIsHr()) return <DirectoryForHr />;
+  return (
+    <Screen scroll={false}>
+      <PeopleList />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Panel, Screen, Stack } from '../components/common';
-import { OfflineBanner } from '../components/OfflineBanner';
+import { QueueBanner } from '../components/QueueBanner';
 import { AppMark } from '../components/SignIn/AppMark';
 import { CredentialsForm } from '../components/SignIn/CredentialsForm';
 import { ServerAddressForm } from '../components/SignIn/ServerAddressForm';
@@ -40,7 +40,7 @@ export function SignIn() {
           )}
         </Panel>
         <View style={styles.banner}>
-          <OfflineBanner />
+          <QueueBanner />
         </View>
         {!serverAddressIsFixed && step !== 'server' && (
           <Button

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SPACE } from '../../constants/theme';
 import { Chip, Monogram, Panel, Row, Stack } from '../common';
 
-export function DirectoryCard({ employee, onChoose }) {
+export function DirectoryCard({ employee, selected, onChoose }) {
   const { t } = useTranslation();
   const job = [employee.position, employee.department].filter(Boolean).join(' · ');
   const mode = t(`common.workMode.${employee.workMode}`);
@@ -10,7 +10,7 @@ export function DirectoryCard({ employee, onChoose }) {
   const spoken = [employee.fullName, job, mode, inactive].filter(Boolean).join(', ');
 
   return (
-    <Panel rows>
+    <Panel rows selected={selected}>
       <Row
         accessible
         aria-label={spoken}

@@ -6,7 +6,7 @@ import { PagedList, SearchBox } from '../common';
 import { DirectoryCard } from './DirectoryCard';
 
 /** Everyone in the company under a search box. With `onChoose(employee)` the rows can be tapped. */
-export function PeopleList({ onChoose, Card = DirectoryCard }) {
+export function PeopleList({ onChoose, chosenId, Card = DirectoryCard }) {
   const { t } = useTranslation();
   const { search, query } = useDirectory();
 
@@ -23,7 +23,9 @@ export function PeopleList({ onChoose, Card = DirectoryCard }) {
         // Each search starts at the top.
         key={search.term}
         query={query}
-        renderItem={(employee) => <Card employee={employee} onChoose={onChoose} />}
+        renderItem={(employee) => (
+          <Card employee={employee} selected={employee.id === chosenId} onChoose={onChoose} />
+        )}
         empty={{ icon: 'search', title: t('directory.nobody'), message: t('directory.nobodyWhy') }}
       />
     </>

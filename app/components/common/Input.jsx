@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { CORNER, FIELD_HEIGHT, SPACE, TYPE } from '../../constants/theme';
+import { CORNER, ROW_HEIGHT, SPACE, TYPE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    minHeight: FIELD_HEIGHT,
+    minHeight: ROW_HEIGHT,
     paddingHorizontal: SPACE.lg,
     borderRadius: CORNER.field,
     borderWidth: 1,

@@ -15,6 +15,7 @@ export function MonthStepper({ month, max, onChange }) {
   return (
     <Stack row style={[box, { backgroundColor: colors.card, borderColor: colors.border }]}>
       <IconButton
+        repeats
         icon="chevron-back"
         label={t('common.previousMonth')}
         onPress={() => onChange(shiftMonth(month, -1))}
@@ -23,6 +24,7 @@ export function MonthStepper({ month, max, onChange }) {
         {formatPeriod(month)}
       </AppText>
       <IconButton
+        repeats
         icon="chevron-forward"
         label={t('common.nextMonth')}
         disabled={max != null && month >= max}

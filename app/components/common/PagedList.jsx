@@ -9,6 +9,7 @@ import { LongList } from './LongList';
 import { Notice } from './Notice';
 import { Placeholder } from './Placeholder';
 import { LoadingRows } from './Skeleton';
+import { useSettling } from './useSettling';
 
 const idOf = (item) => item.id;
 
@@ -20,6 +21,7 @@ export function PagedList({ query, items = query.items, renderItem, keyOf = idOf
   const { t } = useTranslation();
   const bottom = useBottomInset();
   const refreshControl = usePullToRefresh(query.refetch);
+  const whileSettling = useSettling(items.map(keyOf));
 
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
@@ -44,7 +46,7 @@ export function PagedList({ query, items = query.items, renderItem, keyOf = idOf
     <LongList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.slot}>{renderItem(item)}</View>}
+      renderItem={({ item }) => <View style={[styles.slot, whileSettling]}>{renderItem(item)}</View>}
       // Otherwise a row added at the top would arrive out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

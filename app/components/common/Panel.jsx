@@ -18,11 +18,17 @@ const divided = (children) =>
     </Fragment>
   ));
 
-/** A card, with an optional heading. With `rows` its children run edge to edge between dividers. */
-export function Panel({ title, subtitle, icon, right, rows, style, children }) {
+/**
+ * A card, with an optional heading. With `rows` its children run edge to edge between dividers. `selected` marks the
+ * one whose detail is open.
+ */
+export function Panel({ title, subtitle, icon, right, rows, selected, style, children }) {
   const { colors, lift } = useTheme();
+  const edge = selected
+    ? { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` }
+    : { borderColor: colors.border };
   return (
-    <View style={[styles.panel, lift, { backgroundColor: colors.card, borderColor: colors.border }, style]}>
+    <View style={[styles.panel, lift, { backgroundColor: colors.card }, edge, style]}>
       {title ? (
         <>
           <Stack row style={styles.heading}>

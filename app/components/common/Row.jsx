@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { FIELD_HEIGHT, SPACE } from '../../constants/theme';
+import { ROW_HEIGHT, SPACE } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon, IconTile } from './Icon';
 import { Tappable } from './Tappable';
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    minHeight: FIELD_HEIGHT,
+    minHeight: ROW_HEIGHT,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },

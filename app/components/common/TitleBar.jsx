@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HEADER_HEIGHT, ON_DARK, READABLE, SPACE, TOUCH_TARGET } from '../../constants/theme';
+import { DESK, HEADER_HEIGHT, ON_DARK, READABLE, SPACE, TOUCH_TARGET } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 
 /** A screen's centred title and round back chip. `overCamera` makes it transparent, with white ink. */
-export function TitleBar({ title, onBack, right, overCamera }) {
+export function TitleBar({ title, onBack, right, overCamera, wide }) {
   const { t } = useTranslation();
   const { colors, dark } = useTheme();
   const { top } = useSafeAreaInsets();
@@ -16,10 +16,11 @@ export function TitleBar({ title, onBack, right, overCamera }) {
 
   return (
     <View style={{ paddingTop: top, backgroundColor: overCamera ? undefined : colors.page }}>
-      <View style={styles.bar}>
+      <View style={[styles.bar, wide && styles.wide]}>
         <View style={styles.side}>
           {onBack && (
             <IconButton
+              repeats
               icon="chevron-back"
               label={t('common.back')}
               color={ink}
@@ -53,6 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACE.md,
   },
+  wide: { maxWidth: DESK.widest },
   side: { minWidth: TOUCH_TARGET },
   title: { flex: 1 },
 });

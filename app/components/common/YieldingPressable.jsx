@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Animated, Pressable } from 'react-native';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const SpringingBox = Animated.createAnimatedComponent(Pressable);
 const SPRING = { speed: 40, bounciness: 0, useNativeDriver: true };
 
 /** Springs to `opacity` and `scale` while it is pressed. */
@@ -11,7 +11,7 @@ export function YieldingPressable({ opacity, scale, style, ...rest }) {
   const springTo = (toValue) => () => Animated.spring(pressed, { toValue, ...SPRING }).start();
 
   return (
-    <AnimatedPressable
+    <SpringingBox
       onPressIn={springTo(1)}
       onPressOut={springTo(0)}
       style={[style, { opacity: towards(opacity), transform: [{ scale: towards(scale) }] }]}
