@@ -3,7 +3,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { DATA_FILES, openDataFolder } from '../server/host/dataFolder.js';
-import { VERSION } from '../server/host/version.js';
+import { VERSION } from '../server/system/version.js';
 import { expectSuccess } from '../server/testing/apiClient.js';
 import { createTestClock } from '../server/testing/doubles.js';
 import { describeReply, FIXTURES } from '../server/testing/releaseFixtures.js';

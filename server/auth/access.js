@@ -1,6 +1,9 @@
 import { isHr } from '../../rules/access.js';
 import { forbidden } from '../http/refusal.js';
 
+/** The account that a new company starts with. */
+export const FIRST_ADMINISTRATOR = 'admin@company.invalid';
+
 export function assertActive(employee) {
   if (!employee?.active) throw forbidden('Account not active, contact HR', 'account_inactive');
   return employee;
@@ -14,8 +17,12 @@ export const activeAdministrators = (db) =>
     .where('active', '=', 1)
     .execute();
 
+const hasJustRemovedOne = (db, { id }) =>
+  db.selectFrom('removedAdministrators').select('employeeId').where('removedBy', '=', id).executeTakeFirst();
+
+/** Removing one's colleagues does not make one the only administrator until a week has passed. */
 export const isOnlyAdministrator = async (db, employee) =>
-  isHr(employee) && (await activeAdministrators(db)).length === 1;
+  isHr(employee) && (await activeAdministrators(db)).length === 1 && !(await hasJustRemovedOne(db, employee));
 
 export const ownCase = () => forbidden('Someone else must decide this, because it is your own.', 'own_case');
 

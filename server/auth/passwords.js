@@ -5,9 +5,8 @@ import { checkForm } from '../http/checkForm.js';
 import { Refusal, refusedField } from '../http/refusal.js';
 import { assertActive } from './access.js';
 import { countAttempt, forgetAttempts } from './attempts.js';
-import { endOtherSessions, openSession } from './sessions.js';
+import { endSessions, needsCurrentPassword, openSession } from './sessions.js';
 
-const JUST_OPENED_MS = 15 * 60_000;
 const WRONG_PASSWORD = 'This password is not right.';
 
 // Keyboards differ in how they encode the same accented letter.
@@ -37,9 +36,7 @@ export async function confirmPassword(parts, caller, password) {
   }
 }
 
-/** Someone with no password yet has none to give. */
-export const needsCurrentPassword = ({ passwordHash, openedByCodeAt }, now) =>
-  passwordHash != null && !(now - Date.parse(openedByCodeAt) < JUST_OPENED_MS);
+export { needsCurrentPassword };
 
 export async function changePassword(parts, caller, { currentPassword, ...chosen }) {
   const { password } = checkForm(newPasswordForm, chosen);
@@ -57,7 +54,7 @@ export async function changePassword(parts, caller, { currentPassword, ...chosen
       .set({ openedByCodeAt: null })
       .where('id', '=', caller.sessionId)
       .execute();
-    await endOtherSessions(trx, caller.id, caller.sessionId);
+    await endSessions(trx, caller.id, caller.sessionId);
     await forgetAttempts(trx, 'password', caller.id);
   });
   return { ...caller, passwordHash, openedByCodeAt: null };

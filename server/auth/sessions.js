@@ -3,6 +3,8 @@ import { Refusal } from '../http/refusal.js';
 import { assertActive } from './access.js';
 import { REFRESH_TOKEN_MS } from './tokens.js';
 
+const JUST_OPENED_MS = 15 * 60_000;
+
 const sessionEnded = () => new Refusal(401, 'invalid_token', 'Your session has ended. Sign in again.');
 
 /** The employee behind a token, read afresh so that a new role or a deactivation counts at once. */
@@ -63,5 +65,9 @@ export async function endSession({ db, tokens }, refreshToken) {
   if (claims) await db.deleteFrom('sessions').where('id', '=', claims.sid).execute();
 }
 
-export const endOtherSessions = (trx, employeeId, keptSessionId) =>
+export const endSessions = (trx, employeeId, keptSessionId = '') =>
   trx.deleteFrom('sessions').where('employeeId', '=', employeeId).where('id', '<>', keptSessionId).execute();
+
+/** Someone with no password yet has none to give. */
+export const needsCurrentPassword = ({ passwordHash, openedByCodeAt }, now) =>
+  passwordHash != null && !(now - Date.parse(openedByCodeAt) < JUST_OPENED_MS);

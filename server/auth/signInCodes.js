@@ -9,7 +9,7 @@ import { findEmployeeByEmail, getEmployee } from '../employees/queries.js';
 import { conflict, forbidden, Refusal } from '../http/refusal.js';
 import { assertActive } from './access.js';
 import { countAttempt } from './attempts.js';
-import { endOtherSessions, openSession } from './sessions.js';
+import { endSessions, openSession } from './sessions.js';
 
 const MAILED_CODE_TRIES = 5;
 const LIFE_MS = { mailed: 10 * 60_000, handed: 7 * DAY_MS };
@@ -30,8 +30,12 @@ function storeCodes(trx, { tokens, clock }, kind, codes) {
   return insertAll(trx, 'signInCodes', rows);
 }
 
-const cancelCodes = (trx, employeeId, kind) =>
-  trx.deleteFrom('signInCodes').where('employeeId', '=', employeeId).where('kind', '=', kind).execute();
+export const cancelCodes = (trx, employeeId, kind) =>
+  trx
+    .deleteFrom('signInCodes')
+    .where('employeeId', '=', employeeId)
+    .$if(kind != null, (codes) => codes.where('kind', '=', kind))
+    .execute();
 
 /** Codes to hand out, in the order of `employees`. `actor` is null for the command line. */
 export async function issueCodes(parts, actor, employees) {
@@ -108,7 +112,7 @@ export async function signInWithCode({ db, tokens, clock }, { email, code }) {
     if (kind === 'handed') {
       // A code that was lost on paper stops working once its replacement is used.
       await cancelCodes(trx, employee.id, 'handed');
-      await endOtherSessions(trx, employee.id, opened.sid);
+      await endSessions(trx, employee.id, opened.sid);
       const used = { entity: 'employee', entityId: employee.id, action: 'code_used' };
       await recordAudit(trx, { actor: employee, now }, used);
     }

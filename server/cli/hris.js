@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { readSettings } from '../host/settings.js';
-import { StartError } from '../host/startError.js';
-import { VERSION } from '../host/version.js';
+import { StartError } from '../system/startError.js';
+import { VERSION } from '../system/version.js';
 import { Refusal } from '../http/refusal.js';
 
 // Each is loaded when called, so that the small commands do not wait for the face engine.

@@ -5,7 +5,7 @@ import Database from 'better-sqlite3';
 import { insertAll } from '../db/batches.js';
 import { openDatabase } from '../db/database.js';
 import { DATA_FILES } from '../host/dataFolder.js';
-import { StartError } from '../host/startError.js';
+import { StartError } from '../system/startError.js';
 
 const ROWS_IN_MEMORY = 5000;
 

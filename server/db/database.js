@@ -1,5 +1,5 @@
 import { Kysely, Migrator } from 'kysely';
-import { StartError } from '../host/startError.js';
+import { StartError } from '../system/startError.js';
 import { MIGRATIONS } from './migrations/index.js';
 import { postgresDialect } from './postgres.js';
 import { schemaTools } from './schemaTools.js';

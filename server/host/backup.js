@@ -6,8 +6,14 @@ import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import Database from 'better-sqlite3';
 import { DATA_FILES } from './dataFolder.js';
-import { flushFile, flushFolder, makePrivateFolder, nullIfMissing, writeDurably } from './durableFiles.js';
-import { StartError } from './startError.js';
+import {
+  flushFile,
+  flushFolder,
+  makePrivateFolder,
+  nullIfMissing,
+  writeDurably,
+} from '../system/durableFiles.js';
+import { StartError } from '../system/startError.js';
 
 const COPIES_AT_ONCE = 8;
 

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { generate } from 'selfsigned';
 import { DAY_MS } from '../../rules/localTime.js';
 import { DATA_FILES } from './dataFolder.js';
-import { readOrCreate } from './durableFiles.js';
+import { readOrCreate } from '../system/durableFiles.js';
 
 const ALT_NAME = { dns: 2, ip: 7 };
 

@@ -6,8 +6,8 @@ import { createTokens } from '../auth/tokens.js';
 import { settleTimeZone } from '../db/companyTimeZone.js';
 import { openDatabase } from '../db/database.js';
 import { createFileStore } from '../media/fileStore.js';
-import { makePrivateFolder, readOrCreate } from './durableFiles.js';
-import { StartError } from './startError.js';
+import { makePrivateFolder, readOrCreate } from '../system/durableFiles.js';
+import { StartError } from '../system/startError.js';
 
 export const DATA_FILES = {
   database: 'hris.sqlite',

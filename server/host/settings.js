@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { isTimeZone } from '../../rules/localTime.js';
-import { StartError } from './startError.js';
+import { StartError } from '../system/startError.js';
 
 /** The program's settings from the environment, or a StartError that names the wrong one. */
 export function readSettings(env) {

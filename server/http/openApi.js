@@ -1,5 +1,5 @@
 import swagger from '@fastify/swagger';
-import { VERSION } from '../host/version.js';
+import { VERSION } from '../system/version.js';
 import { object, string } from './schema.js';
 
 const errorReply = {

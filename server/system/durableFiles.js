@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
+export const nullIfMissing = (error) => (error.code === 'ENOENT' ? null : Promise.reject(error));
+
+export const makePrivateFolder = (folder) => fs.mkdir(folder, { recursive: true, mode: 0o700 });
+
+export async function flushFile(file, flags = 'r+') {
+  const handle = await fs.open(file, flags);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** A new name survives a power cut only once its folder is flushed. Windows cannot open a folder to do so. */
+export async function flushFolder(folder) {
+  if (process.platform !== 'win32') await flushFile(folder, 'r');
+}
+
+/** Writes a new private file, from bytes or a stream: whole and on disk when this returns, or absent. */
+export async function writeDurably(file, content) {
+  const folder = path.dirname(file);
+  const handle = await fs.open(file, 'wx', 0o600).catch(nullIfMissing);
+  if (!handle) {
+    await makePrivateFolder(folder);
+    await flushFolder(path.dirname(folder));
+    return writeDurably(file, content);
+  }
+  try {
+    await handle.writeFile(content);
+    await handle.sync();
+  } catch (error) {
+    await fs.rm(file);
+    throw error;
+  } finally {
+    await handle.close();
+  }
+  await flushFolder(folder);
+}
+
+/** A JSON file's value, made at first use. Servers that start together all get the winner's. */
+export async function readOrCreate(file, create) {
+  const stored = await fs.readFile(file, 'utf8').catch(nullIfMissing);
+  if (stored != null) return JSON.parse(stored);
+
+  const draft = `${file}.${randomUUID()}`;
+  await writeDurably(draft, JSON.stringify(await create()));
+  await fs.link(draft, file).catch((error) => (error.code === 'EEXIST' ? null : Promise.reject(error)));
+  await fs.rm(draft);
+  await flushFolder(path.dirname(file));
+  return readOrCreate(file, create);
+}
