@@ -1,12 +1,12 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
-import { reviewRoutes } from './attendance/reviewRoutes.js';
 import { attendanceRoutes } from './attendance/routes.js';
 import { auditRoutes } from './audit/routes.js';
 import { requireSignIn } from './auth/requireSignIn.js';
 import { authRoutes } from './auth/routes.js';
 import { iso } from './db/values.js';
+import { deskRoutes } from './desk/routes.js';
 import { profileRoutes } from './employees/profileRoutes.js';
 import { employeeRoutes } from './employees/routes.js';
 import { faceRoutes } from './faces/routes.js';
@@ -16,12 +16,15 @@ import { publishOpenApi } from './http/openApi.js';
 import { limitRates, RATE_LIMITS } from './http/rateLimits.js';
 import { notFound } from './http/refusal.js';
 import { CONTENT_SECURITY_POLICY, serveWebApp } from './http/webApp.js';
+import { inboxRoutes } from './inbox/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { locationRoutes } from './places/locationRoutes.js';
 import { siteRoutes } from './places/siteRoutes.js';
 import { requestRoutes } from './requests/routes.js';
+import { rolloutRoutes } from './rollout/routes.js';
 import { sheetRoutes } from './sheets/routes.js';
 import { slipRoutes } from './slips/routes.js';
+import { findSlipFile } from './slips/slipFile.js';
 
 const LARGEST_JSON_BYTES = 256 * 1024;
 const SLOWEST_REQUEST_MS = 120_000;
@@ -33,19 +36,35 @@ const ROUTES = [
   employeeRoutes,
   locationRoutes,
   siteRoutes,
-  mediaRoutes,
+  (api, parts) => mediaRoutes(api, parts, { findSlipFile }),
   faceRoutes,
   attendanceRoutes,
-  reviewRoutes,
+  deskRoutes,
   requestRoutes,
   slipRoutes,
   sheetRoutes,
   auditRoutes,
+  inboxRoutes,
+  rolloutRoutes,
 ];
 
 /**
+ * What the server is made of. A function takes the whole, or names the parts that it needs.
+ * @typedef {object} Parts
+ * @property {import('kysely').Kysely} db Out of bounds inside a transaction
+ * @property {object} files The media store: media/fileStore.js
+ * @property {object} faceCheck faces/faceCheck.js
+ * @property {object} gallery Keeps the face check's approved faces up to date: faces/gallerySync.js
+ * @property {{send: (message: object) => Promise<boolean>} | null} mailer Null when mail is not set up
+ * @property {object} tokens Signs and reads tokens: auth/tokens.js
+ * @property {{now: () => number}} clock The only source of the time
+ * @property {import('pino').Logger} log
+ * @property {boolean} allowBrowserClocking
+ */
+
+/**
  * The whole server, not yet listening.
- * `parts` is `{db, files, faceCheck, gallery, mailer, tokens, clock, log, timeZone, allowBrowserClocking}`.
+ * @param {Parts} parts
  */
 export async function buildApp(parts, { https, webDir, rateLimits = RATE_LIMITS } = {}) {
   const app = Fastify({

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { createTokens } from '../auth/tokens.js';
-import { settleTimeZone } from '../db/companyTimeZone.js';
+import { settleTimeZone } from '../calendar/company.js';
 import { openDatabase } from '../db/database.js';
 import { createFileStore } from '../media/fileStore.js';
 import { makePrivateFolder, readOrCreate } from '../system/durableFiles.js';

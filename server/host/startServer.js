@@ -24,7 +24,7 @@ export async function startServer(settings, prepare) {
     ...stored,
     log,
     faceCheck,
-    gallery: await openGallery({ ...stored, faceCheck }),
+    gallery: await openGallery({ ...stored, faceCheck, log }),
     mailer: createMailer(settings, log),
     allowBrowserClocking: settings.allowBrowserClocking,
   };

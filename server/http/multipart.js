@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { fileTooLarge } from '../../rules/documents.js';
 import { malformed, Refusal } from './refusal.js';
 
@@ -5,6 +6,10 @@ const ROOM_FOR_FIELDS = 1024 * 1024;
 
 const tooLarge = (bytes) => new Refusal(413, 'too_large', fileTooLarge(bytes));
 const unreadable = () => malformed('The upload is cut short or malformed. Send it again.');
+
+/** React Native percent-encodes a file's name. A name that is not wholly so encoded is left as it is. */
+const plainName = (name = '') =>
+  /^([\w.!~*'()-]|%[0-9A-F]{2})*$/.test(name) ? unescape(name).replaceAll('\0', '') : name;
 
 /**
  * The request's one file as `{filename, fields, chunks}`. Reading `chunks` refuses a file over `largestBytes`.
@@ -28,5 +33,5 @@ export async function receiveFile(request, largestBytes) {
     }
     if (part.file.truncated) throw tooLarge(largestBytes);
   }
-  return { filename: part.filename, fields: part.fields, chunks: chunks() };
+  return { filename: plainName(part.filename), fields: part.fields, chunks: chunks() };
 }

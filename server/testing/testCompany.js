@@ -4,7 +4,7 @@ import path from 'node:path';
 import { buildApp } from '../app.js';
 import { openSession } from '../auth/sessions.js';
 import { createTokens } from '../auth/tokens.js';
-import { settleTimeZone } from '../db/companyTimeZone.js';
+import { settleTimeZone } from '../calendar/company.js';
 import { openDatabase } from '../db/database.js';
 import { saveEmployee } from '../employees/saveEmployee.js';
 import { openGallery } from '../faces/gallerySync.js';
