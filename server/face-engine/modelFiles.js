@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { StartError } from '../host/startError.js';
+import { StartError } from '../system/startError.js';
 
 /** `scripts/buildModels.js` fills it, and the package ships it. */
 export const MODELS_DIR = fileURLToPath(new URL('../../models', import.meta.url));

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { nullIfMissing, writeDurably } from '../host/durableFiles.js';
+import { nullIfMissing, writeDurably } from '../system/durableFiles.js';
 
 export const newFileKey = () => randomBytes(16).toString('hex');
 
