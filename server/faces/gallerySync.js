@@ -1,6 +1,11 @@
+import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 import { insertAll } from '../db/batches.js';
 import { fromJson } from '../db/values.js';
+import { Refusal } from '../http/refusal.js';
 import { inForceOrPending } from './references.js';
+
+// How long the start waits: enough when little is outdated, so that no phone is told to wait.
+const PATIENCE_MS = 1000;
 
 async function lastChangeNo(db) {
   const { last } = await db
@@ -18,27 +23,70 @@ export async function noteGalleryChanges(trx, employeeIds) {
   await insertAll(trx, 'galleryChanges', changes);
 }
 
-/** Templates of another model cannot be compared, so they are made again from their photos. */
-async function recomputeOutdated({ db, files, faceCheck }) {
-  const { modelVersion } = faceCheck;
-  const outdated = await db
-    .selectFrom('faceReferences')
-    .select(['id', 'photoKeys'])
-    .where('modelVersion', '<>', modelVersion)
-    .where(inForceOrPending)
-    .execute();
-  for (const { id, photoKeys } of outdated) {
-    const photos = await Promise.all(fromJson(photoKeys).map(files.read));
-    const template = photos.includes(null) ? null : await faceCheck.recompute(photos);
-    await db.updateTable('faceReferences').set({ template, modelVersion }).where('id', '=', id).execute();
+const selectOutdated = ({ db, faceCheck }) =>
+  db.selectFrom('faceReferences').where('modelVersion', '<>', faceCheck.modelVersion).where(inForceOrPending);
+
+/**
+ * Makes a template again from its photos. Without them all there is none, so its punches are flagged, and it
+ * stays outdated: the next start tries again, by when the files may be back.
+ */
+async function remakeTemplate({ db, files, faceCheck }, { id, photoKeys }) {
+  const photos = await Promise.all(fromJson(photoKeys).map((key) => files.read(key).catch(() => null)));
+  const remade = photos.includes(null)
+    ? { template: null }
+    : { template: await faceCheck.recompute(photos), modelVersion: faceCheck.modelVersion };
+  await db.updateTable('faceReferences').set(remade).where('id', '=', id).execute();
+}
+
+/** One at a time, which leaves the engine free for site selfies, and skips what another server has done. */
+async function remakeOutdated(parts, signal) {
+  for (let lastId = ''; ;) {
+    signal.throwIfAborted();
+    const reference = await selectOutdated(parts)
+      .select(['id', 'photoKeys'])
+      .where('id', '>', lastId)
+      .orderBy('id')
+      .limit(1)
+      .executeTakeFirst();
+    if (!reference) return;
+    await remakeTemplate(parts, reference);
+    lastId = reference.id;
+    // SQLite answers without yielding, and requests need their turn.
+    await nextTurn();
   }
 }
 
-/** Keeps the face check's colleagues equal to the active employees' approved faces in the database. */
-export async function openGallery({ db, files, faceCheck }) {
-  let seenChangeNo = 0;
+const stillUpdating = () =>
+  new Refusal(503, 'busy', 'The server is preparing faces after an upgrade. Try again in a few minutes.', {
+    retryAfterS: 30,
+  });
 
-  async function catchUp() {
+/**
+ * Keeps the face check's colleagues equal to the active employees' approved faces in the database.
+ * Templates of another model cannot be compared, so they are made again in the background. A verdict weighs a face
+ * against every colleague's, so until all are done `catchUp` refuses with a 503, which the phones wait out.
+ */
+export async function openGallery(parts) {
+  const { db, faceCheck, log } = parts;
+  const closing = new AbortController();
+  let seenChangeNo = 0;
+  let remaking = null;
+  let remade = false;
+
+  /** A run that failed starts again at the next call. */
+  function keepRemaking() {
+    remaking ??= remakeOutdated(parts, closing.signal).then(
+      () => (remade = true),
+      (error) => {
+        if (!closing.signal.aborted)
+          log.error({ err: error }, 'Faces could not be prepared for the new model');
+        remaking = null;
+      },
+    );
+    return remaking;
+  }
+
+  async function loadChanges() {
     const changes = await db
       .selectFrom('galleryChanges')
       .innerJoin('employees', 'employees.id', 'galleryChanges.employeeId')
@@ -57,7 +105,19 @@ export async function openGallery({ db, files, faceCheck }) {
     }
   }
 
-  await recomputeOutdated({ db, files, faceCheck });
-  await catchUp();
-  return { catchUp };
+  await Promise.race([keepRemaking(), pause(PATIENCE_MS, null, { ref: false })]);
+  if (remade) await loadChanges();
+  return {
+    /** Read a template only after this: before it, the template may be the old model's. */
+    async catchUp() {
+      if (remade) return loadChanges();
+      keepRemaking();
+      throw stillUpdating();
+    },
+    /** Stops after the template in hand. The next start goes on from there. */
+    async close() {
+      closing.abort();
+      await remaking;
+    },
+  };
 }
