@@ -3,7 +3,6 @@ import { JPEG, LARGEST_FILE_BYTES, PDF } from '../../rules/documents.js';
 import { receiveFile } from '../http/multipart.js';
 import { Refusal } from '../http/refusal.js';
 import { fileOf, id, integer, object, string } from '../http/schema.js';
-import { findSlipFile as findFileOfSlip } from '../slips/slipFile.js';
 import { findMedia, getReadable } from './attachments.js';
 import { createUploader } from './uploads.js';
 
@@ -16,7 +15,7 @@ async function readWhole({ files, log }, { key, sha256 }) {
 }
 
 /** A slip's PDF is made when first asked for: `findSlipFile(parts, viewer, key)` gives its `{key}`, or null. */
-export function mediaRoutes(api, parts, { findSlipFile = findFileOfSlip } = {}) {
+export function mediaRoutes(api, parts, { findSlipFile }) {
   const upload = createUploader(parts);
 
   async function getFile(viewer, key) {
