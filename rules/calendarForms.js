@@ -20,6 +20,9 @@ export const dateField = (whenMissing) => string().required(whenMissing).test(in
 
 export const optionalDate = () => textOrNull().test(inCalendar);
 
+/** The zone that servers come with, in which hardly anyone works. */
+export const isServerZone = (timeZone) => /^(Etc\/)?(UTC|GMT|Unknown)$/.test(timeZone);
+
 // Only the server checks that a zone exists: a phone's list of zones may be incomplete.
 export const companyForm = object({
   name: optionalText(100).default(''),

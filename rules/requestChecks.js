@@ -8,7 +8,7 @@ const MOST_SICK_DAYS_WITHOUT_DOCUMENT = 1;
 
 export const isTime = (time) => TIME_PATTERN.test(time);
 
-const dayCount = (count, kind = '') => `${count} ${kind}${count === 1 ? 'day' : 'days'}`;
+export const dayCount = (count, kind = '') => `${count} ${kind}${count === 1 ? 'day' : 'days'}`;
 
 const calendarDaysOf = ({ startDate, endDate }) =>
   isCalendarDate(startDate) && isCalendarDate(endDate) ? countCalendarDays(startDate, endDate) : null;

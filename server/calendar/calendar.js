@@ -47,6 +47,7 @@ export async function listHolidays({ db }, { year, ...page }) {
   return mapPage(await readPage(selectHolidays(db, first, last), page, { by: ['date'] }), presentHoliday);
 }
 
+// Each change calls `onCalendarChange(trx, change, first, last)`, and its reply holds that as `approvedLeave`.
 const changeCalendar = (db, change) =>
   db.transaction().execute(async (trx) => {
     await lockCompany(trx);
@@ -54,7 +55,7 @@ const changeCalendar = (db, change) =>
   });
 
 /** The week holds from `startsOn` onwards, in place of any that was to start later. */
-export function saveWorkWeek({ db, clock }, actor, fields) {
+export function saveWorkWeek({ db, clock, onCalendarChange }, actor, fields) {
   const chosen = checkForm(workWeekForm, fields);
   const workWeek = WEEKDAYS.filter((day) => chosen.workWeek.includes(day));
   return changeCalendar(db, async (trx) => {
@@ -81,11 +82,13 @@ export function saveWorkWeek({ db, clock }, actor, fields) {
       after: { workWeek, startsOn },
     };
     await recordAudit(trx, { actor, now }, entry);
-    return viewCalendar(trx, now);
+    const change = { actor, now, reason: 'The working week changed' };
+    const approvedLeave = await onCalendarChange(trx, change, startsOn, LAST_DATE);
+    return { ...(await viewCalendar(trx, now)), approvedLeave };
   });
 }
 
-export function addHoliday({ db, clock }, actor, fields) {
+export function addHoliday({ db, clock, onCalendarChange }, actor, fields) {
   const values = checkForm(holidayForm, fields);
   return changeCalendar(db, async (trx) => {
     const existing = await selectHolidays(trx, values.date, values.date).executeTakeFirst();
@@ -95,22 +98,36 @@ export function addHoliday({ db, clock }, actor, fields) {
     }
     const holiday = { id: newId(), ...values, withdrawn: 0 };
     await trx.insertInto('holidays').values(holiday).execute();
-    const change = { entity: 'holiday', entityId: holiday.id, action: 'created', after: values };
-    await recordAudit(trx, { actor, now: clock.now() }, change);
-    return presentHoliday(holiday);
+    const now = clock.now();
+    await recordAudit(
+      trx,
+      { actor, now },
+      { entity: 'holiday', entityId: holiday.id, action: 'created', after: values },
+    );
+    const change = { actor, now, reason: `${values.name} became a holiday` };
+    return {
+      ...presentHoliday(holiday),
+      approvedLeave: await onCalendarChange(trx, change, values.date, values.date),
+    };
   });
 }
 
 /** Makes the date an ordinary day again. The mistaken entry stays on record. */
-export function withdrawHoliday({ db, clock }, actor, id, { reason }) {
+export function withdrawHoliday({ db, clock, onCalendarChange }, actor, id, { reason }) {
   return changeCalendar(db, async (trx) => {
     const row = await trx.selectFrom('holidays').selectAll().where('id', '=', id).executeTakeFirst();
     const { date, name, withdrawn } = found(row, 'holiday');
-    if (!withdrawn) {
-      await trx.updateTable('holidays').set({ withdrawn: 1 }).where('id', '=', id).execute();
-      const change = { entity: 'holiday', entityId: id, action: 'withdrawn', before: { date, name } };
-      await recordAudit(trx, { actor, now: clock.now(), reason }, change);
-    }
-    return { id, date, name, withdrawn: true };
+    const holiday = { id, date, name, withdrawn: true };
+    if (withdrawn) return holiday;
+
+    const now = clock.now();
+    await trx.updateTable('holidays').set({ withdrawn: 1 }).where('id', '=', id).execute();
+    await recordAudit(
+      trx,
+      { actor, now, reason },
+      { entity: 'holiday', entityId: id, action: 'withdrawn', before: { date, name } },
+    );
+    const change = { actor, now, reason: `${name} is no longer a holiday` };
+    return { ...holiday, approvedLeave: await onCalendarChange(trx, change, date, date) };
   });
 }

@@ -1,4 +1,4 @@
-import { companyForm } from '../../rules/calendarForms.js';
+import { companyForm, isServerZone } from '../../rules/calendarForms.js';
 import { isTimeZone, wallClockIn } from '../../rules/localTime.js';
 import { differences, recordAudit } from '../audit/audit.js';
 import { lockCompany } from '../db/locks.js';
@@ -13,13 +13,11 @@ import { readCompanySettings, writeCompanySettings } from './settings.js';
  * @property {boolean} needsTimeZone The zone is the UTC that servers come with, and nobody chose it.
  */
 
-const SERVER_DEFAULT_ZONE = /^(Etc\/)?(UTC|GMT|Unknown)$/;
-
 /** @returns {Promise<Company>} */
 export async function readCompany(db) {
   const stored = await readCompanySettings(db, ['companyName', 'timeZone', 'timeZoneChosen']);
   const { companyName: name = '', timeZone, timeZoneChosen } = stored;
-  return { name, timeZone, needsTimeZone: !timeZoneChosen && SERVER_DEFAULT_ZONE.test(timeZone) };
+  return { name, timeZone, needsTimeZone: !timeZoneChosen && isServerZone(timeZone) };
 }
 
 export const companyToday = async (db, now) => wallClockIn(now, (await readCompany(db)).timeZone).date;

@@ -11,6 +11,12 @@ const calendar = s.object({
   holidays: s.arrayOf(s.string),
 });
 const holiday = s.object({ id: s.string, date: s.string, name: s.string, withdrawn: s.boolean });
+/** The reply to a change says what became of the approved leave that it touched. */
+const changed = ({ properties }) =>
+  s.object({
+    ...properties,
+    approvedLeave: s.object({ daysRefunded: s.integer, daysCharged: s.integer, requestsToCheck: s.integer }),
+  });
 const company = s.object({ name: s.string, timeZone: s.string, needsTimeZone: s.boolean });
 
 export function calendarRoutes(api, parts) {
@@ -52,7 +58,7 @@ export function calendarRoutes(api, parts) {
       schema: {
         summary: 'Set the working weekdays, from today or a later date',
         body: s.object({ workWeek, startsOn: s.date }, ['workWeek']),
-        response: { 200: calendar },
+        response: { 200: changed(calendar) },
       },
     },
     async ({ caller, body }) => saveWorkWeek(parts, caller, body),
@@ -77,7 +83,7 @@ export function calendarRoutes(api, parts) {
       schema: {
         summary: 'Add a holiday',
         body: s.object({ date: s.date, name: s.text }),
-        response: { 201: holiday },
+        response: { 201: changed(holiday) },
       },
     },
     async ({ caller, body }, reply) => reply.code(201).send(await addHoliday(parts, caller, body)),
@@ -91,7 +97,7 @@ export function calendarRoutes(api, parts) {
         summary: 'Withdraw a holiday that was added by mistake',
         params: s.idParams,
         body: s.object({ withdrawn: { ...s.boolean, enum: [true] }, reason: s.text }, ['withdrawn']),
-        response: { 200: holiday },
+        response: { 200: changed(holiday) },
       },
     },
     ({ caller, params, body }) => withdrawHoliday(parts, caller, params.id, body),

@@ -1,13 +1,27 @@
 import { sql } from 'kysely';
 import { isHr, maySeePrivateRecords } from '../../rules/access.js';
 import { mapPage, readPage } from '../db/paging.js';
-import { BY_NAME, presentEmployee, readEmployee, selectEmployees, selectInactiveIds } from './queries.js';
+import {
+  BY_NAME,
+  countReports,
+  presentEmployee,
+  readEmployee,
+  selectEmployees,
+  selectInactiveIds,
+} from './queries.js';
 
 const MOST_SEARCH_WORDS = 8;
 
-export const folded = (text) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+/** Without case, accents or apostrophes, and with one kind of dash, since keyboards differ in all of these. */
+export const folded = (text) =>
+  text
+    .replace(/['‘’ʼʻ`´]/g, '')
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(/\p{Pd}/gu, '-')
+    .toLowerCase();
 
-/** What the directory searches and sorts by: without case or accents, and the name first. */
+/** What the directory searches and sorts by, the name first. */
 export const searchTextOf = ({ fullName, department }) => folded(`${fullName}\n${department}`);
 
 const directoryEntry = ({ id, fullName, position, department, workMode }) => ({
@@ -26,7 +40,13 @@ const findByNumberOrEmail = (db, text) =>
   db
     .selectFrom('employees')
     .select('id')
-    .where((row) => row.or({ employeeNo: text, email: folded(text) }))
+    .where((row) =>
+      row('employeeNo', 'in', [text, text.toUpperCase(), text.toLowerCase()]).or(
+        'email',
+        '=',
+        text.toLowerCase(),
+      ),
+    )
     .execute();
 
 /** A page of ids. It reads only indexes, because a search may have to pass every name in the company. */
@@ -52,5 +72,6 @@ export async function searchDirectory({ db }, viewer, { q = '', ...page }) {
 
 export async function viewEmployee({ db }, viewer, id) {
   const employee = await readEmployee(db, id);
-  return maySeePrivateRecords(viewer, employee) ? employee : directoryEntry(employee);
+  if (!maySeePrivateRecords(viewer, employee)) return directoryEntry(employee);
+  return { ...employee, reportCount: await countReports(db, id) };
 }

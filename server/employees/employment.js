@@ -3,15 +3,19 @@ import { formatDate } from '../../rules/writtenDate.js';
 import { readCompany } from '../calendar/company.js';
 import { refusedField } from '../http/refusal.js';
 
+/** Why a record's dates cannot both hold, or null. */
+export const employmentProblem = ({ joinedOn, leftOn }) =>
+  leftOn && leftOn < joinedOn
+    ? `The last day cannot be before the first, which is ${formatDate(joinedOn)}.`
+    : null;
+
 function employmentDates(before, after, today) {
   const joinedOn = after.joinedOn ?? before?.joinedOn ?? today;
   const cameBack = before?.active === false && after.active && after.leftOn === before.leftOn;
   const lastDay = today > joinedOn ? today : joinedOn;
   const leftOn = cameBack ? null : (after.leftOn ?? (after.active ? null : lastDay));
-  if (leftOn && leftOn < joinedOn) {
-    const message = `The last day cannot be before the first, which is ${formatDate(joinedOn)}.`;
-    throw refusedField('leftOn', 'left_before_joining', message);
-  }
+  const problem = employmentProblem({ joinedOn, leftOn });
+  if (problem) throw refusedField('leftOn', 'left_before_joining', problem);
   return { joinedOn, leftOn };
 }
 

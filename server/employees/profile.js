@@ -1,20 +1,13 @@
 import { needsCurrentPassword } from '../auth/passwords.js';
 import { describeEnrolment } from '../faces/references.js';
-import { readEmployee } from './queries.js';
+import { countReports, readEmployee } from './queries.js';
 
 /** The signed-in employee's record, with what the app needs to choose its screens. */
 export async function describeSelf({ db, clock }, caller) {
-  const report = await db
-    .selectFrom('employees')
-    .select('id')
-    .where('supervisorId', '=', caller.id)
-    .where('active', '=', 1)
-    .limit(1)
-    .executeTakeFirst();
   return {
     ...(await readEmployee(db, caller.id)),
     ...(await describeEnrolment(db, caller.id)),
-    hasReports: Boolean(report),
+    hasReports: (await countReports(db, caller.id)) > 0,
     needsCurrentPassword: needsCurrentPassword(caller, clock.now()),
   };
 }

@@ -21,6 +21,16 @@ export const selectInactiveIds = (db) =>
     .select('id')
     .where(({ eb, lit }) => eb('active', '=', lit(0)));
 
+export async function countReports(db, supervisorId) {
+  const { count } = await db
+    .selectFrom('employees')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('supervisorId', '=', supervisorId)
+    .where('active', '=', 1)
+    .executeTakeFirst();
+  return count;
+}
+
 /** The order in which people are paged. */
 export const BY_NAME = { by: ['employees.searchText', 'employees.id'] };
 

@@ -1,5 +1,5 @@
 import { issueCodeFor } from '../auth/signInCodes.js';
-import { idParams, object, pageOf, pageQuery, string, text } from '../http/schema.js';
+import { idParams, integer, object, pageOf, pageQuery, string, text } from '../http/schema.js';
 import { searchDirectory, viewEmployee } from './directory.js';
 import { saveEmployee } from './saveEmployee.js';
 import { employee, employeeFields } from './schemas.js';
@@ -19,7 +19,13 @@ export function employeeRoutes(api, parts) {
 
   api.get(
     '/employees/:id',
-    { schema: { summary: 'One employee', params: idParams, response: { 200: employee } } },
+    {
+      schema: {
+        summary: 'One employee',
+        params: idParams,
+        response: { 200: object({ ...employee.properties, reportCount: integer }) },
+      },
+    },
     ({ caller, params }) => viewEmployee(parts, caller, params.id),
   );
 

@@ -62,7 +62,8 @@ async function insertNew(trx, added, now) {
 /**
  * The one way employee records are written, one or thousands, in a transaction that holds the company lock.
  * Each entry is `{id, before, values}`: the presented record or null for a new one, and checked form values.
- * Only the fields that differ are written, and each change is audited.
+ * Only the fields that differ are written, and each change is audited. `change` is `recordAudit`'s, with
+ * `onLeaving(trx, change, ids)`, which ends what other subjects hold open for those who are deactivated.
  */
 export async function writeEmployees(trx, change, given) {
   const entries = await withEmploymentDates(trx, change.now, given);
@@ -82,6 +83,8 @@ export async function writeEmployees(trx, change, given) {
     throw lastAdministrator();
   }
   const switched = edited.filter(({ difference }) => 'active' in difference.after);
+  const leaverIds = switched.filter(({ before }) => before.active).map(({ before }) => before.id);
+  if (leaverIds.length) await change.onLeaving?.(trx, change, leaverIds);
   await noteGalleryChanges(
     trx,
     switched.map(({ before }) => before.id),

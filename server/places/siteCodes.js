@@ -2,10 +2,12 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { REASON_MESSAGES } from '../../rules/reasons.js';
 import { readSiteCode, writeSiteCode } from '../../rules/siteCode.js';
 import { refused } from '../http/refusal.js';
-import { findSite } from './sites.js';
+import { findSite, withOffset } from './sites.js';
 
 // Half the digest keeps the printed code coarse enough to scan from a wall.
 const SIGNATURE_BYTES = 16;
+
+const SITE_INACTIVE = 'This site is not active, so nobody can clock here. Ask HR';
 
 const signatureOf = (site, qrVersion) =>
   createHmac('sha256', site.qrSecret)
@@ -37,8 +39,8 @@ export async function checkSiteCode(db, payload) {
   return { problem: 'qr_outdated', site, qrVersion, retiredAt: Date.parse(retiredAt) };
 }
 
-export async function verifySiteCode({ db }, payload) {
+export async function verifySiteCode({ db, clock }, payload) {
   const { problem, site, qrVersion } = await checkSiteCode(db, payload);
-  if (problem) throw refused(problem, REASON_MESSAGES[problem]);
-  return { siteId: site.id, name: site.name, qrVersion };
+  if (problem) throw refused(problem, site?.active === false ? SITE_INACTIVE : REASON_MESSAGES[problem]);
+  return { ...withOffset(site, clock.now()), siteId: site.id, qrVersion };
 }

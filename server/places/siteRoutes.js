@@ -1,13 +1,22 @@
 import { PDF } from '../../rules/documents.js';
-import { boolean, fileOf, id, idParams, integer, object, string, text } from '../http/schema.js';
+import { boolean, fileOf, id, idParams, integer, number, object, string, text } from '../http/schema.js';
 import { addPlaceRoutes } from './placeRoutes.js';
 import { currentPayload, verifySiteCode } from './siteCodes.js';
 import { getSite, listSites, rotateSite, saveSite } from './sites.js';
 import { renderSiteSheet } from './siteSheet.js';
 
 const fields = { name: text, locationId: id, active: boolean };
+/** What a site takes from its location. */
+const surroundings = {
+  locationActive: boolean,
+  latitude: number,
+  longitude: number,
+  radiusM: number,
+  timeZone: string,
+  utcOffsetMinutes: integer,
+};
 // Replies hold only these fields, so `qrSecret` stays on the server.
-const site = object({ id: string, ...fields, locationName: string, qrVersion: integer });
+const site = object({ id: string, ...fields, locationName: string, qrVersion: integer, ...surroundings });
 
 const codeRoute = (summary) => ({
   config: { access: 'hr' },
@@ -54,7 +63,7 @@ export function siteRoutes(api, parts) {
       schema: {
         summary: 'Check a scanned code',
         body: object({ payload: text }, ['payload']),
-        response: { 200: object({ siteId: string, name: string, qrVersion: integer }) },
+        response: { 200: object({ siteId: string, name: string, qrVersion: integer, ...surroundings }) },
       },
     },
     ({ body }) => verifySiteCode(parts, body.payload),

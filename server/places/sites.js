@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { wallClockIn } from '../../rules/localTime.js';
 import { siteForm } from '../../rules/locationForm.js';
 import { recordAudit } from '../audit/audit.js';
+import { lockCompany } from '../db/locks.js';
 import { mapPage, readPage } from '../db/paging.js';
-import { iso } from '../db/values.js';
+import { fromFlag, iso } from '../db/values.js';
 import { checkForm } from '../http/checkForm.js';
 import { found } from '../http/refusal.js';
 import { assertLocationExists } from './locations.js';
@@ -13,21 +15,33 @@ const selectSites = (db) =>
     .selectFrom('sites')
     .innerJoin('locations', 'locations.id', 'sites.locationId')
     .selectAll('sites')
-    .select('locations.name as locationName');
+    .select(['locations.name as locationName', 'locations.active as locationActive'])
+    .select(['latitude', 'longitude', 'radiusM', 'timeZone']);
+
+const presentSite = (row) => ({ ...presentPlace(row), locationActive: fromFlag(row.locationActive) });
+
+/** A phone shows a punch's time by the offset, because its own list of zones may be incomplete. */
+export const withOffset = (site, now) => ({
+  ...site,
+  utcOffsetMinutes: wallClockIn(now, site.timeZone).utcOffsetMinutes,
+});
 
 export async function findSite(db, id) {
   const row = await selectSites(db).where('sites.id', '=', id).executeTakeFirst();
-  return row ? presentPlace(row) : null;
+  return row ? presentSite(row) : null;
 }
 
 export const getSite = async (db, id) => found(await findSite(db, id), 'site');
 
-export const listSites = async ({ db }, page) =>
-  mapPage(await readPage(selectSites(db), page, { by: ['sites.name', 'sites.id'] }), presentPlace);
+export const listSites = async ({ db, clock }, page) =>
+  mapPage(await readPage(selectSites(db), page, { by: ['sites.name', 'sites.id'] }), (row) =>
+    withOffset(presentSite(row), clock.now()),
+  );
 
 /** Changes the site `existingId`, or adds one when that is null. */
 export function saveSite({ db, clock }, actor, existingId, { reason, ...fields }) {
   return db.transaction().execute(async (trx) => {
+    await lockCompany(trx);
     const before = existingId == null ? null : await getSite(trx, existingId);
     const values = checkForm(siteForm, { ...before, ...fields });
     await assertLocationExists(trx, values.locationId);

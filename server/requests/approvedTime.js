@@ -28,13 +28,36 @@ export const approvedTimeBetween = async (db, employeeIds, first, last) =>
         .where('releasedAs', 'is', null)
         .execute();
 
+const rowsOf = ({ id: requestId, employeeId, type, leaveType, hours }, dates) =>
+  dates.map((date) => ({ requestId, date, employeeId, type, leaveType, hours }));
+
 /** Stores a request's dates as it is approved. Leave gives the dates that it charges. */
 export function storeApprovedTime(trx, request, chargedDates) {
-  const { id: requestId, employeeId, type, leaveType, hours, startDate, endDate } = request;
+  const { type, startDate, endDate } = request;
   const dates = chargedDates ?? listDates(startDate, type === 'overtime' ? startDate : endDate);
-  const rows = dates.map((date) => ({ requestId, date, employeeId, type, leaveType, hours }));
-  return insertAll(trx, 'approvedDays', rows);
+  return insertAll(trx, 'approvedDays', rowsOf(request, dates));
 }
+
+/** `releasedAs` is null while a date counts; else 'day_off', 'given_back' or 'cancelled'. */
+export const daysOfRequest = (db, requestId) =>
+  db.selectFrom('approvedDays').select(['date', 'releasedAs']).where('requestId', '=', requestId).execute();
+
+export const leaveDaysBetween = (db, first, last) =>
+  db
+    .selectFrom('approvedDays')
+    .select(['requestId', 'date', 'releasedAs'])
+    .where('type', '=', 'leave')
+    .where('date', '>=', first)
+    .where('date', '<=', last)
+    .orderBy('date')
+    .execute();
+
+export const markLeaveDays = (trx, leave, dates, releasedAs) =>
+  trx
+    .insertInto('approvedDays')
+    .values(rowsOf(leave, dates).map((row) => ({ ...row, releasedAs })))
+    .onConflict((stored) => stored.columns(['requestId', 'date']).doUpdateSet({ releasedAs }))
+    .execute();
 
 export const releaseApprovedTime = (trx, requestId) =>
   trx

@@ -1,7 +1,7 @@
 import { isHr } from '../../rules/access.js';
 import { isOnlyAdministrator } from '../auth/access.js';
 
-const hasActiveSupervisor = (db, { supervisorId }) =>
+export const hasActiveSupervisor = (db, { supervisorId }) =>
   db
     .selectFrom('employees')
     .select('id')
@@ -17,7 +17,7 @@ export const decidesOwnRequests = async (db, employee) =>
  * What `actor` may do with a request of `owner` in its present status.
  * HR may stand in for any supervisor, and is alone in undoing an approval.
  */
-export async function powersOver(db, actor, owner, status) {
+export async function powersOver(db, actor, owner, { type, status }) {
   const isOwn = actor.id === owner.id;
   const isApprover = isOwn
     ? await decidesOwnRequests(db, actor)
@@ -27,5 +27,6 @@ export async function powersOver(db, actor, owner, status) {
     isApprover,
     mayDecide: status === 'pending' && isApprover,
     mayCancel: (status === 'pending' && isOwn) || (status === 'approved' && overrules),
+    mayChangeDays: status === 'approved' && type === 'leave' && overrules,
   };
 }

@@ -1,16 +1,17 @@
 import { isHr } from '../../rules/access.js';
 import { reasonForm } from '../../rules/decisionForms.js';
-import { hasWorkingDay, withinBalance } from '../../rules/requestChecks.js';
+import { dayCount, hasWorkingDay, withinBalance } from '../../rules/requestChecks.js';
 import { listWorkingDays } from '../../rules/workingDays.js';
 import { differences, recordAudit } from '../audit/audit.js';
 import { ownCase } from '../auth/access.js';
 import { readCalendar } from '../calendar/calendar.js';
-import { lockEmployee } from '../db/locks.js';
+import { lockCompany, lockEmployee } from '../db/locks.js';
 import { iso } from '../db/values.js';
+import { moveBalance } from '../employees/leaveBalance.js';
 import { checkForm } from '../http/checkForm.js';
 import { conflict, forbidden, refused } from '../http/refusal.js';
 import { releaseApprovedTime, storeApprovedTime } from './approvedTime.js';
-import { moveBalance } from './balance.js';
+import { tellOfDecision } from './messages.js';
 import { viewRequest } from './queries.js';
 
 const alreadySettled = ({ status }, advice = '') =>
@@ -31,23 +32,34 @@ function assertMayCancel(request, actor) {
   throw alreadySettled(request, request.status === 'approved' ? ' Ask HR to cancel it.' : '');
 }
 
-/** The days to deduct. The calendar and the balance may both have changed since the request was made. */
-async function recountLeave(trx, { startDate, endDate }, employee) {
-  const dates = listWorkingDays(startDate, endDate, await readCalendar(trx, startDate, endDate));
+/** Deducts leave as the calendar and the balance now stand, unless the approver was shown another count. */
+async function chargeLeave(trx, change, leave, employee, shownDays) {
+  const { startDate, endDate, days } = leave;
+  if (shownDays != null && shownDays !== days) {
+    const message = `The work calendar has changed, so this leave now takes ${dayCount(days)}, not ${shownDays}. Nothing was deducted.`;
+    throw conflict('days_changed', message, { days });
+  }
   for (const { code, problem } of [hasWorkingDay, withinBalance]) {
-    const message = problem({ days: dates.length, balance: { availableDays: employee.leaveBalanceDays } });
+    const message = problem({ days, balance: { availableDays: employee.leaveBalanceDays } });
     if (message) throw refused(code, message);
   }
-  return dates;
+  await moveBalance(trx, change, employee, -days);
+  const dates = listWorkingDays(startDate, endDate, await readCalendar(trx, startDate, endDate));
+  await storeApprovedTime(trx, leave, dates);
+}
+
+async function undoApproval(trx, change, { id, type, days }, employee) {
+  if (type === 'leave' && days > 0) await moveBalance(trx, change, employee, days);
+  await releaseApprovedTime(trx, id);
 }
 
 /** Approves, rejects or cancels a request. Its status and the balance change together or not at all. */
-export function decideRequest({ db, clock }, actor, id, { status, reason: given }) {
+export function decideRequest({ db, clock }, actor, id, { status, reason: given, days: shownDays }) {
   return db.transaction().execute(async (trx) => {
-    const { employeeId } = await viewRequest(trx, actor, id);
-    const employee = await lockEmployee(trx, employeeId);
-    // Read again, because another decision may have held the lock.
+    // Keeps other decisions out, and the calendar still.
+    await lockCompany(trx);
     const request = await viewRequest(trx, actor, id);
+    const employee = await lockEmployee(trx, request.employeeId);
     if (status === 'cancelled') assertMayCancel(request, actor);
     else assertMayDecide(request);
 
@@ -57,21 +69,28 @@ export function decideRequest({ db, clock }, actor, id, { status, reason: given 
       needsReason || given?.trim() ? checkForm(reasonForm, { reason: given ?? '' }).reason : null;
     const change = { actor, now: clock.now(), reason };
 
-    let { days } = request;
-    if (request.type === 'leave' && status === 'approved') {
-      const dates = await recountLeave(trx, request, employee);
-      days = dates.length;
-      await moveBalance(trx, change, employee, -days);
-      await storeApprovedTime(trx, request, dates);
-    } else if (status === 'approved') await storeApprovedTime(trx, request);
-    if (undoesApproval) await releaseApprovedTime(trx, id);
-    if (request.type === 'leave' && undoesApproval) await moveBalance(trx, change, employee, days);
+    if (undoesApproval) await undoApproval(trx, change, request, employee);
+    if (status === 'approved' && request.type === 'leave')
+      await chargeLeave(trx, change, request, employee, shownDays);
+    else if (status === 'approved') await storeApprovedTime(trx, request);
 
     const approverId = status === 'cancelled' && !undoesApproval ? null : actor.id;
-    const decision = { status, days, approverId, decisionReason: reason, decidedAt: iso(change.now) };
-    await trx.updateTable('requests').set(decision).where('id', '=', id).execute();
-    const entry = { entity: 'request', entityId: id, action: status, ...differences(request, decision) };
-    await recordAudit(trx, change, entry);
+    const decision = { status, approverId, decisionReason: reason, decidedAt: iso(change.now) };
+    const { days } = request;
+    await trx
+      .updateTable('requests')
+      .set({ ...decision, days })
+      .where('id', '=', id)
+      .execute();
+    const { before, after } = differences(request, decision);
+    await recordAudit(trx, change, {
+      entity: 'request',
+      entityId: id,
+      action: status,
+      before,
+      after: { ...after, days },
+    });
+    await tellOfDecision(trx, change, request, status);
     return viewRequest(trx, actor, id);
   });
 }

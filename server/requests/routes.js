@@ -2,14 +2,27 @@ import { calendarRoutes } from '../calendar/routes.js';
 import * as s from '../http/schema.js';
 import { readBalance } from './balance.js';
 import { decideRequest } from './decideRequest.js';
-import { listRequests, viewRequest } from './queries.js';
-import { decision, listedRequest, newRequest, request, status, type } from './schemas.js';
+import { refitLeave, setLeaveDay } from './leaveDays.js';
+import { listRequests } from './queries.js';
+import {
+  decision,
+  leaveDay,
+  listedRequest,
+  newRequest,
+  request,
+  requestInSurroundings,
+  status,
+  type,
+} from './schemas.js';
 import { submitRequest } from './submitRequest.js';
+import { viewWithSurroundings } from './surroundings.js';
 import { countPending } from './team.js';
 import { teamRoutes } from './teamRoutes.js';
 
-export function requestRoutes(api, parts) {
-  calendarRoutes(api, parts);
+/** `parts` also holds attendance’s `shiftsBetween`, which this folder cannot import without a cycle. */
+export function requestRoutes(api, given) {
+  const parts = { shiftsBetween: async () => [], ...given };
+  calendarRoutes(api, { ...parts, onCalendarChange: refitLeave });
   teamRoutes(api, parts);
 
   api.post(
@@ -62,8 +75,14 @@ export function requestRoutes(api, parts) {
 
   api.get(
     '/requests/:id',
-    { schema: { summary: 'One request', params: s.idParams, response: { 200: request } } },
-    ({ caller, params }) => viewRequest(parts.db, caller, params.id),
+    {
+      schema: {
+        summary: 'One request, with the shifts and other requests that it meets',
+        params: s.idParams,
+        response: { 200: requestInSurroundings },
+      },
+    },
+    ({ caller, params }) => viewWithSurroundings(parts, caller, params.id),
   );
 
   api.patch(
@@ -77,5 +96,22 @@ export function requestRoutes(api, parts) {
       },
     },
     ({ caller, params, body }) => decideRequest(parts, caller, params.id, body),
+  );
+
+  api.patch(
+    '/requests/:id/days',
+    {
+      config: { access: 'hr' },
+      schema: {
+        summary: 'Give one day of approved leave back, or charge it',
+        params: s.idParams,
+        body: leaveDay,
+        response: { 200: requestInSurroundings },
+      },
+    },
+    async ({ caller, params, body }) => {
+      await setLeaveDay(parts, caller, params.id, body);
+      return viewWithSurroundings(parts, caller, params.id);
+    },
   );
 }

@@ -21,7 +21,11 @@ export const newRequest = s.object(
 );
 
 export const decision = s.object(
-  { status: s.oneOf('approved', 'rejected', 'cancelled'), reason: s.nullable(s.text) },
+  {
+    status: s.oneOf('approved', 'rejected', 'cancelled'),
+    reason: s.nullable(s.text),
+    days: { ...s.nullable(s.integer), description: 'The days of leave that the approver was shown' },
+  },
   ['status'],
 );
 
@@ -29,6 +33,8 @@ export const listedRequest = s.object({
   id: s.string,
   employeeId: s.string,
   employeeName: s.string,
+  supervisorName: optional,
+  balanceDays: s.number,
   type,
   leaveType: optional,
   startDate: s.string,
@@ -48,7 +54,34 @@ export const listedRequest = s.object({
   decidedAt: optional,
 });
 
-export const request = s.object({ ...listedRequest.properties, mayDecide: s.boolean, mayCancel: s.boolean });
+export const request = s.object({
+  ...listedRequest.properties,
+  mayDecide: s.boolean,
+  mayCancel: s.boolean,
+  mayChangeDays: s.boolean,
+});
+
+const { id, leaveType, startDate, endDate, startTime, endTime, days, hours } = listedRequest.properties;
+const neighbours = s.arrayOf(
+  s.object({ id, type, leaveType, status, startDate, endDate, startTime, endTime, days, hours }),
+);
+
+export const requestInSurroundings = s.object({
+  ...request.properties,
+  shifts: s.arrayOf(s.object({ date: s.string, in: optional, out: optional, hours, status: s.string })),
+  clashing: neighbours,
+  adjoining: neighbours,
+  leaveDays: s.arrayOf(
+    s.object({
+      date: s.string,
+      charged: s.boolean,
+      workingDay: s.boolean,
+      clash: s.nullable(s.oneOf('sick', 'worked', 'day_off', 'not_charged')),
+    }),
+  ),
+});
+
+export const leaveDay = s.object({ date: s.date, charged: s.boolean, reason: s.text }, ['date', 'charged']);
 
 export const teamMember = s.object({
   employee: s.object({ id: s.string, fullName: s.string, position: s.string }),

@@ -1,8 +1,8 @@
 import { overtimeEndDate } from '../../rules/overtime.js';
 import { measureRequest, overlaps } from '../../rules/requestChecks.js';
 import { requestForm } from '../../rules/requestForms.js';
-import { formatDate } from '../../rules/writtenDate.js';
 import { recordAudit } from '../audit/audit.js';
+import { assertActive } from '../auth/access.js';
 import { readCalendar } from '../calendar/calendar.js';
 import { lockEmployee } from '../db/locks.js';
 import { iso, newId } from '../db/values.js';
@@ -10,29 +10,29 @@ import { checkForm } from '../http/checkForm.js';
 import { conflict } from '../http/refusal.js';
 import { attachMedia, getAttachable } from '../media/attachments.js';
 import { readBalance } from './balance.js';
-import { STANDING, viewRequest } from './queries.js';
+import { describePeriod, tellApprovers } from './messages.js';
+import { standingRequestsBetween, viewRequest } from './queries.js';
 
-function describePeriod({ startDate, endDate, startTime, endTime }) {
-  if (startTime) return `${formatDate(startDate)}, ${startTime} to ${endTime}`;
-  return startDate === endDate ? formatDate(startDate) : `${formatDate(startDate)} to ${formatDate(endDate)}`;
+/** Whether `request` is `standing` sent again, as after a lost reply. Its document may have been uploaded anew. */
+async function repeats(trx, standing, { attachmentKey, ...request }) {
+  if (Object.entries(request).some(([field, value]) => standing[field] !== value)) return false;
+  if (!attachmentKey || attachmentKey === standing.attachmentKey) return true;
+  const files = await trx
+    .selectFrom('media')
+    .select('sha256')
+    .where('key', 'in', [attachmentKey, standing.attachmentKey])
+    .where('uploaderId', '=', standing.employeeId)
+    .execute();
+  return files.length === 2 && files[0].sha256 === files[1].sha256;
 }
 
 async function assertNoOverlap(trx, employeeId, request) {
-  const nearby = await trx
-    .selectFrom('requests')
-    .selectAll()
-    .where('employeeId', '=', employeeId)
-    .where('status', 'in', STANDING)
-    .where('type', '=', request.type)
-    .where('endDate', '>=', request.startDate)
-    .where('startDate', '<=', request.endDate)
-    .execute();
-  const other = nearby.find((standing) => overlaps(standing, request));
+  const nearby = await standingRequestsBetween(trx, employeeId, request.startDate, request.endDate);
+  const other = nearby.find((standing) => standing.type === request.type && overlaps(standing, request));
   if (!other) return;
 
   const requestId = other.id;
-  // What a phone sends when the reply to its first try was lost.
-  if (Object.entries(request).every(([field, value]) => other[field] === value)) {
+  if (await repeats(trx, other, request)) {
     throw conflict('already_submitted', `You have already sent this request. It is ${other.status}.`, {
       requestId,
     });
@@ -55,7 +55,7 @@ export async function submitRequest({ db, clock }, caller, { type, ...fields }) 
   const request = { type, ...values, ...(type === 'overtime' && { endDate: overtimeEndDate(values) }) };
 
   return db.transaction().execute(async (trx) => {
-    const employee = await lockEmployee(trx, caller.id);
+    const employee = assertActive(await lockEmployee(trx, caller.id));
     // Before the balance, which a request sent twice has already reserved.
     await assertNoOverlap(trx, employee.id, request);
     const calendar = type === 'leave' && (await readCalendar(trx, request.startDate, request.endDate));
@@ -79,6 +79,7 @@ export async function submitRequest({ db, clock }, caller, { type, ...fields }) 
       .execute();
     const submission = { entity: 'request', entityId: id, action: 'submitted', after: measures };
     await recordAudit(trx, { actor: caller, now }, submission);
+    await tellApprovers(trx, now, { ...request, id }, employee);
     return viewRequest(trx, caller, id);
   });
 }

@@ -1,8 +1,8 @@
 import { isHr } from '../../rules/access.js';
-import { readPage } from '../db/paging.js';
 import { selectInactiveIds } from '../employees/queries.js';
+import { forbidden } from '../http/refusal.js';
 import { decidesOwnRequests } from './authority.js';
-import { selectRequests } from './queries.js';
+import { readRequestPage, selectRequests } from './queries.js';
 
 const findInactiveSupervisors = (db) =>
   selectInactiveIds(db)
@@ -29,10 +29,12 @@ const decidedBy = async (db, viewer) =>
 
 const pendingOf = (requests) => requests.where('requests.status', '=', 'pending');
 
-/** Oldest first, since those have waited longest. */
-export async function listAwaitingDecision({ db }, viewer, page) {
-  const awaiting = pendingOf(selectRequests(db)).where(await decidedBy(db, viewer));
-  return readPage(awaiting, page, { by: ['requests.id'] });
+/** Oldest first, since those have waited longest. HR can ask for the whole company's, to stand in for a supervisor. */
+export async function listAwaitingDecision({ db }, viewer, { scope = 'team', ...page }) {
+  if (scope === 'company' && !isHr(viewer)) throw forbidden();
+  const pending = pendingOf(selectRequests(db));
+  const awaiting = scope === 'company' ? pending : pending.where(await decidedBy(db, viewer));
+  return readRequestPage(db, awaiting, page, { descending: false });
 }
 
 export async function countPending({ db }, viewer) {

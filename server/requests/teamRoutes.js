@@ -8,8 +8,9 @@ export function teamRoutes(api, parts) {
     '/team/pending',
     {
       schema: {
-        summary: 'Requests that await the caller’s decision, oldest first',
-        querystring: s.pageQuery(),
+        summary:
+          'Requests that await the caller’s decision, oldest first; for HR, optionally the whole company’s',
+        querystring: s.pageQuery({ scope: s.oneOf('team', 'company') }),
         response: { 200: s.pageOf(listedRequest) },
       },
     },

@@ -1,7 +1,7 @@
 import { expectSuccess } from './apiClient.js';
 import { companyFor } from './testCompany.js';
 
-const march = (day) => `2027-03-${String(day).padStart(2, '0')}`;
+export const march = (day) => `2027-03-${String(day).padStart(2, '0')}`;
 
 const absence =
   (type) =>

@@ -28,6 +28,23 @@ async function dateEmployments(db, companyZone) {
   }
 }
 
+/** Search ignores apostrophes, and takes every dash for a hyphen. */
+async function refoldNames(db) {
+  for (const row of await db
+    .selectFrom('employees')
+    .select(['id', 'fullName', 'department', 'searchText'])
+    .execute()) {
+    const searchText = `${row.fullName}\n${row.department}`
+      .replace(/['‘’ʼʻ`´]/g, '')
+      .normalize('NFKD')
+      .replace(/\p{M}/gu, '')
+      .replace(/\p{Pd}/gu, '-')
+      .toLowerCase();
+    if (searchText !== row.searchText)
+      await db.updateTable('employees').set({ searchText }).where('id', '=', row.id).execute();
+  }
+}
+
 export async function addWorkingTime({ db, addColumns }) {
   await addColumns('locations', {
     overnight: 'int not null default 0',
@@ -41,4 +58,5 @@ export async function addWorkingTime({ db, addColumns }) {
     .where('key', '=', 'timeZone')
     .executeTakeFirst();
   await dateEmployments(db, zone?.value ?? 'UTC');
+  await refoldNames(db);
 }

@@ -1,3 +1,5 @@
+import { v7 as newId } from 'uuid';
+
 const DAY_MS = 86_400_000;
 const ROWS_AT_A_TIME = 500;
 
@@ -36,6 +38,33 @@ function chargedDates(leave, { workWeek, holidays }) {
     .slice(0, leave.days);
 }
 
+async function cancelRequestsOfLeavers(db) {
+  const reason = 'Cancelled because the employee left';
+  const at = new Date().toISOString();
+  const decision = { status: 'cancelled', decisionReason: reason, decidedAt: at };
+  const cancelled = await db
+    .updateTable('requests')
+    .set(decision)
+    .where('status', '=', 'pending')
+    .where('employeeId', 'in', db.selectFrom('employees').select('id').where('active', '=', 0))
+    .returning('id')
+    .execute();
+  const [before, after] = [{ status: 'pending' }, decision].map((values) => JSON.stringify(values));
+  for (const { id } of cancelled) {
+    const entry = {
+      id: newId(),
+      entity: 'request',
+      entityId: id,
+      action: 'cancelled',
+      before,
+      after,
+      reason,
+      at,
+    };
+    await db.insertInto('auditEntries').values(entry).execute();
+  }
+}
+
 export async function storeApprovedDays({ db, createTable, createIndex, refuse }) {
   await createTable('approvedDays', {
     requestId: 'text not null references requests (id)',
@@ -70,4 +99,5 @@ export async function storeApprovedDays({ db, createTable, createIndex, refuse }
   await createIndex('approvedDays', ['employeeId', 'date']);
   await createIndex('approvedDays', ['date']);
   await refuse('delete', 'approvedDays');
+  await cancelRequestsOfLeavers(db);
 }

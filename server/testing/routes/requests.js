@@ -1,5 +1,14 @@
 import { shiftDate } from '../../../rules/localTime.js';
-import { made, OWNER, OWNER_AND_SUPERIORS, sequence, SIGNED_IN, SUPERIORS } from '../sampleKit.js';
+import {
+  HR,
+  made,
+  OWNER,
+  OWNER_AND_SUPERIORS,
+  reason,
+  sequence,
+  SIGNED_IN,
+  SUPERIORS,
+} from '../sampleKit.js';
 import { samplePdf } from '../samples.js';
 
 const comingWeekday = sequence((count) => shiftDate('2028-01-03', 7 * Math.floor(count / 5) + (count % 5)));
@@ -34,5 +43,14 @@ export const SAMPLES = {
       body: { status: 'cancelled' },
     }),
   ],
+  'PATCH /requests/{id}/days': [
+    HR,
+    async (world) => {
+      const { id, startDate } = await addLeave(world);
+      await made(world.hr.patch(`/requests/${id}`, { status: 'approved' }));
+      return { id, body: { date: startDate, charged: false, reason } };
+    },
+  ],
   'GET /team/pending': [SIGNED_IN, () => ({})],
+  'GET /team/pending company': [HR, () => ({ query: { scope: 'company' } })],
 };

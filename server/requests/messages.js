@@ -1,0 +1,60 @@
+import { formatDate } from '../../rules/writtenDate.js';
+import { activeAdministrators } from '../auth/access.js';
+import { tell } from '../inbox/tell.js';
+import { hasActiveSupervisor } from './authority.js';
+
+// Messages may be mailed, so they never hold a request's note.
+
+const ASKING = { sick: 'reports sickness', leave: 'asks for leave', overtime: 'claims overtime' };
+const TONES = { approved: 'success', rejected: 'error', cancelled: 'warning' };
+
+export function describePeriod({ startDate, endDate, startTime, endTime }) {
+  if (startTime) return `${formatDate(startDate)}, ${startTime} to ${endTime}`;
+  return startDate === endDate ? formatDate(startDate) : `${formatDate(startDate)} to ${formatDate(endDate)}`;
+}
+
+export async function tellApprovers(trx, now, request, employee) {
+  const approverIds = (await hasActiveSupervisor(trx, employee))
+    ? [employee.supervisorId]
+    : (await activeAdministrators(trx)).map(({ id }) => id).filter((id) => id !== employee.id);
+  const title = `${employee.fullName} ${ASKING[request.type]}`;
+  const message = { about: 'request', aboutId: request.id, title, text: describePeriod(request) };
+  await tell(
+    trx,
+    now,
+    approverIds.map((to) => ({ ...message, to })),
+  );
+}
+
+async function tellOwner(trx, { actor, now, reason }, { id, employeeId }, { text, ...message }) {
+  if (actor?.id === employeeId) return;
+  const words = [text, reason].filter(Boolean).join('. ');
+  await tell(trx, now, { ...message, to: employeeId, about: 'request', aboutId: id, text: words });
+}
+
+export const tellOfDecision = (trx, change, request, status) =>
+  tellOwner(trx, change, request, {
+    tone: TONES[status],
+    title: `Your ${request.type} request was ${status}`,
+    text: describePeriod(request),
+  });
+
+export const tellOfLeaveDays = (trx, change, request, dates, charged) =>
+  tellOwner(trx, change, request, {
+    title: `${dates.length === 1 ? '1 day was' : `${dates.length} days were`} ${charged ? 'taken from' : 'returned to'} your leave balance`,
+    text: dates.map((date) => formatDate(date)).join(', '),
+  });
+
+export const tellOfUnchargedLeave = (trx, { actor, now, reason }, leaves) =>
+  tell(
+    trx,
+    now,
+    leaves.map((leave) => ({
+      to: actor.id,
+      about: 'request',
+      aboutId: leave.id,
+      tone: 'warning',
+      title: `${leave.employeeName}’s leave covers a working day that is not charged`,
+      text: `${describePeriod(leave)}. ${reason}`,
+    })),
+  );
