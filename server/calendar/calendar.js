@@ -4,6 +4,7 @@ import { recordAudit } from '../audit/audit.js';
 import { lockCompany } from '../db/locks.js';
 import { mapPage, readPage } from '../db/paging.js';
 import { fromFlag, fromJson, newId, toJson } from '../db/values.js';
+import { noteChangedDays } from '../exportLog/exportLog.js';
 import { checkForm } from '../http/checkForm.js';
 import { conflict, found, refusedField } from '../http/refusal.js';
 import { companyToday } from './company.js';
@@ -104,6 +105,7 @@ export function addHoliday({ db, clock, onCalendarChange }, actor, fields) {
       { actor, now },
       { entity: 'holiday', entityId: holiday.id, action: 'created', after: values },
     );
+    await noteChangedDays(trx, null, [values.date]);
     const change = { actor, now, reason: `${values.name} became a holiday` };
     return {
       ...presentHoliday(holiday),
@@ -127,6 +129,7 @@ export function withdrawHoliday({ db, clock, onCalendarChange }, actor, id, { re
       { actor, now, reason },
       { entity: 'holiday', entityId: id, action: 'withdrawn', before: { date, name } },
     );
+    await noteChangedDays(trx, null, [date]);
     const change = { actor, now, reason: `${name} is no longer a holiday` };
     return { ...holiday, approvedLeave: await onCalendarChange(trx, change, date, date) };
   });

@@ -1,9 +1,8 @@
-import { activeAdministrators } from '../auth/access.js';
+import { activeAdministrators, FIRST_ADMINISTRATOR } from '../auth/access.js';
+import { forgetRemovalsBy } from '../auth/accessChanges.js';
 import { issueCodes } from '../auth/signInCodes.js';
 import { findEmployeeByEmail } from './queries.js';
 import { saveEmployee } from './saveEmployee.js';
-
-const FIRST_ADMINISTRATOR = 'admin@company.invalid';
 
 async function freeEmployeeNo(db) {
   const rows = await db
@@ -33,6 +32,7 @@ export async function grantAdministrator(parts, email) {
     role: 'hr_admin',
     active: true,
   });
+  await forgetRemovalsBy(parts.db, administrator.id);
   const [code] = await issueCodes(parts, null, [administrator]);
   return { email: administrator.email, code };
 }

@@ -1,4 +1,5 @@
-import { needsCurrentPassword } from '../auth/passwords.js';
+import { needsCurrentPassword } from '../auth/sessions.js';
+import { iso } from '../db/values.js';
 import { describeEnrolment } from '../faces/references.js';
 import { countReports, readEmployee } from './queries.js';
 
@@ -11,3 +12,14 @@ export async function describeSelf({ db, clock }, caller) {
     needsCurrentPassword: needsCurrentPassword(caller, clock.now()),
   };
 }
+
+export const storePasswordHash = (trx, id, passwordHash) =>
+  trx.updateTable('employees').set({ passwordHash }).where('id', '=', id).execute();
+
+export const noteFirstSignIn = (trx, id, now) =>
+  trx
+    .updateTable('employees')
+    .set({ firstSignInAt: iso(now) })
+    .where('id', '=', id)
+    .where('firstSignInAt', 'is', null)
+    .execute();

@@ -1,6 +1,7 @@
 import { isHr } from '../../rules/access.js';
 import { differences, recordAudit } from '../audit/audit.js';
 import { activeAdministrators, assertNotOwnCase } from '../auth/access.js';
+import { followAccessChange } from '../auth/accessChanges.js';
 import { batches, insertAll } from '../db/batches.js';
 import { iso, toFlag } from '../db/values.js';
 import { noteGalleryChanges } from '../faces/gallerySync.js';
@@ -27,13 +28,6 @@ async function updateOne(trx, before, changed) {
     .set({ ...changed, ...('active' in changed && { active: toFlag(changed.active) }), searchText })
     .where('id', '=', before.id)
     .execute();
-  if ('email' in changed || changed.active === false) {
-    await trx
-      .deleteFrom('signInCodes')
-      .where('employeeId', '=', before.id)
-      .$if(changed.active !== false, (codes) => codes.where('kind', '=', 'mailed'))
-      .execute();
-  }
 }
 
 /**
@@ -76,6 +70,7 @@ export async function writeEmployees(trx, change, given) {
   await insertNew(trx, added, change.now);
   for (const { before, difference } of edited) {
     await assertMayChange(trx, change.actor, before, difference.after);
+    await followAccessChange(trx, change, before, difference.after);
     await updateOne(trx, before, difference.after);
   }
 

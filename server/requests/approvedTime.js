@@ -1,5 +1,6 @@
 import { listDates } from '../../rules/workingDays.js';
 import { insertAll } from '../db/batches.js';
+import { noteChangedDays } from '../exportLog/exportLog.js';
 
 /**
  * One date of an approved request: a day that leave charged, a day of sickness, or the day that overtime began.
@@ -32,10 +33,11 @@ const rowsOf = ({ id: requestId, employeeId, type, leaveType, hours }, dates) =>
   dates.map((date) => ({ requestId, date, employeeId, type, leaveType, hours }));
 
 /** Stores a request's dates as it is approved. Leave gives the dates that it charges. */
-export function storeApprovedTime(trx, request, chargedDates) {
+export async function storeApprovedTime(trx, request, chargedDates) {
   const { type, startDate, endDate } = request;
   const dates = chargedDates ?? listDates(startDate, type === 'overtime' ? startDate : endDate);
-  return insertAll(trx, 'approvedDays', rowsOf(request, dates));
+  await insertAll(trx, 'approvedDays', rowsOf(request, dates));
+  await noteChangedDays(trx, request.employeeId, dates);
 }
 
 /** `releasedAs` is null while a date counts; else 'day_off', 'given_back' or 'cancelled'. */
@@ -52,16 +54,17 @@ export const leaveDaysBetween = (db, first, last) =>
     .orderBy('date')
     .execute();
 
-export const markLeaveDays = (trx, leave, dates, releasedAs) =>
-  trx
+/** Makes these dates of an approved request count, with a null `releasedAs`, or stop counting. */
+export async function markDays(trx, request, dates, releasedAs) {
+  await trx
     .insertInto('approvedDays')
-    .values(rowsOf(leave, dates).map((row) => ({ ...row, releasedAs })))
+    .values(rowsOf(request, dates).map((row) => ({ ...row, releasedAs })))
     .onConflict((stored) => stored.columns(['requestId', 'date']).doUpdateSet({ releasedAs }))
     .execute();
+  await noteChangedDays(trx, request.employeeId, dates);
+}
 
-export const releaseApprovedTime = (trx, requestId) =>
-  trx
-    .updateTable('approvedDays')
-    .set({ releasedAs: 'cancelled' })
-    .where('requestId', '=', requestId)
-    .execute();
+export async function releaseApprovedTime(trx, request) {
+  const dates = (await daysOfRequest(trx, request.id)).map(({ date }) => date);
+  await markDays(trx, request, dates, 'cancelled');
+}

@@ -48,9 +48,10 @@ async function chargeLeave(trx, change, leave, employee, shownDays) {
   await storeApprovedTime(trx, leave, dates);
 }
 
-async function undoApproval(trx, change, { id, type, days }, employee) {
+async function undoApproval(trx, change, request, employee) {
+  const { type, days } = request;
   if (type === 'leave' && days > 0) await moveBalance(trx, change, employee, days);
-  await releaseApprovedTime(trx, id);
+  await releaseApprovedTime(trx, request);
 }
 
 /** Approves, rejects or cancels a request. Its status and the balance change together or not at all. */

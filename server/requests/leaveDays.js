@@ -7,7 +7,7 @@ import { lockCompany, lockEmployee } from '../db/locks.js';
 import { moveBalance } from '../employees/leaveBalance.js';
 import { checkForm } from '../http/checkForm.js';
 import { conflict, refused } from '../http/refusal.js';
-import { daysOfRequest, leaveDaysBetween, markLeaveDays } from './approvedTime.js';
+import { daysOfRequest, leaveDaysBetween, markDays } from './approvedTime.js';
 import { tellOfLeaveDays, tellOfUnchargedLeave } from './messages.js';
 import { selectRequests, viewRequest } from './queries.js';
 
@@ -25,7 +25,7 @@ async function moveLeaveDays(trx, change, requestId, dates, releasedAs) {
   if (cost > employee.leaveBalanceDays) return false;
 
   const days = leave.days + cost;
-  await markLeaveDays(trx, leave, dates, releasedAs);
+  await markDays(trx, leave, dates, releasedAs);
   await trx.updateTable('requests').set({ days }).where('id', '=', requestId).execute();
   await moveBalance(trx, change, employee, -cost);
   await recordAudit(trx, change, {

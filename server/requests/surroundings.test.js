@@ -27,7 +27,7 @@ test('the clock times stand beside overtime, and work on a day of leave is a cla
   clock.set('2027-03-03T03:00:00Z');
   for (const [kind, time] of Object.entries({ in: '08:00', out: '19:10' })) {
     const entry = { employeeId: report.id, kind, date: march(2), time, reason: 'Phone lost' };
-    expectSuccess(await hr.post('/attendance/entries', entry));
+    expectSuccess(await hr.post('/attendance/manual', entry));
   }
   const claim = await submit(report, overtime(2, '17:00', '21:00'));
   const { shifts, clashing } = (await supervisor.get(`/requests/${claim.id}`)).body;

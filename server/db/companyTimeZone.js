@@ -1,1 +1,0 @@
-export { settleTimeZone } from '../calendar/company.js';
