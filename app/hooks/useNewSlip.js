@@ -6,7 +6,7 @@ import { slipForm } from '../../rules/slipForm.js';
 import { formatPeriod } from '../../rules/writtenDate.js';
 import { uploadFile } from '../services/api/client';
 import { publishSlip } from '../services/api/slips';
-import { discardPicked, pickFile } from '../services/device/pickFile';
+import { discardPicked, chooseFile } from '../services/device/chooseFile';
 import { queryClient } from '../services/queryClient';
 import { messageOf } from '../utils/errors';
 import { currentPeriodOf } from '../utils/slipPeriod';
@@ -53,7 +53,7 @@ export function useNewSlip({ employeeId, name, type = 'pay', currency = '' }) {
 
   async function pickPdf() {
     try {
-      const picked = await pickFile(['application/pdf']);
+      const picked = await chooseFile(['application/pdf']);
       if (picked) form.setFieldValue('pdf', picked);
     } catch (error) {
       showToast({ tone: 'error', title: t('slips.file.failed'), message: messageOf(error) });

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { fileTooLarge } from '../../rules/documents.js';
 import { LARGEST_SHEET_BYTES } from '../../rules/sheetFile.js';
-import { discardPicked, pickFile } from '../services/device/pickFile';
+import { discardPicked, chooseFile } from '../services/device/chooseFile';
 import { queryClient } from '../services/queryClient';
 import { messageOf } from '../utils/errors';
 
@@ -51,7 +51,7 @@ export function useSheetImport({ send, fieldsOf = () => ({}), refreshes }) {
 
   async function pick() {
     try {
-      const picked = await pickFile(ANY_TYPE);
+      const picked = await chooseFile(ANY_TYPE);
       if (!picked) return;
       if (picked.size > LARGEST_SHEET_BYTES) {
         discardPicked(picked);

@@ -4,12 +4,7 @@ import { mapPage, readPage } from '../db/paging.js';
 import { fromJson } from '../db/values.js';
 import { forbidden, found, Refusal } from '../http/refusal.js';
 
-const selectSlips = (db) =>
-  db
-    .selectFrom('slips')
-    .innerJoin('employees', 'employees.id', 'slips.employeeId')
-    .selectAll('slips')
-    .select(['employees.fullName as employeeName', 'employees.employeeNo']);
+const selectSlips = (db) => db.selectFrom('slips').selectAll();
 
 export const getSlip = async (db, id) =>
   found(await selectSlips(db).where('slips.id', '=', id).executeTakeFirst(), 'slip');

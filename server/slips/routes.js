@@ -4,6 +4,7 @@ import {
   boolean,
   id,
   idParams,
+  integer,
   nullable,
   number,
   object,
@@ -13,7 +14,7 @@ import {
   string,
   text,
 } from '../http/schema.js';
-import { publishSlip, withdrawSlip } from './publishing.js';
+import { publishSlip, withdrawPeriod, withdrawSlip } from './publishing.js';
 import { findLatestSlip, listSlips, viewSlip } from './queries.js';
 
 const type = oneOf(...SLIP_TYPES);
@@ -37,6 +38,9 @@ const summary = object({
 
 const slip = object({
   ...summary.properties,
+  companyName: string,
+  position: string,
+  department: string,
   lines: arrayOf(line),
   totalEarnings: number,
   totalDeductions: number,
@@ -58,6 +62,7 @@ export function slipRoutes(api, parts) {
             currency: text,
             lines: arrayOf(line, { maxItems: 1000 }),
             fileKey: nullable(id),
+            replaces: { ...id, description: 'A slip of this employee’s to withdraw in the same step' },
           },
           ['employeeId', 'type', 'period', 'currency', 'lines'],
         ),
@@ -65,6 +70,19 @@ export function slipRoutes(api, parts) {
       },
     },
     async ({ caller, body }, reply) => reply.code(201).send(await publishSlip(parts, caller, body)),
+  );
+
+  api.post(
+    '/slips/withdrawals',
+    {
+      config: { access: 'hr' },
+      schema: {
+        summary: 'Withdraw all of a period’s slips. They stay on record for HR',
+        body: object({ type, period: text, reason: text }, ['type', 'period']),
+        response: { 200: object({ withdrawn: integer }) },
+      },
+    },
+    ({ caller, body }) => withdrawPeriod(parts, caller, body),
   );
 
   api.get(

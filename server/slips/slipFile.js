@@ -1,29 +1,28 @@
 import { PDF } from '../../rules/documents.js';
+import { readCompany } from '../calendar/company.js';
 import { iso } from '../db/values.js';
-import { getEmployee } from '../employees/queries.js';
+import { addMedia } from '../media/attachments.js';
 import { newFileKey } from '../media/fileStore.js';
 import { assertMayRead, getSlip, presentSlip } from './queries.js';
 import { renderSlip } from './slipPdf.js';
 
-async function makePdf({ db, files, clock, timeZone }, slip) {
-  const pdf = await renderSlip(presentSlip(slip), await getEmployee(db, slip.employeeId), timeZone);
+async function makePdf({ db, files, clock }, slip, column) {
+  const original = slip.storedKey && (await files.read(slip.storedKey));
+  const pdf = await renderSlip(presentSlip(slip), await readCompany(db), original);
   const key = newFileKey();
   const measured = await files.write(key, [pdf]);
   const storedKey = await db.transaction().execute(async (trx) => {
     const { numUpdatedRows } = await trx
       .updateTable('slips')
-      .set({ storedKey: key })
+      .set({ [column]: key })
       .where('id', '=', slip.id)
-      .where('storedKey', 'is', null)
+      .where(column, 'is', null)
       .executeTakeFirst();
     // Another request made it first.
-    if (!numUpdatedRows) return (await getSlip(trx, slip.id)).storedKey;
+    if (!numUpdatedRows) return (await getSlip(trx, slip.id))[column];
 
     const use = { purpose: 'slip', ownerId: slip.employeeId, uploaderId: slip.publishedBy };
-    await trx
-      .insertInto('media')
-      .values({ key, contentType: PDF, ...measured, ...use, createdAt: iso(clock.now()) })
-      .execute();
+    await addMedia(trx, { key, contentType: PDF, ...measured, ...use, createdAt: iso(clock.now()) });
     return key;
   });
   if (storedKey !== key) await files.remove(key);
@@ -31,7 +30,7 @@ async function makePdf({ db, files, clock, timeZone }, slip) {
 }
 
 /**
- * The stored file behind a slip's `fileKey`, as `{key, contentType}`, made now if this is the first ask.
+ * The stored file behind a slip's `fileKey`, as `{key}`, made now if this is the first ask.
  * Null when the key is no slip's.
  */
 export async function findSlipFile(parts, viewer, fileKey) {
@@ -40,5 +39,6 @@ export async function findSlipFile(parts, viewer, fileKey) {
   const slip = slips.find(({ withdrawnAt }) => !withdrawnAt) ?? slips[0];
   if (!slip) return null;
   assertMayRead(viewer, slip);
-  return { key: slip.storedKey ?? (await makePdf(parts, slip)), contentType: PDF };
+  const column = slip.withdrawnAt ? 'withdrawnKey' : 'storedKey';
+  return { key: slip[column] ?? (await makePdf(parts, slip, column)) };
 }

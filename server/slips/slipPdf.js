@@ -4,6 +4,7 @@ import { formatDate, formatPeriod } from '../../rules/writtenDate.js';
 import { INK, MUTED, printableWidth, renderPdf, RULE } from '../pdf/renderPdf.js';
 
 const TITLES = { pay: 'Pay slip', holiday_bonus: 'Holiday bonus slip' };
+const ALARM = '#B00E0E';
 const AMOUNT_WIDTH = 190;
 const PADDING = 6;
 
@@ -32,20 +33,36 @@ function drawTable(doc, { lines, currency }, kind, title, total) {
   drawRow(doc, `Total ${title.toLowerCase()}`, formatAmount(total, currency), { font: 'bold' });
 }
 
-/** The PDF of a presented slip. */
-export function renderSlip(slip, employee, timeZone) {
-  const published = formatDate(wallClockIn(slip.publishedAt, timeZone).date);
+/** The PDF of a presented slip. A withdrawn one says so, and carries as an attachment any `original` file. */
+export function renderSlip(slip, company, original) {
+  const dayOf = (instant) => formatDate(wallClockIn(instant, company.timeZone).date);
+  const companyName = slip.companyName || company.name;
   return renderPdf(`${TITLES[slip.type]}, ${formatPeriod(slip.period)}`, (doc) => {
+    if (slip.withdrawn) {
+      doc
+        .font('bold')
+        .fontSize(16)
+        .fillColor(ALARM)
+        .text(`Withdrawn ${dayOf(slip.withdrawnAt)}: not valid`);
+      doc.font('regular').fontSize(10).text(slip.withdrawalReason).fillColor(INK).moveDown(2);
+      if (original) doc.file(original, { name: 'as-published.pdf' });
+    }
+    if (companyName) doc.font('bold').fontSize(12).text(companyName).moveDown(0.5);
     doc.font('bold').fontSize(20).text(TITLES[slip.type]);
     doc.font('regular').fontSize(12).fillColor(MUTED).text(formatPeriod(slip.period)).moveDown(1.5);
-    doc.font('bold').fillColor(INK).text(employee.fullName, { lineGap: 3 });
+    doc.font('bold').fillColor(INK).text(slip.employeeName, { lineGap: 3 });
     doc.font('regular').fontSize(10).fillColor(MUTED);
-    doc.text([employee.employeeNo, employee.position, employee.department].filter(Boolean).join(' · '));
+    doc.text([slip.employeeNo, slip.position, slip.department].filter(Boolean).join(' · '));
 
     drawTable(doc, slip, 'earning', 'Earnings', slip.totalEarnings);
     drawTable(doc, slip, 'deduction', 'Deductions', slip.totalDeductions);
     doc.y += 20;
     drawRow(doc, 'Net', formatMoney(slip.net, slip.currency), { font: 'bold', size: 13 });
-    doc.font('regular').fontSize(9).fillColor(MUTED).moveDown(2).text(`Published ${published}`);
+    doc
+      .font('regular')
+      .fontSize(9)
+      .fillColor(MUTED)
+      .moveDown(2)
+      .text(`Published ${dayOf(slip.publishedAt)}`);
   });
 }

@@ -93,6 +93,58 @@ test('a slip withdrawn and published again: one current slip, and the old one st
   assert.doesNotMatch(JSON.stringify(audit.items.map((entry) => entry.after)), /lines|net|amount/);
 });
 
+test('a correction withdraws the old slip in the same step, or not at all', async () => {
+  const [ana, colleague] = [await company.hire(), await company.hire()];
+  const wrong = await publish(ana);
+  assert.equal((await offer(colleague, { replaces: wrong.id })).body.code, 'other_employee');
+  assert.equal((await offer(ana, { replaces: wrong.id, fileKey: 'missing' })).status, 422);
+  assert.deepEqual(await idsIn(ana, '/slips'), [wrong.id]);
+  const right = await publish(ana, { replaces: wrong.id, lines: LINES.slice(1) });
+  assert.deepEqual(await idsIn(ana, '/slips'), [right.id]);
+});
+
+test('a period is withdrawn at once, and its PDFs then say so', async () => {
+  const [ana, budi] = [await company.hire(), await company.hire()];
+  const period = '2026-05';
+  const slips = [
+    await publish(ana, { period }),
+    await publish(budi, { period, fileKey: await hr.upload(samplePdf()) }),
+  ];
+  const kept = await publish(ana);
+  assert.doesNotMatch(await readPdf((await fileOf(hr, slips[0])).bytes), /Withdrawn/);
+
+  const withdrawAll = (reason) => hr.post('/slips/withdrawals', { type: 'pay', period, reason });
+  assert.equal((await withdrawAll(' ')).status, 422);
+  assert.deepEqual((await withdrawAll('Last month’s sheet')).body, { withdrawn: 2 });
+  assert.deepEqual([await idsIn(ana, '/slips'), await idsIn(budi, '/slips')], [[kept.id], []]);
+  for (const slip of slips) {
+    const { bytes } = await fileOf(hr, slip);
+    assert.match(await readPdf(bytes), /^Withdrawn 1 Mar 2027: not valid\sLast month’s sheet/);
+    assert.ok(bytes.includes('as-published.pdf'));
+  }
+});
+
+test('a slip keeps the company, name and position that it was published with', async () => {
+  expectSuccess(await hr.patch('/company', { name: 'PT Contoh' }));
+  const ana = await company.hire({ fullName: 'Ana Lestari', position: 'Clerk' });
+  const slip = await publish(ana);
+  await hr.patch('/company', { name: 'PT Baru' });
+  await hr.patch(`/employees/${ana.id}`, { fullName: 'Ana Wijaya', position: 'Manager' });
+  assert.equal((await ana.get(`/slips/${slip.id}`)).body.employeeName, 'Ana Lestari');
+  assert.match(await readPdf((await fileOf(ana, slip)).bytes), /^PT Contoh[^]*Ana Lestari[^]*Clerk/);
+});
+
+test('the employee is told of a slip, and of no amount', async () => {
+  const ana = await company.hire();
+  await publish(ana);
+  const { items } = expectSuccess(await ana.get('/inbox'));
+  assert.deepEqual(
+    items.map(({ title }) => title),
+    ['Your pay slip for March 2027 is ready'],
+  );
+  assert.doesNotMatch(JSON.stringify(items), /400\.35/);
+});
+
 test('two publications at once give one slip', async () => {
   const ana = await company.hire();
   const replies = await Promise.all([offer(ana), offer(ana)]);

@@ -20,7 +20,7 @@ const shareAWord = (one, other) =>
 async function planSlips(db, { rows, employeeNoColumn: column }, { period, replace }, findings) {
   const employees = await db
     .selectFrom('employees')
-    .select(['id', 'employeeNo', 'fullName', 'active'])
+    .select(['id', 'employeeNo', 'fullName', 'active', 'position', 'department'])
     .execute();
   const slips = await selectCurrentSlips(db, period).execute();
   const index = indexByNumber(employees);
@@ -111,7 +111,7 @@ export async function importSlips(parts, actor, upload) {
     async write(trx, change, entries) {
       const replaced = entries.flatMap(({ current }) => current?.id ?? []);
       await markWithdrawn(trx, { ...change, reason: 'Replaced by a new payroll sheet' }, replaced);
-      const slips = entries.map(({ employee, stored }) => ({ employeeId: employee.id, lines: stored }));
+      const slips = entries.map(({ employee, stored }) => ({ employee, lines: stored }));
       await writeSlips(trx, change, period, slips);
     },
   });

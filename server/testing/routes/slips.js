@@ -22,8 +22,13 @@ export const SAMPLES = {
         type: 'pay',
         period: newPeriod(),
         currency: 'USD',
+        earnings: 'Salary',
       }),
     }),
+  ],
+  'POST /slips/withdrawals': [
+    HR,
+    async (world) => ({ body: { type: 'pay', period: (await addSlip(world)).period, reason } }),
   ],
   'GET /slips': [OWNER_AND_HR, ({ owner }) => ({ query: { type: 'pay', employeeId: owner.id } })],
   'GET /slips for everyone': [HR, () => ({ query: { all: 'true' } })],
