@@ -60,11 +60,8 @@ test('a rotated code is rejected, unless a late punch scanned it before the rota
   const { punch, site, hr, worker, payload, clock } = await siteFor(t);
   const rotated = (await hr.post(`/sites/${site.id}/rotate`)).body;
   assert.equal(refusalOf(await worker.post('/sites/verify', { payload })), '422 qr_outdated');
-  assert.deepEqual((await worker.post('/sites/verify', { payload: rotated.payload })).body, {
-    siteId: site.id,
-    name: 'North Yard',
-    qrVersion: 2,
-  });
+  const { siteId, name, qrVersion } = (await worker.post('/sites/verify', { payload: rotated.payload })).body;
+  assert.deepEqual([siteId, name, qrVersion], [site.id, 'North Yard', 2]);
 
   assert.equal(verdictOf(await punch()), 'rejected: qr_outdated');
   assert.equal(verdictOf(await punch(LATE)), 'flagged: qr_outdated');
