@@ -1,6 +1,7 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 3_600_000;
 export const DAY_MS = 86_400_000;
 
 export const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;

@@ -10,7 +10,7 @@ const MAX_TRANSIT_MS = 15_000;
 const AGREEMENT_MS = 20_000;
 /** A phone's crystal gains or loses up to about four seconds a day. */
 const MAX_SYNC_AGE_MS = 4 * 24 * 3_600_000;
-const FUTURE_TOLERANCE_MS = 30_000;
+const MAX_AHEAD_OF_ARRIVAL_MS = 30_000;
 
 /** The time counted from one reading to another, or null when they are not of one boot. */
 export function measureBetween(earlier, later) {
@@ -54,7 +54,7 @@ function chooseEstimate(back, on) {
 export function rebuildCaptureTime({ timestamp, clock, arrivedAt }) {
   const phoneTime = Date.parse(timestamp);
   const estimate = chooseEstimate(countBack(clock ?? {}, arrivedAt), countOn(clock ?? {}));
-  if (estimate === null || estimate < 0 || estimate > arrivedAt + FUTURE_TOLERANCE_MS) {
+  if (estimate === null || estimate < 0 || estimate > arrivedAt + MAX_AHEAD_OF_ARRIVAL_MS) {
     return { time: Math.min(phoneTime, arrivedAt), verified: false, drifted: false };
   }
   const time = Math.min(Math.round(estimate), arrivedAt);

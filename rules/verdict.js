@@ -1,15 +1,17 @@
+import { HOUR_MS } from './localTime.js';
 import { REASON_MESSAGES } from './reasons.js';
 
 export const STRIKES_TO_BLOCK = 3;
-const VERY_LATE_MS = 72 * 3_600_000;
-const LIVENESS_REJECTIONS_A_DAY = 2;
+const VERY_LATE_MS = 72 * HOUR_MS;
+const LIVENESS_REJECTIONS = 2;
 
 const REASON_ORDER = Object.keys(REASON_MESSAGES);
 
 const always = () => true;
 // The person can put these right on the spot. Once the moment has passed, HR decides.
 const whileLive = ({ live }) => live;
-const whileLiveAtHeadOffice = ({ live, mode }) => live && mode === 'head_office';
+// A note asks HR to excuse the position, and nothing else.
+const unlessExplained = ({ live, mode, hasNote }) => live && mode === 'head_office' && !hasNote;
 
 /** When each reason rejects a punch. Otherwise, and for any reason not listed, it flags it. */
 const REJECTS = {
@@ -23,10 +25,10 @@ const REJECTS = {
   no_face: whileLive,
   face_not_enrolled: whileLive,
   blocked: whileLive,
-  outside_geofence: whileLiveAtHeadOffice,
-  accuracy_too_low: whileLiveAtHeadOffice,
-  location_unavailable: whileLiveAtHeadOffice,
-  liveness_failed: ({ live, livenessFailures }) => live && livenessFailures < LIVENESS_REJECTIONS_A_DAY,
+  outside_geofence: unlessExplained,
+  accuracy_too_low: unlessExplained,
+  location_unavailable: unlessExplained,
+  liveness_failed: ({ live, livenessFailures }) => live && livenessFailures < LIVENESS_REJECTIONS,
   qr_outdated: ({ live, scannedBeforeRotation }) => live || !scannedBeforeRotation,
 };
 

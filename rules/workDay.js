@@ -1,58 +1,75 @@
-import { endOfDay, shiftDate } from './localTime.js';
+// What a date's shifts come to. History, Team and the export all show these figures.
+import { MINUTE_MS, timeOfDay } from './localTime.js';
+import { clockOutDueAt, instantOfEnd } from './shift.js';
 
-const HOUR_MS = 3_600_000;
-const LONGEST_NIGHT_SHIFT_MS = 16 * HOUR_MS;
+const DAY_MINUTES = 24 * 60;
 
-const timeOf = (punch) => Date.parse(punch.timestamp);
+export const clockTimeOf = (end) => (end ? timeOfDay(end.timestamp, end.utcOffsetMinutes) : null);
 
-/** The accepted or flagged punch of a kind among one day's punches. There is at most one. */
-export const standingPunch = (punches, kind) =>
-  punches.find((punch) => punch.kind === kind && punch.status !== 'rejected');
+export const toHours = (minutes) => (minutes == null ? null : Math.round((minutes / 60) * 100) / 100);
 
-/** Whether a clock-out at `time` would end the night shift in this day's punches. */
-function endsNightShift(punches, time) {
-  const clockIn = standingPunch(punches, 'in');
-  return clockIn && !standingPunch(punches, 'out') && time - timeOf(clockIn) < LONGEST_NIGHT_SHIFT_MS;
+/** Seconds are dropped at both ends, as they are on every screen. */
+export const minutesBetween = (from, to) => Math.floor(to / MINUTE_MS) - Math.floor(from / MINUTE_MS);
+
+const minuteOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** Past the grace, the minutes count from the start time. With no start time, or on a day off, there are none. */
+export function minutesLate({ clockIn, workingDay, overnight, startsAt, graceMinutes }) {
+  if (!clockIn || !workingDay || !startsAt) return 0;
+  const sinceStart = minuteOfDay(clockTimeOf(clockIn)) - minuteOfDay(startsAt);
+  // Where nights are worked, 00:10 is late for 22:00, and 23:50 is early for 00:00.
+  const late = overnight ? ((sinceStart + 1.5 * DAY_MINUTES) % DAY_MINUTES) - DAY_MINUTES / 2 : sinceStart;
+  return late > graceMinutes ? late : 0;
 }
 
-/**
- * The day that a new punch is filed under, and what is wrong with its place in the sequence.
- * `punches` are the employee's others on that date and the one before.
- */
-export function placePunch({ kind, time, date }, punches) {
-  const on = (day) => punches.filter((punch) => punch.date === day);
-  if (standingPunch(on(date), kind)) return { date, reason: `already_clocked_${kind}` };
-
-  const clockIn = standingPunch(on(date), 'in');
-  if (kind === 'in' || (clockIn && timeOf(clockIn) <= time)) return { date, reason: null };
-
-  const yesterday = shiftDate(date, -1);
-  if (endsNightShift(on(yesterday), time)) return { date: yesterday, reason: 'after_midnight' };
-  return { date, reason: 'not_clocked_in' };
-}
-
-/** A day's status and hours, from its punches: `{date, kind, timestamp, timeZone, status}`. */
-export function summariseDay(punches, now) {
-  const clockIn = standingPunch(punches, 'in');
-  const clockOut = standingPunch(punches, 'out');
-  const spanMs = clockIn && clockOut && timeOf(clockOut) - timeOf(clockIn);
-  const paired = spanMs >= 0;
-  const hours = paired ? Math.round((spanMs / HOUR_MS) * 100) / 100 : null;
-  const worked = paired && clockIn.status === 'accepted' && clockOut.status === 'accepted';
-  const missingClockOut = Boolean(clockIn && !clockOut) && now >= endOfDay(clockIn.date, clockIn.timeZone);
+/** @param {import('./shift.js').Shift} shift */
+export function describeShift(shift, now) {
+  const { clockIn, clockOut } = shift;
+  const span = clockIn && clockOut ? minutesBetween(instantOfEnd(clockIn), instantOfEnd(clockOut)) : null;
+  const verified = clockIn?.status === 'accepted' && (!clockOut || clockOut.status === 'accepted');
+  const missingClockOut = !clockOut && now >= clockOutDueAt(shift);
 
   let status = 'flagged';
-  if (worked) status = 'completed';
-  else if (!clockIn && !clockOut) status = 'rejected';
-  else if (clockIn?.status === 'accepted' && !clockOut && !missingClockOut) status = 'open';
-
+  if (verified && !missingClockOut) status = clockOut ? 'completed' : 'open';
   return {
-    clockIn,
-    clockOut,
-    paired,
+    in: clockTimeOf(clockIn),
+    out: clockTimeOf(clockOut),
     status,
     missingClockOut,
-    hours: worked ? hours : null,
-    hoursAwaitingReview: worked ? null : hours,
+    minutes: verified ? span : null,
+    minutesAwaitingReview: verified ? null : span,
+    lateMinutes: shift.lateMinutes ?? 0,
   };
+}
+
+/** The sum of a field, or null when no item has it. */
+export const sumOf = (items, field) =>
+  items.reduce((sum, item) => (item[field] == null ? sum : (sum ?? 0) + item[field]), null);
+
+/** One date's shifts together. With none, the date holds only rejected punches. */
+export function describeDay(shifts, now) {
+  const described = shifts.map((shift) => describeShift(shift, now));
+  const [minutes, minutesAwaitingReview] = [
+    sumOf(described, 'minutes'),
+    sumOf(described, 'minutesAwaitingReview'),
+  ];
+  const has = (status) => described.some((shift) => shift.status === status);
+  return {
+    in: described.find((shift) => shift.in)?.in ?? null,
+    out: described.at(-1)?.out ?? null,
+    status: ['flagged', 'open', 'completed'].find(has) ?? 'rejected',
+    missingClockOut: described.some((shift) => shift.missingClockOut),
+    minutes,
+    minutesAwaitingReview,
+    hours: toHours(minutes),
+    hoursAwaitingReview: toHours(minutesAwaitingReview),
+    lateMinutes: sumOf(described, 'lateMinutes') ?? 0,
+  };
+}
+
+/** Why someone has no shift on a date: 'sick', 'leave', 'absent' or, when none was due, null. Today is not over. */
+export function absenceOn(date, { joinedOn, leftOn }, { isWorkingDay, today, approvedTypes }) {
+  const excused = ['sick', 'leave'].find((type) => approvedTypes.includes(type));
+  const wasDue = isWorkingDay && date < today && date >= joinedOn && !(leftOn && date > leftOn);
+  return excused ?? (wasDue ? 'absent' : null);
 }

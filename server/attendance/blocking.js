@@ -1,17 +1,26 @@
 import { STRIKES_TO_BLOCK } from '../../rules/verdict.js';
+import { formatDate } from '../../rules/writtenDate.js';
 import { activeAdministrators } from '../auth/access.js';
+import { tell } from '../inbox/tell.js';
+import { wallClockOf } from './records.js';
 
-/** A strike is an unrecognised face that HR has not cleared since. */
-export const isBlocked = (dayPunches) => dayPunches.filter(({ strike }) => strike).length >= STRIKES_TO_BLOCK;
+/** A strike is an unrecognised face that HR has not cleared since. They count by the calendar, not by the shift. */
+export const strikesOn = (date, punches) =>
+  punches.filter((punch) => punch.strike && wallClockOf(punch).date === date);
 
-export async function tellHrOfBlock({ db, mailer }, { fullName, employeeNo }, date) {
-  if (!mailer) return;
-  // Not awaited: a slow mail server must not hold up the verdict, and the review list shows the block anyway.
-  for (const { email } of await activeAdministrators(db)) {
-    mailer.send({
-      to: email,
-      subject: `Clocking blocked: ${fullName}`,
-      text: `${fullName} (${employeeNo}) was not recognised three times on ${date} and cannot clock for the rest of that day.\n\nOpen Flag review to see the pictures, unblock them or enter their punch.`,
-    });
-  }
+export const isBlockedOn = (date, punches) => strikesOn(date, punches).length >= STRIKES_TO_BLOCK;
+
+export async function tellHrOfBlock(trx, now, { fullName, employeeNo }, date) {
+  const message = {
+    about: 'review',
+    tone: 'error',
+    title: `Clocking blocked: ${fullName}`,
+    text: `${fullName} (${employeeNo}) was not recognised three times on ${formatDate(date)} and cannot clock for the rest of that day. Open Flag review to see the pictures, unblock them or enter their punch.`,
+  };
+  const administrators = await activeAdministrators(trx);
+  await tell(
+    trx,
+    now,
+    administrators.map(({ id }) => ({ ...message, to: id })),
+  );
 }

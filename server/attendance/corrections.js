@@ -1,154 +1,144 @@
-import { reasonForm } from '../../rules/decisionForms.js';
-import { instantOf, wallClockIn } from '../../rules/localTime.js';
-import { REASON_MESSAGES } from '../../rules/reasons.js';
-import { placePunch, standingPunch } from '../../rules/workDay.js';
+// A time that an employee proposes for a forgotten or wrong punch. HR's approval makes it an audited edit.
+import { isHr } from '../../rules/access.js';
+import { punchEntryForm, reasonForm } from '../../rules/decisionForms.js';
+import { END_OF } from '../../rules/shift.js';
+import { clockTimeOf } from '../../rules/workDay.js';
+import { formatDate } from '../../rules/writtenDate.js';
 import { recordAudit } from '../audit/audit.js';
-import { assertNotOwnCase } from '../auth/access.js';
 import { lockEmployee } from '../db/locks.js';
+import { readPage } from '../db/paging.js';
 import { iso, newId } from '../db/values.js';
 import { checkForm } from '../http/checkForm.js';
-import { conflict, found, malformed, refusedField } from '../http/refusal.js';
-import { workplaceOf } from '../places/locations.js';
-import { getPunch, presentPunch, sequenceBetween, withDayBefore } from './records.js';
-import { rebuildReviewItems } from './reviewItems.js';
+import { conflict, found, refused } from '../http/refusal.js';
+import { tell } from '../inbox/tell.js';
+import { assertPast, decidePunch, enterPunch, locateNamedTime, lockForDecision } from './decisions.js';
 
-const alreadyStands = (kind) =>
-  conflict(`already_clocked_${kind}`, `Another clock-${kind} stands that day. Correct or reject that one.`);
+const MOST_PENDING = 20;
 
-/** Runs one of HR's decisions about an employee's attendance, alone and with its reason checked. */
-function decideFor({ db, clock }, actor, employeeId, body, decide) {
+const selectCorrections = (db) =>
+  db
+    .selectFrom('corrections')
+    .innerJoin('employees', 'employees.id', 'corrections.employeeId')
+    .selectAll('corrections')
+    .select('employees.fullName as employeeName');
+
+const getCorrection = async (db, id) =>
+  found(await selectCorrections(db).where('corrections.id', '=', id).executeTakeFirst(), 'correction');
+
+export const correctionsBetween = (db, employeeId, first, last) =>
+  selectCorrections(db)
+    .where('employeeId', '=', employeeId)
+    .where('date', '>=', first)
+    .where('date', '<=', last)
+    .orderBy('corrections.id')
+    .execute();
+
+export async function countPendingCorrections(db) {
+  const { count } = await db
+    .selectFrom('corrections')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('status', '=', 'pending')
+    .executeTakeFirst();
+  return count;
+}
+
+/** HR gets everyone's, and anyone else their own. Oldest first. */
+export function listCorrections({ db }, viewer, { status, ...page }) {
+  const corrections = selectCorrections(db)
+    .$if(!isHr(viewer), (all) => all.where('employeeId', '=', viewer.id))
+    .$if(status != null, (all) => all.where('status', '=', status));
+  return readPage(corrections, page, { by: ['corrections.id'] });
+}
+
+/** The same proposal sent twice is stored once. */
+export function proposeCorrection({ db, clock }, caller, fields) {
+  const proposal = checkForm(punchEntryForm, fields);
   return db.transaction().execute(async (trx) => {
-    const employee = found(await lockEmployee(trx, employeeId), 'employee');
-    await assertNotOwnCase(trx, actor, employeeId);
-    const { reason } = checkForm(reasonForm, body);
-    return decide(trx, employee, { actor, reason, now: clock.now() });
-  });
-}
-
-/** The instant that HR gave, as a `timestamp` or as the location's wall clock; null for neither. */
-function givenTime({ timestamp, date, time }, timeZone, now) {
-  if (!timestamp && !date) return null;
-  const instant = timestamp ? Date.parse(timestamp) : instantOf(date, time, timeZone);
-  if (instant > now) throw refusedField('time', 'in_the_future', 'This time is still in the future.');
-  return instant;
-}
-
-/** The date and time columns for a standing punch at `time`, refused unless it fits that day's sequence. */
-async function placeByHr(trx, { id, employeeId, kind, timeZone }, time) {
-  const local = wallClockIn(time, timeZone);
-  const others = (await sequenceBetween(trx, employeeId, ...withDayBefore(local.date))).filter(
-    (other) => other.id !== id,
-  );
-  const { date, reason } = placePunch({ kind, time, date: local.date }, others);
-  if (reason === `already_clocked_${kind}`) throw alreadyStands(kind);
-  if (reason === 'not_clocked_in') throw refusedField('time', reason, `${REASON_MESSAGES[reason]}.`);
-
-  const clockOut = standingPunch(
-    others.filter((other) => other.date === date),
-    'out',
-  );
-  if (kind === 'in' && clockOut && Date.parse(clockOut.timestamp) < time) {
-    throw refusedField('time', 'after_clock_out', 'The clock-in must come before that day’s clock-out.');
-  }
-  return { date, timestamp: iso(time), utcOffsetMinutes: local.utcOffsetMinutes };
-}
-
-async function assertNoneOtherStands(trx, { id, employeeId, date, kind }) {
-  const standing = standingPunch(await sequenceBetween(trx, employeeId, date, date), kind);
-  if (standing && standing.id !== id) throw alreadyStands(kind);
-}
-
-const audited = ({ status, timestamp, date, kind }) => ({ status, timestamp, date, kind });
-
-async function finish(trx, change, action, before, id) {
-  const after = await getPunch(trx, id);
-  for (const date of new Set([after.date, before?.date ?? after.date])) {
-    await rebuildReviewItems(trx, after.employeeId, date);
-  }
-  await recordAudit(trx, change, {
-    entity: 'attendance',
-    entityId: id,
-    action,
-    before: before && audited(before),
-    after: audited(after),
-  });
-  return presentPunch(after);
-}
-
-/** Accepts, rejects or moves a punch. The server's own verdict and time stay on the record. */
-export async function correctPunch(parts, actor, id, body) {
-  const { employeeId } = await getPunch(parts.db, id);
-  return decideFor(parts, actor, employeeId, body, async (trx, employee, change) => {
-    const before = await getPunch(trx, id);
-    const time = givenTime(body, before.timeZone, change.now);
-    if (!body.status && time == null) throw malformed('Give a status or a time.');
-    const status = body.status ?? before.status;
-    if (status === 'rejected' && time != null) {
-      throw conflict('punch_rejected', 'A rejected punch has no time to correct. Accept it as well.');
+    const employee = await lockEmployee(trx, caller.id);
+    const pending = await selectCorrections(trx)
+      .where('employeeId', '=', employee.id)
+      .where('status', '=', 'pending')
+      .execute();
+    const same = pending.find((other) =>
+      ['kind', 'date', 'time'].every((field) => other[field] === proposal[field]),
+    );
+    if (same) return same;
+    if (pending.length >= MOST_PENDING) {
+      throw refused(
+        'too_many_pending',
+        `${MOST_PENDING} of your corrections already await HR. Ask HR to decide those first.`,
+      );
     }
-    if (status !== 'rejected' && time == null) await assertNoneOtherStands(trx, before);
 
+    const now = clock.now();
+    const { punch, place } = await locateNamedTime(trx, employee, proposal);
+    assertPast(punch, now);
+    const id = newId();
+    const replacesTime = clockTimeOf(place.rival?.[END_OF[proposal.kind]]);
     await trx
-      .updateTable('attendance')
-      .set({
-        ...(time != null && (await placeByHr(trx, before, time))),
-        status,
-        strike: status === 'rejected' ? before.strike : 0,
-        decidedBy: actor.id,
-        decisionReason: change.reason,
-        originalStatus: before.originalStatus ?? before.status,
-        originalTimestamp: before.originalTimestamp ?? before.timestamp,
+      .insertInto('corrections')
+      .values({
+        ...proposal,
+        id,
+        employeeId: employee.id,
+        replacesTime,
+        status: 'pending',
+        createdAt: iso(now),
       })
+      .execute();
+    const { reason, ...after } = proposal;
+    await recordAudit(
+      trx,
+      { actor: caller, now, reason },
+      { entity: 'correction', entityId: id, action: 'submitted', after },
+    );
+    return getCorrection(trx, id);
+  });
+}
+
+/** Moves the punch that stands in the proposed one's place, or enters it where none does. */
+async function applyCorrection(trx, change, employee, { kind, date, time, reason }) {
+  const { punch, place } = await locateNamedTime(trx, employee, { kind, date, time });
+  const edit = {
+    ...change,
+    reason: [`At the employee’s request: ${reason}`, change.reason].filter(Boolean).join('. '),
+  };
+  const { timestamp } = punch;
+  return place.rivalId
+    ? decidePunch(trx, edit, place.rivalId, { status: 'accepted', timestamp })
+    : enterPunch(trx, edit, { employeeId: employee.id, kind, timestamp });
+}
+
+export function decideCorrection({ db, clock }, actor, id, { status, reason: given }) {
+  const reason = given?.trim() ? checkForm(reasonForm, { reason: given }).reason : null;
+  return db.transaction().execute(async (trx) => {
+    const change = { actor, now: clock.now(), reason };
+    const employee = await lockForDecision(trx, change, (await getCorrection(trx, id)).employeeId);
+    const correction = await getCorrection(trx, id);
+    if (correction.status !== 'pending')
+      throw conflict('already_decided', `This correction is already ${correction.status}.`);
+
+    const punch = status === 'approved' ? await applyCorrection(trx, change, employee, correction) : null;
+    await trx
+      .updateTable('corrections')
+      .set({ status, decidedBy: actor.id, decisionReason: reason, punchId: punch?.id ?? null })
       .where('id', '=', id)
       .execute();
-    return finish(trx, change, time == null ? status : 'corrected', before, id);
-  });
-}
-
-/** A punch on HR's word: a forgotten clock-out, or someone who cannot use the face check. */
-export function enterPunch(parts, actor, body) {
-  return decideFor(parts, actor, body.employeeId, body, async (trx, employee, change) => {
-    const { location, timeZone } = await workplaceOf({ ...parts, db: trx }, employee);
-    const time = givenTime(body, timeZone, change.now);
-    if (time == null) throw malformed('Give a timestamp, or a date and a time.');
-    const punch = { id: newId(), employeeId: employee.id, kind: body.kind, timeZone };
-    await trx
-      .insertInto('attendance')
-      .values({
-        ...punch,
-        ...(await placeByHr(trx, punch, time)),
-        mode: employee.workMode,
-        locationId: location?.id,
-        status: 'accepted',
-        reasons: '[]',
-        receivedAt: iso(change.now),
-        enteredBy: actor.id,
-        decisionReason: change.reason,
-      })
-      .execute();
-    return finish(trx, change, 'entered', null, punch.id);
-  });
-}
-
-export function unblockEmployee(parts, actor, employeeId, body) {
-  return decideFor(parts, actor, employeeId, body, async (trx, employee, change) => {
-    const cleared = await trx
-      .updateTable('attendance')
-      .set({ strike: 0 })
-      .where('employeeId', '=', employeeId)
-      // A literal, so that the index of strikes is used.
-      .where(({ eb, lit }) => eb('strike', '=', lit(1)))
-      .returning('date')
-      .execute();
-    for (const date of new Set(cleared.map((punch) => punch.date)))
-      await rebuildReviewItems(trx, employeeId, date);
-    await recordAudit(trx, change, {
-      entity: 'employee',
-      entityId: employeeId,
-      action: 'unblocked',
-      before: { strikes: cleared.length },
-      after: { strikes: 0 },
-    });
-    return { blocked: false };
+    const entry = { entity: 'correction', entityId: id, action: status };
+    await recordAudit(trx, change, { ...entry, before: { status: 'pending' }, after: { status } });
+    // An approval is told as the punch that it made.
+    if (!punch) {
+      const { kind, time, date } = correction;
+      const title = `Your proposed clock-${kind} at ${time} on ${formatDate(date)} was rejected`;
+      await tell(trx, change.now, {
+        to: employee.id,
+        about: 'correction',
+        aboutId: id,
+        tone: 'error',
+        title,
+        text: reason,
+      });
+    }
+    return getCorrection(trx, id);
   });
 }

@@ -1,5 +1,5 @@
 import * as s from '../http/schema.js';
-import { correctPunch, enterPunch, unblockEmployee } from './corrections.js';
+import { decidePunch, enterPunch, inDecision, unblockEmployee } from './decisions.js';
 import { kind, record } from './schemas.js';
 
 const config = { access: 'hr' };
@@ -18,11 +18,16 @@ export function decisionRoutes(api, parts) {
       schema: {
         summary: 'Accept, reject or correct a punch, with a reason',
         params: s.idParams,
-        body: timedDecision({ status: s.oneOf('accepted', 'rejected') }),
+        body: timedDecision({
+          status: s.oneOf('accepted', 'rejected'),
+          revision: s.integer,
+          trustPhone: s.boolean,
+        }),
         response: { 200: record },
       },
     },
-    ({ caller, params, body }) => correctPunch(parts, caller, params.id, body),
+    ({ caller, params, body }) =>
+      inDecision(parts, caller, body, (trx, change) => decidePunch(trx, change, params.id, body)),
   );
 
   api.post(
@@ -35,7 +40,10 @@ export function decisionRoutes(api, parts) {
         response: { 201: record },
       },
     },
-    async ({ caller, body }, reply) => reply.code(201).send(await enterPunch(parts, caller, body)),
+    async ({ caller, body }, reply) =>
+      reply
+        .code(201)
+        .send(await inDecision(parts, caller, body, (trx, change) => enterPunch(trx, change, body))),
   );
 
   api.post(
@@ -49,6 +57,7 @@ export function decisionRoutes(api, parts) {
         response: { 200: s.object({ blocked: s.boolean }) },
       },
     },
-    ({ caller, params, body }) => unblockEmployee(parts, caller, params.id, body),
+    ({ caller, params, body }) =>
+      inDecision(parts, caller, body, (trx, change) => unblockEmployee(trx, change, params.id)),
   );
 }

@@ -3,10 +3,11 @@ import { wallClockIn } from '../../rules/localTime.js';
 import { isLive, rebuildCaptureTime } from '../../rules/trustedTime.js';
 import { deviceReasons } from '../../rules/verdict.js';
 import { iso, toFlag, toJson } from '../db/values.js';
-import { workplaceOf } from '../places/locations.js';
+import { hashDeviceId } from '../phones/phones.js';
 import { checkHeadOfficeProof } from './headOfficeProof.js';
 import { findPictures } from './pictures.js';
 import { checkSiteProof } from './siteProof.js';
+import { usualWorkplaceOf } from './workplace.js';
 
 const PROOF_CHECKS = { head_office: checkHeadOfficeProof, operational: checkSiteProof };
 
@@ -15,15 +16,25 @@ function isOtherModesProof({ liveness, qrPayload }, workMode) {
   return workMode === 'head_office' ? qrPayload && !liveness : liveness && !qrPayload;
 }
 
+/** The proof's findings, the zone that the punch is told in, and the `location` that its position must lie in. */
 async function checkProof(parts, subject) {
   const { employee, punch } = subject;
-  if (!isOtherModesProof(punch, employee.workMode)) return PROOF_CHECKS[employee.workMode](parts, subject);
-  const { timeZone } = await workplaceOf(parts, employee);
-  return { timeZone, location: null, reasons: [] };
+  const isChecked = !isOtherModesProof(punch, employee.workMode);
+  const proof = isChecked ? await PROOF_CHECKS[employee.workMode](parts, subject) : { reasons: [] };
+  const { locationId } = proof.site ?? employee;
+  const { location, timeZone } = await usualWorkplaceOf(parts.db, { id: employee.id, locationId });
+  return { ...proof, timeZone, location: isChecked && locationId && location.active ? location : null };
 }
 
 const positionColumns = (punch) =>
   hasPosition(punch) ? { lat: punch.lat, lng: punch.lng, accuracyM: punch.accuracyM } : {};
+
+const circleColumns = ({ id, latitude, longitude, radiusM }) => ({
+  locationId: id,
+  circleLat: latitude,
+  circleLng: longitude,
+  circleRadiusM: radiusM,
+});
 
 /**
  * Everything that can be told about a punch without looking at the employee's other punches, including the
@@ -35,46 +46,53 @@ export async function examinePunch(parts, employee, punch, arrivedAt) {
   const live = isLive({ ...timing, offlineQueued: punch.offlineQueued, arrivedAt });
   const pictures = await findPictures(parts.db, employee, punch);
   const proof = await checkProof(parts, { employee, punch, pictures, time });
+  const { location, timeZone, scannedBeforeRotation } = proof;
   // With no location to measure from, the position goes unchecked.
-  const { distanceM, problem } = proof.location
-    ? checkGeofence(punch, proof.location)
-    : { problem: 'not_checked' };
-  const { date, utcOffsetMinutes } = wallClockIn(time, proof.timeZone);
+  const { distanceM, problem } = location ? checkGeofence(punch, location) : { problem: 'not_checked' };
+  const { photo, frames } = proof.kept ?? pictures;
+  const note = punch.note?.trim() || null;
   const allowBrowser = parts.allowBrowserClocking;
 
   return {
-    time,
-    pictures: pictures.all,
+    drifted: timing.drifted,
+    overnight: location?.overnight,
+    inTransaction: proof.inTransaction,
+    pictures: {
+      sent: pictures.all,
+      kept: [photo, ...frames].filter(Boolean),
+      discarded: proof.discarded ?? [],
+    },
     reasons: [
       ...proof.reasons,
       problem,
       ...deviceReasons(punch, { ...timing, live, ageMs: arrivedAt - time, allowBrowser }),
     ],
-    circumstances: { live, mode: employee.workMode, scannedBeforeRotation: proof.scannedBeforeRotation },
+    circumstances: { live, mode: employee.workMode, hasNote: Boolean(note), scannedBeforeRotation },
     row: {
       id: punch.id,
       employeeId: employee.id,
       kind: punch.kind,
       mode: employee.workMode,
-      date,
+      date: wallClockIn(time, timeZone).date,
       timestamp: iso(time),
-      timeZone: proof.timeZone,
-      utcOffsetMinutes,
+      timeZone,
       receivedAt: iso(arrivedAt),
       deviceTimestamp: iso(punch.timestamp),
+      deviceHash: hashDeviceId(punch.deviceId),
       clock: toJson(punch.clock),
       offlineQueued: toFlag(Boolean(punch.offlineQueued)),
       platform: punch.platform,
       lens: punch.lens,
+      note,
       ...positionColumns(punch),
       mocked: toFlag(punch.mocked),
-      locationId: proof.location?.id,
+      ...(location && circleColumns(location)),
       distanceM,
-      photoKey: pictures.photo?.key,
+      photoKey: photo?.key,
       liveness: toJson(
         punch.liveness && {
           steps: punch.liveness.steps,
-          frameKeys: pictures.frames.map((frame) => frame?.key ?? null),
+          frameKeys: frames.map((frame) => frame?.key ?? null),
         },
       ),
       ...proof.columns,

@@ -1,80 +1,123 @@
 import { isHr } from '../../rules/access.js';
-import { wallClockIn } from '../../rules/localTime.js';
-import { placePunch, standingPunch, summariseDay } from '../../rules/workDay.js';
+import { shiftDate, wallClockIn } from '../../rules/localTime.js';
+import { absenceOn, clockTimeOf, describeDay } from '../../rules/workDay.js';
+import { listDates, listWorkingDays } from '../../rules/workingDays.js';
+import { readCalendar } from '../calendar/calendar.js';
 import { getVisibleEmployee } from '../employees/queries.js';
 import { getReference } from '../faces/references.js';
-import { findLocation, workplaceOf } from '../places/locations.js';
-import { isBlocked } from './blocking.js';
-import { getPunch, localTimeOf, presentPunch, punchesBetween, withDayBefore } from './records.js';
+import { findOtherOwner, findPhoneOf } from '../phones/phones.js';
+import { findLocation } from '../places/locations.js';
+import { approvedTimeBetween } from '../requests/approvedTime.js';
+import { isBlockedOn } from './blocking.js';
+import { correctionsBetween } from './corrections.js';
+import { getPunch, presentPunch, punchesBetween, stands } from './records.js';
+import { shiftsBetween } from './shifts.js';
+import { Timesheet } from './timesheet.js';
+import { standingIn, usualWorkplaceOf } from './workplace.js';
 
-/** One day of one employee, from its punch rows. */
-export function describeDay(punches, now) {
-  const { clockIn, clockOut, status, hours, hoursAwaitingReview, missingClockOut } = summariseDay(
-    punches,
-    now,
-  );
-  const times = { in: localTimeOf(clockIn), out: localTimeOf(clockOut) };
-  return { date: punches[0].date, ...times, hours, hoursAwaitingReview, status, missingClockOut };
-}
+/** How far back Home reminds someone of a shift that lacks an end. */
+const REMINDED_FOR_DAYS = 7;
 
-const dayWithRecords = (punches, now) => ({
-  ...describeDay(punches, now),
-  records: punches.map(presentPunch),
+const on = (date, items) => items.filter((item) => item.date === date);
+
+const dayOf = (date, shifts, punches, now) => ({
+  date,
+  ...describeDay(on(date, shifts), now),
+  shifts: on(date, shifts),
+  records: on(date, punches).map(presentPunch),
 });
 
-/** A month's days, newest first. */
-export async function listMonth(parts, viewer, { month, employeeId = viewer.id }) {
-  const employee = await getVisibleEmployee(parts.db, viewer, employeeId);
-  const now = parts.clock.now();
-  month ??= wallClockIn(now, (await workplaceOf(parts, employee)).timeZone).date.slice(0, 7);
-  const punches = await punchesBetween(parts.db, employeeId, `${month}-01`, `${month}-31`);
-  const dates = [...new Set(punches.map(({ date }) => date))].sort().reverse();
-  const items = dates.map((day) =>
-    dayWithRecords(
-      punches.filter(({ date }) => date === day),
-      now,
-    ),
-  );
-  return { items, next: null };
+export const lastDateOf = (month) => shiftDate(`${shiftDate(`${month}-28`, 4).slice(0, 7)}-01`, -1);
+
+async function listAbsences(db, employee, [first, last], { today, shifts }) {
+  const workingDays = listWorkingDays(first, last, await readCalendar(db, first, last));
+  const approved = await approvedTimeBetween(db, [employee.id], first, last);
+  return listDates(first, last)
+    .filter((date) => !on(date, shifts).length)
+    .map((date) => {
+      const approvedTypes = on(date, approved).map(({ type }) => type);
+      const isWorkingDay = workingDays.includes(date);
+      return { date, status: absenceOn(date, employee, { isWorkingDay, today, approvedTypes }) };
+    })
+    .filter(({ status }) => status);
 }
 
-/** Yesterday's clock-in, while a clock-out at `now` would be filed under it. `punches` cover both days. */
-export function describeOpenYesterday(punches, date, now) {
-  const filedUnder = placePunch({ kind: 'out', time: now, date }, punches).date;
-  if (filedUnder === date) return null;
-  const clockIn = standingPunch(
-    punches.filter((punch) => punch.date === filedUnder),
-    'in',
-  );
-  return { date: filedUnder, in: localTimeOf(clockIn), timestamp: clockIn.timestamp };
+/** A month's days with punches, newest first, and beside them the days away and the proposed corrections. */
+export async function listMonth({ db, clock }, viewer, { month, employeeId = viewer.id }) {
+  const employee = await getVisibleEmployee(db, viewer, employeeId);
+  const now = clock.now();
+  const today = wallClockIn(now, (await usualWorkplaceOf(db, employee)).timeZone).date;
+  month ??= today.slice(0, 7);
+  const range = [`${month}-01`, lastDateOf(month)];
+  const shifts = await shiftsBetween(db, employeeId, ...range);
+  const punches = await punchesBetween(db, employeeId, ...range);
+  const dates = [...new Set(punches.map(({ date }) => date))].sort().reverse();
+  return {
+    items: dates.map((date) => dayOf(date, shifts, punches, now)),
+    next: null,
+    absences: await listAbsences(db, employee, range, { today, shifts }),
+    corrections: await correctionsBetween(db, employeeId, ...range),
+  };
+}
+
+/** The clock-in of a shift that is still running after its own midnight. */
+export function openSinceYesterday({ state, shift, date }) {
+  if (state !== 'clocked_in' || shift.date >= date) return null;
+  return { date: shift.date, in: clockTimeOf(shift.clockIn), timestamp: shift.clockIn.timestamp };
 }
 
 /** What the phone needs, and keeps, to offer the next punch without a connection. */
-export async function describeToday(parts, employee) {
-  const now = parts.clock.now();
-  const { location, timeZone } = await workplaceOf(parts, employee);
-  const { date, utcOffsetMinutes } = wallClockIn(now, timeZone);
-  const punches = await punchesBetween(parts.db, employee.id, ...withDayBefore(date));
-  const today = punches.filter((punch) => punch.date === date);
+export async function describeToday({ db, clock }, employee) {
+  const now = clock.now();
+  const usual = await usualWorkplaceOf(db, employee);
+  const usualDate = wallClockIn(now, usual.timeZone).date;
+  const range = [shiftDate(usualDate, -REMINDED_FOR_DAYS), shiftDate(usualDate, 1)];
+  const shifts = await shiftsBetween(db, employee.id, ...range);
+  const standing = standingIn(usual.timeZone, shifts, now);
+  const { date } = standing;
+  const punches = await punchesBetween(db, employee.id, shiftDate(date, -1), date);
   return {
-    date,
-    timeZone,
-    utcOffsetMinutes,
-    location,
-    day: today.length ? dayWithRecords(today, now) : null,
-    openYesterday: describeOpenYesterday(punches, date, now),
-    blocked: employee.workMode === 'head_office' && isBlocked(today),
+    ...standing,
+    shifts,
+    corrections: await correctionsBetween(db, employee.id, ...range),
+    location: employee.locationId && usual.location.active ? usual.location : null,
+    day: on(date, punches).length ? dayOf(date, shifts, punches, now) : null,
+    openYesterday: openSinceYesterday(standing),
+    blocked: employee.workMode === 'head_office' && isBlockedOn(date, punches),
+  };
+}
+
+/** The location as it was when the punch was judged. */
+async function circleOf(db, { locationId, circleLat, circleLng, circleRadiusM }) {
+  const location = await findLocation(db, locationId);
+  if (circleRadiusM == null) return location;
+  return { ...location, latitude: circleLat, longitude: circleLng, radiusM: circleRadiusM };
+}
+
+/** What HR weighs a punch against. */
+async function evidenceForHr(db, punch, { joinedOn, leftOn }) {
+  const { employeeId, faceReferenceId, deviceHash, mode } = punch;
+  const rivalId = !stands(punch) && (await Timesheet.open(db, employeeId, punch.date)).locate(punch).rivalId;
+  const isOtherPhone =
+    mode === 'head_office' && deviceHash && deviceHash !== (await findPhoneOf(db, employeeId));
+  return {
+    joinedOn,
+    leftOn,
+    referencePhotoKeys: faceReferenceId ? (await getReference(db, faceReferenceId)).photoKeys : [],
+    replaces: rivalId ? presentPunch(await getPunch(db, rivalId)) : null,
+    mayTrustPhone: Boolean(isOtherPhone),
+    phoneOwnerName: isOtherPhone ? await findOtherOwner(db, employeeId, deviceHash) : null,
   };
 }
 
 export async function viewPunch({ db }, viewer, id) {
   const punch = await getPunch(db, id);
   const employee = await getVisibleEmployee(db, viewer, punch.employeeId);
-  const reference = isHr(viewer) && punch.faceReferenceId && (await getReference(db, punch.faceReferenceId));
   return {
     ...presentPunch(punch),
     employeeName: employee.fullName,
-    location: await findLocation(db, punch.locationId),
-    referencePhotoKeys: reference ? reference.photoKeys : [],
+    location: await circleOf(db, punch),
+    referencePhotoKeys: [],
+    ...(isHr(viewer) && (await evidenceForHr(db, punch, employee))),
   };
 }

@@ -1,38 +1,75 @@
-import { endOfDay } from '../../rules/localTime.js';
-import { standingPunch, summariseDay } from '../../rules/workDay.js';
+import { endOfDay, MINUTE_MS, shiftDate } from '../../rules/localTime.js';
+import { clockOutDueAt, instantOfEnd } from '../../rules/shift.js';
 import { insertAll } from '../db/batches.js';
 import { iso } from '../db/values.js';
-import { isBlocked } from './blocking.js';
-import { sequenceBetween } from './records.js';
+import { isBlockedOn, strikesOn } from './blocking.js';
+import { briefPunchesOn, hasReason, stands, wallClockOf } from './records.js';
 
-const midnightAfter = ({ date, timeZone }) => iso(endOfDay(date, timeZone));
+/** Closer than this to the punch that stands, a refused one is the same punch made twice. */
+const SAME_PUNCH_MS = 2 * MINUTE_MS;
+const SEQUENCE_REASONS = ['already_clocked_in', 'already_clocked_out', 'not_clocked_in'];
 
-function* doubtsIn(punches) {
-  const { clockIn, clockOut, paired } = summariseDay(punches);
-  const lastStrike = isBlocked(punches) && punches.findLast(({ strike }) => strike);
-  const blockEnds = lastStrike ? midnightAfter(lastStrike) : null;
+const midnightAfter = (punch) => iso(endOfDay(wallClockOf(punch).date, punch.timeZone));
+
+/** Of one date's punches of one kind, the rejected ones that may be honest. */
+function worthALook(punches) {
+  const standing = punches.filter(stands);
+  const undecided = (punch) => !stands(punch) && !punch.decidedBy;
+  if (!standing.length) {
+    // The last try stands for them all, and deciding it settles them.
+    const last = punches.reduce((a, b) => (b.receivedAt >= a.receivedAt ? b : a), punches[0]);
+    if (last && undecided(last)) return [last];
+  }
+  const repeats = (punch) => (other) => Math.abs(instantOfEnd(other) - instantOfEnd(punch)) < SAME_PUNCH_MS;
+  const listed = [];
   for (const punch of punches) {
-    if (punch.status === 'flagged' || (punch === clockOut && !paired)) yield { type: 'flagged', punch };
-    else if (punch.status === 'rejected' && !punch.decidedBy && !standingPunch(punches, punch.kind)) {
-      // While a block lasts, it stands for the day's rejections.
-      yield { type: 'rejected', punch, shownFrom: blockEnds };
-    }
+    const refusedForItsPlace = !punch.strike && SEQUENCE_REASONS.some((reason) => hasReason(punch, reason));
+    const seen = [...punches.filter((other) => !undecided(other)), ...listed];
+    if (undecided(punch) && refusedForItsPlace && !seen.some(repeats(punch))) listed.push(punch);
   }
-  // These two appear and lapse by the clock, so no job has to run at midnight.
-  if (clockIn && !clockOut) {
-    yield { type: 'missing_clock_out', punch: clockIn, idSuffix: ':open', shownFrom: midnightAfter(clockIn) };
-  }
-  if (lastStrike) yield { type: 'blocked', punch: lastStrike, idSuffix: ':blocked', shownUntil: blockEnds };
+  return listed;
 }
 
-/** Derives one day's entries in HR's review list again, after any change to it. Its `punches` are read unless given. */
-export async function rebuildReviewItems(trx, employeeId, date, punches) {
-  punches ??= await sequenceBetween(trx, employeeId, date, date);
-  const items = [...doubtsIn(punches)].map(
-    ({ type, punch, idSuffix = '', shownFrom = null, shownUntil = null }) => {
-      return { id: punch.id + idSuffix, type, employeeId, date, recordId: punch.id, shownFrom, shownUntil };
-    },
+function* doubtsOn(date, nearby, shifts) {
+  const punches = nearby.filter((punch) => punch.date === date);
+  const blockEnd = (punch) => (isBlockedOn(wallClockOf(punch).date, nearby) ? midnightAfter(punch) : null);
+
+  for (const shift of shifts.filter((each) => each.date === date)) {
+    const { clockIn, clockOut } = shift;
+    if (clockIn?.status === 'flagged') yield { type: 'flagged', punch: clockIn };
+    if (clockOut && (clockOut.status === 'flagged' || !clockIn)) yield { type: 'flagged', punch: clockOut };
+    // This and a block appear and lapse by the clock, so no job has to run at midnight.
+    const shownFrom = iso(clockOutDueAt(shift));
+    if (!clockOut) yield { type: 'missing_clock_out', punch: clockIn, idSuffix: ':open', shownFrom };
+  }
+  for (const kind of ['in', 'out']) {
+    // While a block lasts, it stands for the day's rejections.
+    for (const punch of worthALook(punches.filter((each) => each.kind === kind)))
+      yield { type: 'rejected', punch, shownFrom: blockEnd(punch) };
+  }
+  for (const punch of punches.filter(({ strike }) => strike)) {
+    const isLast = strikesOn(wallClockOf(punch).date, nearby).at(-1) === punch;
+    const shownUntil = isLast && blockEnd(punch);
+    if (shownUntil) yield { type: 'blocked', punch, idSuffix: ':blocked', shownUntil };
+  }
+}
+
+/** Derives the entries of some dates in HR's review list again, from their punches and the employee's `shifts`. */
+export async function rebuildReviewItems(trx, employeeId, dates, shifts) {
+  if (!dates.length) return;
+  const withNeighbours = new Set(dates.flatMap((date) => [shiftDate(date, -1), date, shiftDate(date, 1)]));
+  const nearby = await briefPunchesOn(trx, employeeId, [...withNeighbours]);
+  const items = dates.flatMap((date) =>
+    [...doubtsOn(date, nearby, shifts)].map(
+      ({ type, punch, idSuffix = '', shownFrom = null, shownUntil = null }) => {
+        return { id: punch.id + idSuffix, type, employeeId, date, recordId: punch.id, shownFrom, shownUntil };
+      },
+    ),
   );
-  await trx.deleteFrom('reviewItems').where('employeeId', '=', employeeId).where('date', '=', date).execute();
+  await trx
+    .deleteFrom('reviewItems')
+    .where('employeeId', '=', employeeId)
+    .where('date', 'in', dates)
+    .execute();
   await insertAll(trx, 'reviewItems', items);
 }

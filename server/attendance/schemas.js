@@ -32,6 +32,7 @@ const evidence = {
   siteId: s.nullable(s.id),
   qrVersion: s.nullable(s.integer),
   lens: s.nullable(s.id),
+  note: s.nullable(s.text),
 };
 
 export const punch = s.object(
@@ -42,7 +43,6 @@ export const punch = s.object(
     platform: s.oneOf('android', 'ios', 'web'),
     clock: s.nullable(s.object({ captured: reading, sent: reading, scanned: reading, synced })),
     qrPayload: s.nullable(s.text),
-    note: s.nullable(s.text),
     deviceId: s.nullable(s.id),
     ...evidence,
   },
@@ -61,6 +61,7 @@ export const record = s.object({
   flagReason: optionalText,
   message: s.string,
   date: s.string,
+  shiftDate: s.string,
   localTime: s.string,
   timestamp: s.string,
   utcOffsetMinutes: s.integer,
@@ -74,20 +75,68 @@ export const record = s.object({
   faceScore: s.nullable(s.number),
   livenessPassed: s.nullable(s.boolean),
   modelVersion: optionalText,
+  revision: s.integer,
+  mayRetry: s.boolean,
   enteredByHr: s.boolean,
+  rejectedByHr: s.boolean,
   decisionReason: optionalText,
   originalStatus: optionalText,
   originalTimestamp: optionalText,
 });
 
-const daySummary = s.object({
+const shiftEnd = s.nullable(
+  s.object({ id: s.string, timestamp: s.string, utcOffsetMinutes: s.integer, status: s.string }),
+);
+
+export const shift = s.object({
+  id: s.string,
   date: s.string,
+  timeZone: s.string,
+  dayEndsAt: s.string,
+  overnight: s.boolean,
+  workingDay: s.boolean,
+  clockIn: shiftEnd,
+  clockOut: shiftEnd,
+});
+
+export const daySummary = s.object({
   in: optionalText,
   out: optionalText,
   hours: s.nullable(s.number),
   hoursAwaitingReview: s.nullable(s.number),
+  minutes: s.nullable(s.integer),
+  minutesAwaitingReview: s.nullable(s.integer),
+  lateMinutes: s.integer,
   status: s.oneOf('open', 'completed', 'flagged', 'rejected'),
   missingClockOut: s.boolean,
 });
 
-export const day = s.object({ ...daySummary.properties, records: s.arrayOf(record) });
+export const day = s.object({
+  date: s.string,
+  ...daySummary.properties,
+  shifts: s.arrayOf(shift),
+  records: s.arrayOf(record),
+});
+
+/** Where a person stands now. `shift` is the one that is running, or today's. */
+export const standing = {
+  date: s.string,
+  state: s.oneOf('not_clocked_in', 'clocked_in', 'completed', 'clocked_out'),
+  shift: s.nullable(shift),
+  openYesterday: s.nullable(s.object({ date: s.string, in: s.string, timestamp: s.string })),
+};
+
+export const correction = s.object({
+  id: s.string,
+  employeeId: s.string,
+  employeeName: s.string,
+  kind,
+  date: s.string,
+  time: s.string,
+  reason: s.string,
+  replacesTime: optionalText,
+  status: s.oneOf('pending', 'approved', 'rejected'),
+  decisionReason: optionalText,
+  punchId: optionalText,
+  createdAt: s.string,
+});

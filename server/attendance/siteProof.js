@@ -1,9 +1,8 @@
 import { isSelfieInTime } from '../../rules/siteCode.js';
-import { workplaceOf } from '../places/locations.js';
 import { checkSiteCode } from '../places/siteCodes.js';
 
 /** The scanned code and the selfie after it, and the site's location. No face is matched. */
-export async function checkSiteProof(parts, { employee, punch, pictures, time }) {
+export async function checkSiteProof(parts, { punch, pictures, time }) {
   const { problem, site, qrVersion, retiredAt } = await checkSiteCode(parts.db, punch.qrPayload ?? '');
   const { scanned, captured } = punch.clock ?? {};
   const timed = scanned && captured;
@@ -12,7 +11,7 @@ export async function checkSiteProof(parts, { employee, punch, pictures, time })
     (punch.siteId ?? site?.id) !== site?.id || (punch.qrVersion ?? qrVersion) !== qrVersion;
 
   return {
-    ...(await workplaceOf(parts, site ?? employee)),
+    site,
     reasons: [
       contradictsCode ? 'qr_invalid' : problem,
       timed && !isSelfieInTime(scanned, captured) && 'selfie_too_late',

@@ -1,15 +1,22 @@
 import { isDeepStrictEqual } from 'node:util';
+import { shiftDate, wallClockIn } from '../../rules/localTime.js';
 import { decideVerdict } from '../../rules/verdict.js';
-import { placePunch } from '../../rules/workDay.js';
 import { lockEmployee } from '../db/locks.js';
 import { fromJson, iso, toFlag, toJson } from '../db/values.js';
 import { conflict } from '../http/refusal.js';
+import { allowanceDate, countUse } from '../limits/allowances.js';
+import { inFaceCheckTurn } from '../limits/turns.js';
 import { attachMedia } from '../media/attachments.js';
-import { isBlocked, tellHrOfBlock } from './blocking.js';
+import { discardUploads } from '../media/uploads.js';
+import { recognisePhone, trustPhone } from '../phones/phones.js';
+import { isBlockedOn, tellHrOfBlock } from './blocking.js';
 import { examinePunch } from './examinePunch.js';
 import { wereUsedBefore } from './pictures.js';
-import { findPunch, presentPunch, sequenceBetween, withDayBefore } from './records.js';
-import { rebuildReviewItems } from './reviewItems.js';
+import { briefPunchesOn, findPunch, hasReason, presentPunch, wallClockOf } from './records.js';
+import { placeAmongTries, replaceFailedTry } from './retries.js';
+import { isOutOfOrder } from './sendingOrder.js';
+import { compareWithServerClock, flagServerClock } from './serverClock.js';
+import { Timesheet } from './timesheet.js';
 
 /** The stored record, when this punch was sent before. */
 async function findEarlierCopy(db, employee, punch) {
@@ -21,55 +28,86 @@ async function findEarlierCopy(db, employee, punch) {
     stored.deviceTimestamp === iso(punch.timestamp) &&
     isDeepStrictEqual(fromJson(stored.clock)?.captured ?? null, punch.clock?.captured ?? null);
   if (!same) throw conflict('id_reused', 'A different punch already has this id.');
-  return { record: stored, created: false };
+  return { created: false };
 }
 
-async function judgeAndStore(trx, { time, row, reasons, circumstances, pictures }) {
-  const { employeeId } = row;
-  const nearby = await sequenceBetween(trx, employeeId, ...withDayBefore(row.date));
-  const { date, reason: sequenceReason } = placePunch({ ...row, time }, nearby);
-  const sameDay = nearby.filter((other) => other.date === date);
-  const wasBlocked = row.mode === 'head_office' && isBlocked(sameDay);
-  const livenessFailures = sameDay.filter((other) =>
-    fromJson(other.reasons).includes('liveness_failed'),
-  ).length;
+const punchesNear = (db, { employeeId, date }) =>
+  briefPunchesOn(
+    db,
+    employeeId,
+    [-1, 0, 1].map((days) => shiftDate(date, days)),
+  );
 
-  const verdict = decideVerdict(
+async function judgeAndStore(trx, employee, examined, now) {
+  const { row, pictures, circumstances } = examined;
+  const change = { actor: null, now };
+  const sheet = await Timesheet.open(trx, employee.id, row.date);
+  const nearby = await punchesNear(trx, row);
+  const place = placeAmongTries(sheet, examined, nearby);
+  const { date: day } = wallClockOf(place.columns);
+  const atHeadOffice = row.mode === 'head_office';
+  const wasBlocked = atHeadOffice && isBlockedOn(day, nearby);
+  const phone = atHeadOffice && (await recognisePhone(trx, employee.id, row.deviceHash));
+  const clock = await compareWithServerClock(trx, examined);
+
+  const { status, reasons } = decideVerdict(
     [
-      ...reasons,
-      sequenceReason,
+      ...examined.reasons,
+      place.reason,
       wasBlocked && 'blocked',
-      (await wereUsedBefore(trx, pictures)) && 'frames_reused',
+      phone === 'other' && 'other_phone',
+      clock.isInDoubt && 'server_clock',
+      (await isOutOfOrder(trx, examined)) && 'out_of_order',
+      (await wereUsedBefore(trx, pictures.sent)) && 'frames_reused',
     ],
-    { ...circumstances, livenessFailures },
+    { ...circumstances, livenessFailures: place.livenessFailures },
   );
-  const strike = toFlag(verdict.reasons.includes('face_not_recognised'));
-  await trx
-    .insertInto('attendance')
-    .values({ ...row, date, strike, status: verdict.status, reasons: toJson(verdict.reasons) })
-    .execute();
-  await attachMedia(
-    trx,
-    pictures.map(({ key }) => key),
-    { purpose: 'attendance', ownerId: employeeId },
-  );
+  const strike = toFlag(reasons.includes('face_not_recognised'));
+  const punch = { ...row, ...place.columns, status, reasons: toJson(reasons), strike };
 
-  const record = await findPunch(trx, row.id);
-  const dayPunches = [...sameDay, record];
-  await rebuildReviewItems(trx, employeeId, date, dayPunches);
-  return { record, created: true, nowBlocked: strike && !wasBlocked && isBlocked(dayPunches) };
+  if (place.replacesId && status !== 'rejected') await replaceFailedTry(trx, sheet, place.replacesId, change);
+  await sheet.add(punch);
+  // A past day is payroll's, so whatever changes one is on the audit trail.
+  const today = wallClockIn(now, punch.timeZone).date;
+  if ([...sheet.changedDates].some((date) => date < today))
+    await sheet.audit({ actor: employee, now }, 'received', null, punch);
+  await sheet.save();
+
+  const keys = pictures.kept.map(({ key }) => key);
+  await attachMedia(trx, keys, { purpose: 'attendance', ownerId: employee.id });
+  await examined.inTransaction?.(trx, punch.id);
+  if (phone === 'unclaimed' && status === 'accepted')
+    await trustPhone(trx, change, employee.id, row.deviceHash);
+  if (!wasBlocked && isBlockedOn(day, [...nearby, punch])) await tellHrOfBlock(trx, now, employee, day);
+  return { created: true, clock };
+}
+
+async function takeNewPunch(parts, employee, punch, arrivedAt) {
+  const examined = await examinePunch(parts, employee, punch, arrivedAt);
+  const outcome = await parts.db.transaction().execute(async (trx) => {
+    await lockEmployee(trx, employee.id);
+    const earlier = await findEarlierCopy(trx, employee, punch);
+    if (earlier) return earlier;
+    await countUse(trx, employee.id, allowanceDate(parts), { punches: 1 });
+    return judgeAndStore(trx, employee, examined, arrivedAt);
+  });
+  await discardUploads(parts, examined.pictures.discarded);
+  if (outcome.clock?.isInDoubt) await flagServerClock(parts, outcome.clock);
+  return outcome;
+}
+
+async function leavesDayBlocked(db, record) {
+  const mayBe = record.strike || hasReason(record, 'blocked');
+  return Boolean(mayBe) && isBlockedOn(wallClockOf(record).date, await punchesNear(db, record));
 }
 
 /** Judges and stores a punch, whatever the verdict. Sending it again gives the stored record. */
 export async function takePunch(parts, employee, punch, arrivedAt) {
-  let outcome = await findEarlierCopy(parts.db, employee, punch);
-  if (!outcome) {
-    const examined = await examinePunch(parts, employee, punch, arrivedAt);
-    outcome = await parts.db.transaction().execute(async (trx) => {
-      await lockEmployee(trx, employee.id);
-      return (await findEarlierCopy(trx, employee, punch)) ?? judgeAndStore(trx, examined);
-    });
-  }
-  if (outcome.nowBlocked) await tellHrOfBlock(parts, employee, outcome.record.date);
-  return { record: presentPunch(outcome.record), created: outcome.created };
+  const { created } =
+    (await findEarlierCopy(parts.db, employee, punch)) ??
+    (await inFaceCheckTurn(parts, employee, 'punches', () =>
+      takeNewPunch(parts, employee, punch, arrivedAt),
+    ));
+  const row = await findPunch(parts.db, punch.id);
+  return { created, row, record: { ...presentPunch(row), blocked: await leavesDayBlocked(parts.db, row) } };
 }

@@ -82,11 +82,3 @@ export const requestInSurroundings = s.object({
 });
 
 export const leaveDay = s.object({ date: s.date, charged: s.boolean, reason: s.text }, ['date', 'charged']);
-
-export const teamMember = s.object({
-  employee: s.object({ id: s.string, fullName: s.string, position: s.string }),
-  date: s.string,
-  day: s.nullable(s.object({ in: optional, out: optional, hours: s.nullable(s.number), status: s.string })),
-  openYesterday: s.nullable(s.object({ date: s.string, in: s.string })),
-  absence: s.nullable(s.object({ id: s.string, type, status, startDate: s.string, endDate: s.string })),
-});

@@ -1,7 +1,6 @@
 import * as s from '../http/schema.js';
-import { listedRequest, teamMember } from './schemas.js';
+import { listedRequest } from './schemas.js';
 import { listAwaitingDecision } from './team.js';
-import { listTeamToday } from './teamToday.js';
 
 export function teamRoutes(api, parts) {
   api.get(
@@ -15,17 +14,5 @@ export function teamRoutes(api, parts) {
       },
     },
     ({ caller, query }) => listAwaitingDecision(parts, caller, query),
-  );
-
-  api.get(
-    '/team/today',
-    {
-      schema: {
-        summary: 'Today’s attendance and absences in the caller’s team, by name',
-        querystring: s.pageQuery(),
-        response: { 200: s.pageOf(teamMember) },
-      },
-    },
-    ({ caller, query }) => listTeamToday(parts, caller, query),
   );
 }

@@ -1,15 +1,13 @@
-import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { PDF } from '../../rules/documents.js';
 import { LARGEST_SHEET_BYTES } from '../../rules/sheetFile.js';
 import { receiveFile } from '../http/multipart.js';
 import { malformed } from '../http/refusal.js';
-import { fileOf, month, object, oneOf } from '../http/schema.js';
+import { fileOf, oneOf } from '../http/schema.js';
 import { BOM, csvFields, LINE_END, sendCsv } from './csvFile.js';
-import { exportAttendance } from './exportAttendance.js';
 import { importSlips } from './payroll/importSlips.js';
 import { createSheetReader } from './reader/readSheet.js';
-import { decimalMark, flag, slipsReport, slipsUpload, staffReport, staffUpload } from './schemas.js';
+import { slipsReport, slipsUpload, staffReport, staffUpload } from './schemas.js';
 import { TEMPLATE_HEADINGS } from './staff/columns.js';
 import { importStaff } from './staff/importStaff.js';
 import { printSignInCodes } from './staff/signInSheet.js';
@@ -83,23 +81,5 @@ export function sheetRoutes(api, parts) {
       },
     },
     async ({ caller }, reply) => reply.type(PDF).send(await printSignInCodes(parts, caller)),
-  );
-
-  api.get(
-    '/attendance/export',
-    {
-      config: { access: 'hr' },
-      schema: {
-        summary: 'A month’s attendance, leave, sickness and overtime, for payroll',
-        querystring: object({ month, decimalMark, keepZeros: flag }, ['month']),
-        response: { 200: fileOf('text/csv') },
-      },
-    },
-    ({ query }, reply) =>
-      sendCsv(
-        reply,
-        `attendance-${query.month}`,
-        Readable.from(exportAttendance(parts, query), { objectMode: false }),
-      ),
   );
 }

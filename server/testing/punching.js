@@ -1,5 +1,6 @@
 import { expectSuccess } from './apiClient.js';
 import { freshPicture, honestPunch, uploadCapture } from './samples.js';
+import { DRAWN_SELFIE } from './selfies.js';
 import { companyFor } from './testCompany.js';
 
 /** Fields that make a punch late: queued, and sent ten minutes after it was made. */
@@ -31,7 +32,7 @@ export async function openSite({ hr, office }) {
     siteId: site.id,
     qrVersion,
     qrPayload: payload,
-    photoKey: await person.upload(freshPicture()),
+    photoKey: await person.upload(freshPicture(DRAWN_SELFIE)),
   });
   return { site, payload, uploadProof };
 }

@@ -1,72 +1,90 @@
-import { placePunch, standingPunch } from '../../../rules/workDay.js';
+import { DAY_MS, MINUTE_MS } from '../../../rules/localTime.js';
+import { canClose, instantOfEnd, placePunch, standingAt, withPunch } from '../../../rules/shift.js';
 import { wallClockAt } from './wallClock.js';
 
-const NEXT_KIND = { not_clocked_in: 'in', clocked_in: 'out', completed: null };
+const startOfDay = (date, utcOffsetMinutes) => Date.parse(date) - utcOffsetMinutes * MINUTE_MS;
 
-function present(punch) {
-  if (!punch) return null;
-  const { localTime, timestamp, status } = punch;
-  return {
-    localTime,
-    at: Date.parse(timestamp),
-    waiting: status === 'waiting',
-    flagged: status === 'flagged',
-  };
-}
-
-/** The server's records, then the queue's entries that they do not reflect, placed as the server would. */
-function knownPunches(snapshot, entries) {
-  const records = snapshot?.day?.records ?? [];
-  const nightShift = snapshot?.openYesterday;
-  const punches = nightShift
-    ? [{ ...nightShift, kind: 'in', localTime: nightShift.in }, ...records]
-    : [...records];
-  const reflected = new Set([...(snapshot?.covers ?? []), ...records.map(({ id }) => id)]);
-
-  for (const { id, state, record, kind, at, date, localTime } of entries) {
-    if (reflected.has(id)) continue;
-    if (state === 'answered') punches.push(record);
-    if (state !== 'waiting') continue;
-    const placed = placePunch({ kind, time: at, date }, punches);
-    punches.push({
-      kind,
-      date: placed.date,
-      localTime,
-      timestamp: new Date(at).toISOString(),
-      status: state,
-    });
-  }
-  return punches;
+/** An entry holds the wall clock that it was made on, and so that clock's offset. */
+function asPunch({ id, kind, at, date, localTime, state, message }) {
+  const utcOffsetMinutes = Date.parse(`${date}T${localTime}:00Z`) / MINUTE_MS - Math.floor(at / MINUTE_MS);
+  const timestamp = new Date(at).toISOString();
+  return { id, kind, date, localTime, timestamp, utcOffsetMinutes, status: state, message, unsent: true };
 }
 
 /**
- * Today as the person should see it, from the last reply of GET /attendance/today (`snapshot`, perhaps days
- * old or missing) and the queue's `entries`.
+ * The server's last word (`snapshot`, perhaps days old or missing) with the queue's `entries` placed as the server
+ * would place them. Gives the `shifts`, and the `punches` known, each with its `shiftDate`.
  */
-export function describeToday({ snapshot, entries, now }) {
-  const punches = knownPunches(snapshot, entries);
-  const find = (day, kind) =>
-    standingPunch(
-      punches.filter((punch) => punch.date === day),
-      kind,
-    );
+export function applyQueue(snapshot, entries) {
+  const records = snapshot?.day?.records ?? [];
+  const reflected = new Set([...(snapshot?.covers ?? []), ...records.map(({ id }) => id)]);
+  const queued = entries
+    .filter(({ id }) => !reflected.has(id))
+    .map((entry) => entry.record ?? asPunch(entry));
+  let shifts = snapshot?.shifts ?? [];
 
+  const punches = [...records, ...queued].map((known) => {
+    const punch = { utcOffsetMinutes: snapshot?.utcOffsetMinutes, ...known };
+    const dayEndsAt = new Date(startOfDay(punch.date, punch.utcOffsetMinutes) + DAY_MS).toISOString();
+    const terms = { date: punch.date, dayEndsAt, overnight: Boolean(snapshot?.location?.overnight) };
+    const isPlaced = shifts.some(({ clockIn, clockOut }) => [clockIn?.id, clockOut?.id].includes(punch.id));
+    const { date, reason } = placePunch({ ...punch, ...terms }, shifts);
+    const stands = !['rejected', 'refused'].includes(punch.status) && !reason?.startsWith('already_');
+    if (stands && !isPlaced) shifts = withPunch(shifts, punch, terms);
+    return { shiftDate: date, ...punch };
+  });
+  return { shifts, punches };
+}
+
+const present = (end) =>
+  end
+    ? {
+        at: instantOfEnd(end),
+        localTime: wallClockAt(instantOfEnd(end), end.utcOffsetMinutes).localTime,
+        waiting: end.status === 'waiting',
+        flagged: end.status === 'flagged',
+      }
+    : null;
+
+const presentShift = ({ date, clockIn, clockOut }) => ({
+  date,
+  in: present(clockIn),
+  out: present(clockOut),
+});
+
+/** Today as the person should see it, from the last reply of GET /attendance/today and the queue's `entries`. */
+export function describeToday({ snapshot, entries, now: phoneNow }) {
+  const { shifts, punches } = applyQueue(snapshot, entries);
+  const latest = shifts.at(-1);
   // The server's day never goes back, whatever the phone's clock says.
-  const byClock = wallClockAt(now, snapshot?.utcOffsetMinutes).date;
-  const date = snapshot?.date > byClock ? snapshot.date : byClock;
-  const [clockIn, clockOut] = [find(date, 'in'), find(date, 'out')];
-  const status = !clockIn ? 'not_clocked_in' : clockOut ? 'completed' : 'clocked_in';
-  const shiftDay = clockIn ? date : placePunch({ kind: 'out', time: now, date }, punches).date;
+  const now = Math.max(phoneNow, snapshot ? startOfDay(snapshot.date, snapshot.utcOffsetMinutes) : 0);
+  const isOpen = Boolean(latest) && canClose(latest, now);
+  const { utcOffsetMinutes } =
+    (isOpen && latest.clockIn.status === 'waiting' ? latest.clockIn : snapshot) ?? {};
+  const { date, state, shift, unfinished, ...offers } = standingAt(
+    shifts,
+    now,
+    wallClockAt(now, utcOffsetMinutes).date,
+  );
+  const endedToday =
+    latest?.clockOut && wallClockAt(instantOfEnd(latest.clockOut), utcOffsetMinutes).date === date;
 
   return {
+    ...offers,
     date,
-    status,
-    nextKind: NEXT_KIND[status],
-    in: present(clockIn),
-    out: present(clockOut),
-    openYesterday: shiftDay === date ? null : { date: shiftDay, in: find(shiftDay, 'in').localTime },
+    status: state,
+    in: present(shift?.clockIn),
+    out: present(shift?.clockOut),
+    /** The date on which the shift that is shown began, when that is not today. */
+    since: shift && shift.date !== date ? shift.date : null,
+    lastNight: !shift && endedToday ? presentShift(latest) : null,
+    /** Where nights are worked, a very long shift can still be closed with proof. */
+    mayStillClockOut: isOpen && !shift && latest.overnight,
+    unfinished: unfinished.map(presentShift),
+    rejectedByHr: punches.findLast((punch) => punch.rejectedByHr && punch.shiftDate === date) ?? null,
+    corrections: snapshot?.corrections ?? [],
     blocked: Boolean(snapshot?.blocked) && snapshot.date === date,
     location: snapshot?.location ?? null,
-    utcOffsetMinutes: snapshot?.utcOffsetMinutes,
+    utcOffsetMinutes,
   };
 }

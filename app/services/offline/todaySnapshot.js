@@ -5,14 +5,18 @@ import { punchQueue } from './punchQueue';
 const STORAGE_KEY = 'today';
 
 // Positions and scores are not left lying on a phone that may be shared.
-const withoutProof = ({ id, kind, date, localTime, timestamp, status }) => ({
-  id,
-  kind,
-  date,
-  localTime,
-  timestamp,
-  status,
-});
+const KEPT = [
+  'id',
+  'kind',
+  'date',
+  'shiftDate',
+  'localTime',
+  'timestamp',
+  'status',
+  'rejectedByHr',
+  'decisionReason',
+];
+const withoutProof = (record) => Object.fromEntries(KEPT.map((field) => [field, record[field]]));
 
 /** The last reply of GET /attendance/today, which lets Home and the geofence work with no network. */
 export async function loadTodaySnapshot(employeeId) {

@@ -17,7 +17,31 @@ const newPunch = async ({ now, uploadProof }, person) => {
 export const addPunch = async (world) =>
   made(world.owner.post('/attendance', await newPunch(world, world.owner)));
 
+function newCorrection(world) {
+  const { employeeId, ...proposal } = newEntry(world);
+  return proposal;
+}
+
 export const SAMPLES = {
+  'POST /attendance/corrections': [
+    SIGNED_IN,
+    async (world) => {
+      // Pending ones are limited, so the last call's is decided first.
+      const { items } = await made(world.hr.get('/attendance/corrections?status=pending'));
+      for (const { id } of items)
+        await world.hr.patch(`/attendance/corrections/${id}`, { status: 'rejected' });
+      return { body: newCorrection(world) };
+    },
+  ],
+  'GET /attendance/corrections': [SIGNED_IN, () => ({ query: { status: 'pending' } })],
+  'PATCH /attendance/corrections/{id}': [
+    HR,
+    async (world) => ({
+      id: (await made(world.owner.post('/attendance/corrections', newCorrection(world)))).id,
+      body: { status: 'approved' },
+    }),
+  ],
+  'GET /attendance/server-clock': [HR, () => ({})],
   'POST /employees/{id}/unblock': [HR, ({ owner }) => ({ id: owner.id, body: { reason } })],
   'POST /attendance': [SIGNED_IN, async (world, caller) => ({ body: await newPunch(world, caller) })],
   'GET /attendance': [

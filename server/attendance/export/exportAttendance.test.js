@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Papa from 'papaparse';
-import { expectSuccess } from '../testing/apiClient.js';
-import { decide, leave, overtime, sick, submit, teamFor } from '../testing/requests.js';
-import { honestPunch, uploadCapture } from '../testing/samples.js';
-import { sendStaff } from '../testing/sheets.js';
+import { expectSuccess } from '../../testing/apiClient.js';
+import { decide, leave, overtime, sick, submit, teamFor } from '../../testing/requests.js';
+import { honestPunch, uploadCapture } from '../../testing/samples.js';
+import { sendStaff } from '../../testing/sheets.js';
 
 async function exported(hr, query) {
   const { bytes } = await hr.get(`/attendance/export?${query}`);

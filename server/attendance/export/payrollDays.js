@@ -1,0 +1,89 @@
+import { wallClockIn } from '../../../rules/localTime.js';
+import { absenceOn, describeShift, sumOf } from '../../../rules/workDay.js';
+import { listDates, listWorkingDays } from '../../../rules/workingDays.js';
+import { readCalendar } from '../../calendar/calendar.js';
+import { batches } from '../../db/batches.js';
+import { approvedTimeBetween } from '../../requests/approvedTime.js';
+import { rejectionDatesBetween } from '../records.js';
+import { shiftsByEmployee } from '../shifts.js';
+import { readZones, selectWithUsualLocation } from '../workplace.js';
+
+/**
+ * One shift, or one date without a shift that payroll must know of. A date's approved time is on its first line.
+ * @typedef {ReturnType<typeof describeShift> & {date: string, isWorkingDay: boolean, worked: boolean,
+ *   leaveType?: string, leaveDays?: number, sickDays?: number, overtimeHours?: number, clash?: string}} PayrollLine
+ */
+
+const EMPLOYEES_AT_A_TIME = 40;
+const NONE = [];
+
+function groupBy(rows, field) {
+  const groups = new Map();
+  for (const row of rows) {
+    if (groups.has(row[field])) groups.get(row[field]).push(row);
+    else groups.set(row[field], [row]);
+  }
+  return groups;
+}
+
+function approvedTime(approved, worked) {
+  const leave = approved.find(({ type }) => type === 'leave');
+  const sick = approved.some(({ type }) => type === 'sick');
+  const claims = [leave && 'leave', sick && 'sick', worked && 'work'].filter(Boolean);
+  return {
+    leaveDays: leave && 1,
+    leaveType: leave?.leaveType,
+    sickDays: sick ? 1 : null,
+    overtimeHours: sumOf(approved, 'hours'),
+    clash: claims.length > 1 ? claims.join(' and ') : null,
+  };
+}
+
+function* linesOf(employee, records, { dates, workingDays, today, now }) {
+  const [shiftsOn, approvedOn, rejectedOn] = records.map((rows) => groupBy(rows ?? NONE, 'date'));
+  for (const date of dates) {
+    const [shifts, approved] = [shiftsOn.get(date) ?? NONE, approvedOn.get(date) ?? NONE];
+    const lines = shifts.map((shift) =>
+      Object.assign(describeShift(shift, now), { date, isWorkingDay: shift.workingDay, worked: true }),
+    );
+    if (!lines.length) {
+      const isWorkingDay = workingDays.has(date);
+      const approvedTypes = approved.map(({ type }) => type);
+      const status =
+        absenceOn(date, employee, { isWorkingDay, today, approvedTypes }) ??
+        (rejectedOn.has(date) ? 'rejected' : approved.length && 'not_clocked');
+      if (status) lines.push({ date, isWorkingDay, status, worked: false });
+    }
+    if (approved.length) Object.assign(lines[0], approvedTime(approved, shifts.length > 0));
+    yield* lines;
+  }
+}
+
+/** Everyone by employee number, a few at a time, as lists of `{employee, lines}`. */
+export async function* readPayrollDays(db, first, last, now) {
+  const range = {
+    now,
+    dates: listDates(first, last),
+    workingDays: new Set(listWorkingDays(first, last, await readCalendar(db, first, last))),
+  };
+  const zoneOf = await readZones(db);
+  const everyone = await selectWithUsualLocation(db)
+    .select(['id', 'employeeNo', 'fullName', 'department', 'joinedOn', 'leftOn'])
+    .orderBy('employeeNo')
+    .execute();
+
+  for (const employees of batches(everyone, EMPLOYEES_AT_A_TIME)) {
+    const ids = employees.map(({ id }) => id);
+    const [shifts, ...others] = await Promise.all(
+      [shiftsByEmployee, approvedTimeBetween, rejectionDatesBetween].map((read) =>
+        read(db, ids, first, last),
+      ),
+    );
+    const byEmployee = [shifts, ...others.map((rows) => groupBy(rows, 'employeeId'))];
+    yield employees.map((employee) => {
+      const today = wallClockIn(now, zoneOf(employee.usualLocationId)).date;
+      const records = byEmployee.map((groups) => groups.get(employee.id));
+      return { employee, lines: [...linesOf(employee, records, { ...range, today })] };
+    });
+  }
+}
