@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { shiftDate } from '../../rules/localTime.js';
 import { inTimeOrder } from '../../rules/shift.js';
-import { minutesLate } from '../../rules/workDay.js';
+import { describeDay, minutesLate } from '../../rules/workDay.js';
 import { insertAll } from '../db/batches.js';
 import { toFlag } from '../db/values.js';
 import { noteChangedDays } from '../exportLog/exportLog.js';
@@ -73,6 +73,13 @@ export async function shiftsByEmployee(db, employeeIds, first, last) {
 /** @returns {Promise<StoredShift[]>} */
 export const shiftsBetween = async (db, employeeId, first, last) =>
   (await shiftsByEmployee(db, [employeeId], first, last)).get(employeeId);
+
+/** The same as they are shown: `{date, in, out, hours, status}` and more, for each shift. */
+export const describeShifts = async ({ db, clock }, employeeId, first, last) =>
+  (await shiftsBetween(db, employeeId, first, last)).map((shift) => ({
+    date: shift.date,
+    ...describeDay([shift], clock.now()),
+  }));
 
 /** Every shift that a punch on one of these dates could touch. */
 export async function shiftsAround(db, employeeId, ...dates) {
