@@ -1,6 +1,8 @@
-import { malformed, Refusal } from './refusal.js';
+import { busy, malformed, Refusal } from './refusal.js';
 
 const DISK_FULL_CODES = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100']);
+// The last is PostgreSQL's statement timeout.
+const DATABASE_WAIT_CODES = new Set(['SQLITE_BUSY', 'DATABASE_SILENT', '57014']);
 
 /** Our own sentences for what Fastify and its plugins refuse. */
 const FRAMEWORK_REFUSALS = {
@@ -29,6 +31,7 @@ function asRefusal(error) {
   if (DISK_FULL_CODES.has(error.code)) {
     return new Refusal(507, 'disk_full', 'The server’s disk is full, so nothing was saved. Tell HR.');
   }
+  if (DATABASE_WAIT_CODES.has(error.code)) return busy();
   return new Refusal(500, 'server_error', 'Something went wrong on the server. Try again shortly.');
 }
 
