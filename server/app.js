@@ -4,7 +4,6 @@ import Fastify from 'fastify';
 import { attendanceRoutes } from './attendance/routes.js';
 import { auditRoutes } from './audit/routes.js';
 import { requireSignIn } from './auth/requireSignIn.js';
-import { authRoutes } from './auth/routes.js';
 import { iso } from './db/values.js';
 import { deskRoutes } from './desk/routes.js';
 import { profileRoutes } from './employees/profileRoutes.js';
@@ -20,9 +19,11 @@ import { inboxRoutes } from './inbox/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { locationRoutes } from './places/locationRoutes.js';
 import { siteRoutes } from './places/siteRoutes.js';
+import { cancelRequestsOfLeavers } from './requests/leavers.js';
 import { requestRoutes } from './requests/routes.js';
 import { rolloutRoutes } from './rollout/routes.js';
 import { sheetRoutes } from './sheets/routes.js';
+import { signInRoutes } from './sign-in/routes.js';
 import { slipRoutes } from './slips/routes.js';
 import { findSlipFile } from './slips/slipFile.js';
 
@@ -31,8 +32,8 @@ const SLOWEST_REQUEST_MS = 120_000;
 
 const ROUTES = [
   healthRoutes,
-  authRoutes,
   profileRoutes,
+  signInRoutes,
   employeeRoutes,
   locationRoutes,
   siteRoutes,
@@ -60,15 +61,19 @@ const ROUTES = [
  * @property {{now: () => number}} clock The only source of the time
  * @property {import('pino').Logger} log
  * @property {boolean} allowBrowserClocking
+ * @property {Function} onLeaving Ends what a deactivated employee had pending. Added by `buildApp`
  */
 
 /**
  * The whole server, not yet listening.
  * @param {Parts} parts
  */
-export async function buildApp(parts, { https, webDir, rateLimits = RATE_LIMITS } = {}) {
+export async function buildApp(parts, { https, webDir, rateLimits = RATE_LIMITS, trustProxy = false } = {}) {
+  // Calls that go against the direction of the imports are joined here.
+  Object.assign(parts, { onLeaving: cancelRequestsOfLeavers });
   const app = Fastify({
     https,
+    trustProxy,
     loggerInstance: parts.log,
     bodyLimit: LARGEST_JSON_BYTES,
     requestTimeout: SLOWEST_REQUEST_MS,

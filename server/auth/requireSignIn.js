@@ -1,6 +1,6 @@
 import { isHr } from '../../rules/access.js';
 import { forbidden } from '../http/refusal.js';
-import { findSignedIn } from './sessions.js';
+import { findCaller } from './sessions.js';
 
 /**
  * Every route needs a signed-in, active employee, as `request.caller`, unless its `config.access` is
@@ -12,7 +12,7 @@ export function requireSignIn(api, parts) {
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.caller = await findSignedIn(parts, parts.tokens.read(token, 'access'));
+    request.caller = await findCaller(parts, token);
     if (access === 'hr' && !isHr(request.caller)) throw forbidden();
   });
 }

@@ -1,7 +1,7 @@
 import { iso, newId } from '../db/values.js';
 import { Refusal } from '../http/refusal.js';
 import { assertActive } from './access.js';
-import { REFRESH_TOKEN_MS } from './tokens.js';
+import { endsBy, TOKEN_LIFE_MS } from './tokens.js';
 
 const JUST_OPENED_MS = 15 * 60_000;
 
@@ -9,16 +9,27 @@ const sessionEnded = () => new Refusal(401, 'invalid_token', 'Your session has e
 
 /** The employee behind a token, read afresh so that a new role or a deactivation counts at once. */
 export async function findSignedIn({ db }, claims) {
-  if (!claims) throw sessionEnded();
+  if (typeof claims?.sid !== 'string') throw sessionEnded();
   const caller = await db
     .selectFrom('sessions')
     .innerJoin('employees', 'employees.id', 'sessions.employeeId')
     .selectAll('employees')
-    .select(['sessions.id as sessionId', 'generation', 'openedByCodeAt'])
+    .select([
+      'sessions.id as sessionId',
+      'generation',
+      'openedByCodeAt',
+      'sessions.expiresAt as sessionEndsAt',
+    ])
     .where('sessions.id', '=', claims.sid)
     .executeTakeFirst();
   if (!caller) throw sessionEnded();
   return assertActive(caller);
+}
+
+export function findCaller(parts, accessToken) {
+  const claims = parts.tokens.read(accessToken, 'access');
+  if (claims && !endsBy(claims, parts.clock.now() + TOKEN_LIFE_MS.access)) throw sessionEnded();
+  return findSignedIn(parts, claims);
 }
 
 /** Returns the new session's claims, for `findSignedIn`. */
@@ -31,16 +42,9 @@ export async function openSession(trx, employee, { now, byCode = false }) {
       employeeId: employee.id,
       generation: 0,
       openedByCodeAt: byCode ? iso(now) : null,
-      expiresAt: iso(now + REFRESH_TOKEN_MS),
+      expiresAt: iso(now + TOKEN_LIFE_MS.refresh),
     })
     .execute();
-  if (!employee.firstSignInAt) {
-    await trx
-      .updateTable('employees')
-      .set({ firstSignInAt: iso(now) })
-      .where('id', '=', employee.id)
-      .execute();
-  }
   return { sid };
 }
 
@@ -48,12 +52,15 @@ export async function openSession(trx, employee, { now, byCode = false }) {
 export async function refreshSession(parts, refreshToken) {
   const claims = parts.tokens.read(refreshToken, 'refresh');
   const caller = await findSignedIn(parts, claims);
+  const endsAt = parts.clock.now() + TOKEN_LIFE_MS.refresh;
+  // The session's own end counts too, so that putting the clock back signs nobody out.
+  if (!endsBy(claims, Math.max(endsAt, Date.parse(caller.sessionEndsAt)))) throw sessionEnded();
   if (claims.generation < caller.generation - 1) throw sessionEnded();
 
   const generation = claims.generation + 1;
   await parts.db
     .updateTable('sessions')
-    .set({ generation, expiresAt: iso(parts.clock.now() + REFRESH_TOKEN_MS) })
+    .set({ generation, expiresAt: iso(endsAt) })
     .where('id', '=', claims.sid)
     .where('generation', '<=', generation)
     .execute();
@@ -71,3 +78,6 @@ export const endSessions = (trx, employeeId, keptSessionId = '') =>
 /** Someone with no password yet has none to give. */
 export const needsCurrentPassword = ({ passwordHash, openedByCodeAt }, now) =>
   passwordHash != null && !(now - Date.parse(openedByCodeAt) < JUST_OPENED_MS);
+
+export const forgetOpeningCode = (trx, sessionId) =>
+  trx.updateTable('sessions').set({ openedByCodeAt: null }).where('id', '=', sessionId).execute();

@@ -52,6 +52,7 @@ export async function startServer(settings, prepare) {
     async stop() {
       clearInterval(housekeeping);
       await Promise.all([app.close(), hangUp()]);
+      await parts.gallery.close();
       await faceCheck.close();
       await parts.db.destroy();
     },

@@ -6,6 +6,7 @@ import { openSession } from '../auth/sessions.js';
 import { createTokens } from '../auth/tokens.js';
 import { settleTimeZone } from '../calendar/company.js';
 import { openDatabase } from '../db/database.js';
+import { noteFirstSignIn } from '../employees/profile.js';
 import { saveEmployee } from '../employees/saveEmployee.js';
 import { openGallery } from '../faces/gallerySync.js';
 import { authorityFile, loadCertificate } from '../host/certificates.js';
@@ -62,6 +63,7 @@ export async function startTestCompany({
   const send = injectInto(app);
 
   async function signIn(employee) {
+    await noteFirstSignIn(db, employee.id, clock.now());
     const { sid } = await openSession(db, employee, { now: clock.now() });
     return createApiClient(send, () => parts.tokens.issueFor({ id: sid }).accessToken);
   }
