@@ -1,17 +1,16 @@
 const POSES = ['left', 'right', 'front'];
 const PROMPT_COUNT = 3;
 
-/** The prompts that follow the first, straight-ahead frame. `random` gives a number in [0, 1). */
+/**
+ * The prompts that follow the first, straight-ahead frame. `random` gives a number in [0, 1).
+ * A swing from one side right across to the other takes slow people too long, so `front` comes between.
+ */
 export function drawChallenge(random) {
-  const steps = [];
-  while (steps.length < PROMPT_COUNT) {
-    const choices = POSES.filter((pose) => pose !== (steps.at(-1) ?? 'front'));
-    steps.push(choices[Math.floor(random() * choices.length)]);
-  }
-  return steps;
+  const side = () => (random() < 0.5 ? 'left' : 'right');
+  return [side(), 'front', side()];
 }
 
-/** False for prompts that the app never draws, such as three `front`, which a still photo would pass. */
+/** False for prompts that no release of the app draws, such as three `front`, which a still photo would pass. */
 export const isChallenge = (steps) =>
   steps.length === PROMPT_COUNT &&
   steps.every((pose, index) => POSES.includes(pose) && pose !== (steps[index - 1] ?? 'front'));

@@ -1,6 +1,7 @@
 export const FACE_PROBLEM_MESSAGES = {
   no_face: 'No face was found. Hold the phone at eye level, with your face in the oval.',
   too_dark: 'The picture is too dark. Face a window or a light.',
+  blank: 'The picture shows nothing. Uncover the lens and take it again.',
   too_far: 'Your face is too small in the picture. Bring the phone closer.',
   blurred: 'The picture is blurred. Wipe the lens and hold the phone still.',
   two_faces: 'There are two faces in the picture. Make sure that only you are close to the camera.',
@@ -8,8 +9,16 @@ export const FACE_PROBLEM_MESSAGES = {
   not_same_person: 'The photos do not seem to show the same person. Take all three again.',
 };
 
+export const DARKEST_USABLE = 28;
+
 // Lenient on purpose: a merely poor picture is still recognised, and a refusal costs an honest person a retry.
-const USABLE = { brightness: 28, pixelsAcross: 56, shareOfPicture: 0.15, sharpness: 0.225, secondFace: 0.8 };
+const USABLE = {
+  brightness: DARKEST_USABLE,
+  pixelsAcross: 56,
+  shareOfPicture: 0.15,
+  sharpness: 0.225,
+  secondFace: 0.8,
+};
 
 // An enrolment needs one photo that faces the camera. The others may be turned, short of a profile.
 const ENROLMENT = { facingYaw: 28, widestYaw: 58, agreement: 0.87 };

@@ -1,6 +1,6 @@
 // Yaw is in degrees, and positive toward the person's own left.
-const DIRECTIONS = { left: 1, right: -1 };
-const MAX_FRONT_YAW = 15;
+export const DIRECTIONS = { left: 1, right: -1 };
+const MAX_FRONT_YAW = 18;
 const MAX_FRONT_DRIFT = 14;
 const MIN_TURN = 17;
 const MIN_TURNED_YAW = 10;
@@ -9,8 +9,11 @@ const MIN_TURNED_YAW = 10;
 const MIN_WIDTH_RATIO = 0.95;
 const MIN_ENROLLED_WIDTH_RATIO = 0.93;
 
+// A close lens or a raised chin can make the frontal frames read too wide, which the enrolled face shows up.
+const BASELINE = { leastShare: 0.96, overEnrolled: 1.04 };
+
 // A bent print can be rocked across straight, so a turn that ends near straight is held to more.
-const SHALLOW_TURN = { yaw: 20, maxStartYaw: 10, minEnrolledWidthRatio: 0.96 };
+const SHALLOW_TURN = { yaw: 20, maxStartYaw: 10, fromStraight: 0.96, fromAside: 1 };
 
 // Similarities of a prompted frame to the employee. A turn hides part of the face, so the cut for both
 // recognisers is lower than a small company's cut for the first frame. dlib alone reads higher.
@@ -18,31 +21,46 @@ const SURE_BY_QUICK_MATCH = 0.955;
 const SAME_PERSON = 0.906;
 const OTHER_PERSON = 0.88;
 
-const facesCamera = ({ yaw }) => Math.abs(yaw) <= MAX_FRONT_YAW;
+export const facesCamera = ({ yaw }) => Math.abs(yaw) <= MAX_FRONT_YAW;
 
 /** How wide a measured face would be if it faced the camera. */
 export const straightWidth = ({ breadth, yaw }) => breadth / Math.cos((yaw * Math.PI) / 180);
 
+const meanWidth = (faces) => faces.reduce((sum, face) => sum + straightWidth(face), 0) / faces.length;
+
 const isBackToFront = (front, face) => facesCamera(face) && Math.abs(face.yaw - front.yaw) <= MAX_FRONT_DRIFT;
 
-function isRealTurn(front, face, direction) {
-  return (
-    face.yaw * direction >= MIN_TURNED_YAW &&
-    (face.yaw - front.yaw) * direction >= MIN_TURN &&
-    straightWidth(face) / straightWidth(front) >= MIN_WIDTH_RATIO
-  );
+const isTurned = (front, face, direction) =>
+  face.yaw * direction >= MIN_TURNED_YAW && (face.yaw - front.yaw) * direction >= MIN_TURN;
+
+/** What a turn's width is held against: that of the frontal frames, or a little less if the enrolled face's is. */
+function baselineWidth(frontalFaces, enrolledWidth) {
+  const width = meanWidth(frontalFaces);
+  return Math.min(width, Math.max(width * BASELINE.leastShare, enrolledWidth * BASELINE.overEnrolled));
 }
 
-/** Whether the measured `faces` show a real head doing each of `steps`, starting from `front`. */
-export function followsPrompts(front, steps, faces) {
-  const answers = (step, face) =>
-    step === 'front' ? isBackToFront(front, face) : isRealTurn(front, face, DIRECTIONS[step]);
-  return (
-    facesCamera(front) &&
-    steps.some((step) => step !== 'front') &&
-    faces.length === steps.length &&
-    faces.every((face, index) => face.found && answers(steps[index], face))
+/**
+ * The face that answers each of `steps`, if they show a real head doing them from `front`; otherwise null.
+ * `candidates[i]` holds the measured faces that may answer step i. A turn is judged on all of its faces
+ * together, so that one lucky frame decides nothing.
+ */
+export function answerPrompts({ front, steps, candidates, enrolledWidth }) {
+  if (!facesCamera(front) || steps.every((step) => step === 'front')) return null;
+  const posed = (step, shows) => candidates[step].filter((face) => face.found && shows(face));
+  const backToFront = steps.map((pose, step) =>
+    pose === 'front' ? posed(step, (face) => isBackToFront(front, face)) : [],
   );
+  const frontal = [front, ...backToFront.flat()];
+  const leastWidth = MIN_WIDTH_RATIO * baselineWidth(frontal, enrolledWidth);
+
+  const answers = steps.map((pose, step) => {
+    if (pose === 'front') return backToFront[step][0];
+    // A hand-held phone drifts, so any frontal frame may show where the turn began.
+    const turned = posed(step, (face) => frontal.some((from) => isTurned(from, face, DIRECTIONS[pose])));
+    // The answer is the face to be recognised, so a print cannot lean on a real head in the next frame.
+    return meanWidth(turned) >= leastWidth && turned.find((face) => straightWidth(face) >= leastWidth);
+  });
+  return answers.every(Boolean) ? answers : null;
 }
 
 /**
@@ -54,7 +72,8 @@ export function mayBeTiltedPrint(enrolledWidth, front, steps, faces) {
   return turns.some((face) => {
     const ratio = straightWidth(face) / enrolledWidth;
     if (Math.abs(face.yaw) >= SHALLOW_TURN.yaw) return ratio < MIN_ENROLLED_WIDTH_RATIO;
-    return ratio < SHALLOW_TURN.minEnrolledWidthRatio || Math.abs(front.yaw) > SHALLOW_TURN.maxStartYaw;
+    const startedAside = Math.abs(front.yaw) > SHALLOW_TURN.maxStartYaw;
+    return ratio < (startedAside ? SHALLOW_TURN.fromAside : SHALLOW_TURN.fromStraight);
   });
 }
 

@@ -1,11 +1,13 @@
 import { cropSquare } from './crop.js';
-import { distance, place, placeSquare, scaleOf } from './geometry.js';
+import { distance, midpoint, place, placeSquare, scaleOf } from './geometry.js';
 import { loadNetwork, probability } from './network.js';
+import { roughYawOf } from './pose.js';
 
 const SIZE = 128;
 const MIN_CONFIDENCE = 0.5;
 const CLOSER_LOOK = 0.4;
 const NUMBERS_PER_ANCHOR = 16;
+const KEY_POINTS = [4, 6, 8, 10, 12, 14];
 
 function anchorGrid(cells, anchorsPerCell) {
   return Array.from({ length: cells * cells * anchorsPerCell }, (_, anchor) => {
@@ -23,17 +25,21 @@ function readCandidates(boxes, logits) {
   logits.forEach((logit, anchor) => {
     const confidence = probability(logit);
     if (confidence < MIN_CONFIDENCE) return;
-    const [x, y, side, , rightEyeX, rightEyeY, leftEyeX, leftEyeY] = boxes.subarray(
-      anchor * NUMBERS_PER_ANCHOR,
-    );
+    const numbers = boxes.subarray(anchor * NUMBERS_PER_ANCHOR);
+    const [x, y, side] = numbers;
+    const [rightEye, leftEye, nose, mouth, rightEar, leftEar] = KEY_POINTS.map((at) => [
+      numbers[at],
+      numbers[at + 1],
+    ]);
     const [anchorX, anchorY] = ANCHORS[anchor];
     candidates.push({
       confidence,
       x: anchorX + x,
       y: anchorY + y,
       side,
-      run: leftEyeX - rightEyeX,
-      rise: leftEyeY - rightEyeY,
+      run: leftEye[0] - rightEye[0],
+      rise: leftEye[1] - rightEye[1],
+      roughYaw: roughYawOf(midpoint([rightEye, leftEye, nose, mouth]), rightEar, leftEar),
     });
   });
   return candidates.sort((a, b) => b.confidence - a.confidence);
@@ -52,8 +58,9 @@ function groupByFace(candidates) {
   return groups;
 }
 
-async function detectWithin(picture, side) {
-  const placement = placeSquare({ centre: [picture.width / 2, picture.height / 2], side, angle: 0 }, SIZE);
+/** The faces in a square of the picture, which need not lie wholly inside it. */
+export async function detectWithin(picture, side, centre = [picture.width / 2, picture.height / 2]) {
+  const placement = placeSquare({ centre, side, angle: 0 }, SIZE);
   const [boxes, logits] = await runBlazeFace(cropSquare(picture, placement, SIZE));
   return groupByFace(readCandidates(boxes, logits)).map((group) => {
     const total = group.reduce((sum, { confidence }) => sum + confidence, 0);
@@ -63,6 +70,7 @@ async function detectWithin(picture, side) {
       centre: place(placement, average('x'), average('y')),
       side: average('side') * scaleOf(placement),
       angle: Math.atan2(average('rise'), average('run')),
+      roughYaw: average('roughYaw'),
       confidence: group[0].confidence,
     };
   });
@@ -76,7 +84,7 @@ function prominenceOf({ centre, side }, { width, height }) {
   return side * shown(centre[0], width) * shown(centre[1], height) * (1 - offCentre / 2);
 }
 
-/** The faces in a picture as squares `{ centre, side, angle, confidence, prominence }`, most prominent first. */
+/** The faces in a picture as squares `{ centre, side, angle, roughYaw, confidence, prominence }`, chief first. */
 export async function detectFaces(picture) {
   const longSide = Math.max(picture.width, picture.height);
   let faces = await detectWithin(picture, longSide);

@@ -1,13 +1,13 @@
 import { Piscina } from 'piscina';
-import { verifyWeightFiles } from './models/index.js';
+import { verifyModels } from './modelFiles.js';
 
-/** Change this with any change to weights, alignment or quantisation: stored templates are then recomputed. */
-export const MODEL_VERSION = 'dlib-faceres-int8-2';
+/** Change this with any change to weights, alignment, quantisation or the template: stored templates are then recomputed. */
+export const MODEL_VERSION = 'dlib-faceres-int8-3';
 
 /** Pictures in, measurements out. A model run blocks its thread, so the work is done in worker threads. */
 export async function startFaceEngine(threads) {
   // A worker that fails while a model is loading aborts the whole process, with no message.
-  verifyWeightFiles();
+  verifyModels();
   // The runtime reads this from the process, which a worker's copy of the environment does not reach.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const pool = new Piscina({
@@ -21,17 +21,22 @@ export async function startFaceEngine(threads) {
   });
 
   const engine = {
+    /** The detector alone, at a third of the cost: a rough `yaw`, null with no face, and the faces' `squares`. */
+    glance: (bytes) => pool.run({ bytes }, { name: 'glance' }),
+
     /**
      * `{ found, brightness }` for any bytes, and with a face: `sharpness`, `pixelsAcross`, `shareOfPicture`,
      * `secondFace` (its prominence over the first's), `yaw`, `breadth`, `points` and `descriptor`.
+     * A glance's `squares` save finding the face again.
      */
-    measure: (bytes, { deep = false } = {}) => pool.run({ bytes, deep }),
+    measure: (bytes, { squares, deep } = {}) => pool.run({ bytes, squares, deep }),
 
     /** The full descriptor of a face that was measured without its deep part. */
     async deepen(bytes, { points, descriptor }) {
       return { ...descriptor, deep: await pool.run({ bytes, points }, { name: 'deepen' }) };
     },
 
+    surveySelfie: (bytes) => pool.run({ bytes }, { name: 'surveySelfie' }),
     waitingPerThread: () => pool.queueSize / threads,
     close: () => pool.close(),
   };

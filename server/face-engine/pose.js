@@ -7,17 +7,25 @@ function yawOf(points) {
   return degrees(Math.atan2(left[2] - right[2], distance(left, right)));
 }
 
-/** The face's widths over its height from forehead to nose, which neither a smile nor a turn changes. */
+// How far the features stand before the ears, over the distance between the ears.
+const FEATURES_DEPTH = 0.66;
+
+/** The same turn from the detector's few flat points, to within about 6°. */
+export function roughYawOf(features, rightEar, leftEar) {
+  const centre = midpoint([rightEar, leftEar]);
+  const along = (axis) => (features[axis] - centre[axis]) * (leftEar[axis] - rightEar[axis]);
+  return degrees(Math.atan2(along(0) + along(1), FEATURES_DEPTH * distance(rightEar, leftEar) ** 2));
+}
+
+/** The face's widths over its height from forehead to mouth. The height includes depth, so a nod leaves it. */
 function breadthOf(points) {
-  const eyes = midpoint([points.rightEyeOuter, points.leftEyeOuter]);
   const mouth = midpoint([points.rightMouth, points.leftMouth]);
-  const downward = ([x, y]) => (x * (mouth[0] - eyes[0]) + y * (mouth[1] - eyes[1])) / distance(eyes, mouth);
   const width =
     distance(points.rightEyeOuter, points.leftEyeOuter) +
     distance(points.rightBrow, points.leftBrow) +
     distance(points.rightCheek, points.leftCheek) +
     2 * distance(points.rightEar, points.leftEar);
-  return width / (downward(points.noseBase) - downward(points.forehead));
+  return width / Math.hypot(...mouth.map((position, axis) => position - points.forehead[axis]));
 }
 
 export const measurePose = (points) => ({ yaw: yawOf(points), breadth: breadthOf(points) });

@@ -12,10 +12,16 @@ sharp.cache(false);
 
 const SURE_FACE = 0.7;
 
-export async function measure({ bytes, deep }) {
+export async function glance({ bytes }) {
+  const picture = await decodePicture(bytes);
+  const squares = picture ? await detectFaces(picture) : [];
+  return { yaw: squares[0]?.roughYaw ?? null, squares };
+}
+
+export async function measure({ bytes, squares, deep }) {
   const picture = await decodePicture(bytes);
   if (!picture) return { found: false, brightness: null };
-  const [square, ...others] = await detectFaces(picture);
+  const [square, ...others] = squares ?? (await detectFaces(picture));
   const points = square && (await findLandmarks(picture, square));
   if (!points) return { found: false, brightness: measureBrightness(picture) };
 

@@ -6,10 +6,12 @@ import {
   LOOK_ALIKE_SIMILARITY,
   scoreFace,
 } from '../../rules/faceScore.js';
-import { followsPrompts, isSurelySamePerson, mayBeTiltedPrint, personInFrame } from '../../rules/liveness.js';
+import { answerPrompts, isSurelySamePerson, mayBeTiltedPrint, personInFrame } from '../../rules/liveness.js';
 import { blend, similarity } from '../face-engine/descriptor.js';
 import { MODEL_VERSION, startFaceEngine } from '../face-engine/faceEngine.js';
+import { fingerprintOf, repeatsEarlier } from './fingerprint.js';
 import { Gallery } from './gallery.js';
+import { measureCapture } from './measureCapture.js';
 import { readTemplate, writeTemplate } from './template.js';
 
 // About a second of work.
@@ -21,6 +23,17 @@ const defaultThreads = () => Math.min(8, Math.ceil(availableParallelism() / 2));
 export async function startFaceCheck({ threads = defaultThreads() } = {}) {
   return createFaceCheck(await startFaceEngine(threads));
 }
+
+/**
+ * @typedef {object} FaceResult
+ * @property {string | null} problem What the person must put right, of FACE_PROBLEM_MESSAGES
+ * @property {number | null} faceScore
+ * @property {boolean | null} livenessPassed
+ * @property {boolean} turnedFaceInDoubt
+ * @property {number[]} used The front picture, then one for each step, by place in `[front, ...frames]`
+ * @property {Buffer} [fingerprint] Of those pictures, when liveness passed
+ * @property {boolean} [repeatsEnrolment]
+ */
 
 /** Enrols and judges faces with an engine's measurements. It keeps nothing but the approved templates. */
 export function createFaceCheck(engine) {
@@ -80,32 +93,49 @@ export function createFaceCheck(engine) {
       return gallery.closestColleague(employeeId, readTemplate(template), LOOK_ALIKE_SIMILARITY)?.id ?? null;
     },
 
-    /** `frames[i]` answers `steps[i]`. With no steps, liveness is unknown: null. */
-    async judge({ employeeId, template, front, steps, frames }) {
+    /**
+     * `frames` holds one picture for each of `steps`, or a longer burst. With no steps, liveness is unknown.
+     * @returns {Promise<FaceResult>}
+     */
+    async judge({ employeeId, template, front: firstFrame, steps, frames }) {
       const enrolled = readTemplate(template);
-      const [face, ...answers] = await Promise.all([
-        measureDeeply(front),
-        ...frames.map((frame) => engine.measure(frame)),
-      ]);
-      const problem = faceProblem(face);
-      const faceScore = problem ? null : score(employeeId, enrolled, face.descriptor);
-      const result = { problem, faceScore, livenessPassed: null, turnedFaceInDoubt: false };
+      const pictures = [firstFrame, ...frames];
+      const { front, candidates, strayed } = await measureCapture(engine, steps, pictures);
+      const problem = faceProblem(front);
+      const faceScore = problem ? null : score(employeeId, enrolled, front.descriptor);
+      const result = {
+        problem,
+        faceScore,
+        livenessPassed: null,
+        turnedFaceInDoubt: false,
+        used: [front, ...candidates.map(([best]) => best)].map(({ index }) => index),
+      };
       if (problem || steps.length === 0) return result;
-      if (!followsPrompts(face, steps, answers)) return { ...result, livenessPassed: false };
+      const answers = !strayed && answerPrompts({ front, steps, candidates, enrolledWidth: enrolled.width });
+      if (!answers) return { ...result, livenessPassed: false };
 
-      // The first frame shares the others' light and hair; the template adds other days and angles.
+      // The front frame shares the others' light and hair; the template adds other days and angles.
       const references =
-        faceScore >= DOUBT_SCORE ? [blend([enrolled, face.descriptor]), enrolled] : [face.descriptor];
+        faceScore >= DOUBT_SCORE ? [blend([enrolled, front.descriptor]), enrolled] : [front.descriptor];
       const people = await Promise.all(
-        answers.map((answer, index) => identify(employeeId, references, frames[index], answer)),
+        answers.map((answer) => identify(employeeId, references, pictures[answer.index], answer)),
       );
+      if (people.includes('other')) return { ...result, livenessPassed: false };
+
+      const faces = [front, ...answers];
+      const fingerprint = fingerprintOf(faces.flatMap(({ descriptor }) => [...descriptor.quick]));
       return {
         ...result,
-        livenessPassed: !people.includes('other'),
-        turnedFaceInDoubt: people.includes('doubt') || mayBeTiltedPrint(enrolled.width, face, steps, answers),
+        livenessPassed: true,
+        turnedFaceInDoubt:
+          people.includes('doubt') || mayBeTiltedPrint(enrolled.width, front, steps, answers),
+        used: faces.map(({ index }) => index),
+        fingerprint,
+        repeatsEnrolment: repeatsEarlier(fingerprint, [fingerprintOf(enrolled.photos)]),
       };
     },
 
+    surveySelfie: (picture) => engine.surveySelfie(picture),
     isBusy: () => engine.waitingPerThread() >= MAX_WAITING_PICTURES_PER_THREAD,
     close: () => engine.close(),
   };

@@ -147,6 +147,7 @@ describe('with real faces', { skip: skipWithoutFaces }, () => {
         faceScore: null,
         livenessPassed: null,
         turnedFaceInDoubt: false,
+        used: [0, 1, 2, 3],
       });
     }
   });

@@ -24,7 +24,12 @@ export function createScriptedFaceCheck() {
     findLookAlike: () => null,
     async judge({ steps }) {
       if (scripted instanceof Error) throw scripted;
-      return { ...GOOD_CAPTURE, ...scripted, ...(!steps.length && { livenessPassed: null }) };
+      const used = [0, ...steps.map((_, step) => step + 1)];
+      return { ...GOOD_CAPTURE, used, ...scripted, ...(!steps.length && { livenessPassed: null }) };
+    },
+    async surveySelfie() {
+      if (scripted instanceof Error) throw scripted;
+      return { found: true, brightness: 180, contrast: 60, ...scripted.selfie };
     },
     isBusy: () => false,
     close: async () => {},
