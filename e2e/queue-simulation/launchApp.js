@@ -61,7 +61,7 @@ export function launchApp({
   const { storage, frames, tokenStore } = driversFor(disk, guard);
   const timekeeper = createTimekeeper({ readElapsed, wallTime, storage });
   const toUploadPart = ({ bytes, type }) => new Blob([bytes], { type });
-  const client = createClient({ serverAddress, tokenStore, timekeeper, toUploadPart, adapter });
+  const client = createClient({ serverAddress, tokenStore, timekeeper, toUploadPart, setTimer, adapter });
   const readDeviceId = async () => disk.deviceId;
   const queue = createPunchQueue(
     tamper({
@@ -88,7 +88,7 @@ export function launchApp({
     },
     async signIn(reply) {
       await client.session.start(reply);
-      await queue.open(reply.employee.id);
+      await queue.open(reply.employee.id, reply.employee);
     },
     async signOut() {
       await client.signOut();

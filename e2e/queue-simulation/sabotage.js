@@ -5,7 +5,8 @@ const swapPost = (post) => ({
     const { client } = parts;
     const api = {
       get: client.api.get,
-      post: (url, body, config) => post(client.api.post, url, body, config),
+      post: (url, ...rest) =>
+        url === '/attendance' ? post(client.api.post, url, ...rest) : client.api.post(url, ...rest),
     };
     return { ...parts, client: { ...client, api } };
   },

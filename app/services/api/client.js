@@ -1,5 +1,6 @@
 import { tokenStore } from '../device/tokenStore';
 import { toUploadPart } from '../device/uploadPart';
+import { setTimer } from '../offline/setTimer';
 import { timekeeper } from '../offline/timekeeper';
 import { createClient } from './createClient';
 import { getServerAddress, loadServerAddress } from './serverAddress';
@@ -7,7 +8,13 @@ import { getServerAddress, loadServerAddress } from './serverAddress';
 export { ApiError } from './ApiError';
 export { getServerAddress, serverAddressIsFixed, setServerAddress } from './serverAddress';
 
-export const client = createClient({ serverAddress: getServerAddress, tokenStore, timekeeper, toUploadPart });
+export const client = createClient({
+  serverAddress: getServerAddress,
+  tokenStore,
+  timekeeper,
+  toUploadPart,
+  setTimer,
+});
 export const { api, postFile, uploadFile, signOut } = client;
 
 /** Takes the reply of a sign-in route. */

@@ -1,6 +1,7 @@
 import axios, { create, getAdapter, isCancel } from 'axios';
 import { toApiError, unanswered } from './ApiError.js';
 import { createSession } from './createSession.js';
+import { whileMoving } from './whileMoving.js';
 
 export const TIMEOUT_MS = 20_000;
 export const SERVER_TIME_HEADER = 'x-server-time';
@@ -14,22 +15,33 @@ const isOurs = ({ status, headers, data }) =>
  * The API client, free of React Native so that Node can drive it too.
  * A call may set `asEmployee: id`, and is then sent under that employee's token or not at all.
  */
-export function createClient({ serverAddress, tokenStore, timekeeper, toUploadPart, adapter }) {
+export function createClient({ serverAddress, tokenStore, timekeeper, toUploadPart, setTimer, adapter }) {
   const api = create({ timeout: TIMEOUT_MS });
   const session = createSession({
     tokenStore,
     requestRefresh: async (refreshToken) => (await api.post('/auth/refresh', { refreshToken })).data,
   });
 
+  const replyListeners = new Set();
+  const send = whileMoving(
+    (config) => getAdapter(adapter ?? axios.defaults.adapter, config)(config),
+    setTimer,
+  );
+
   async function exchange(config) {
-    const startedAt = timekeeper.read();
-    const noteTime = (reply) => timekeeper.noteContact(startedAt, reply?.headers?.[SERVER_TIME_HEADER]);
+    const leftAt = timekeeper.read();
+    function noteReply(reply) {
+      const serverTime = reply?.headers?.[SERVER_TIME_HEADER];
+      if (!serverTime) return;
+      timekeeper.noteContact(leftAt, serverTime);
+      replyListeners.forEach((listener) => listener());
+    }
     try {
-      const reply = await getAdapter(adapter ?? axios.defaults.adapter, config)(config);
-      noteTime(reply);
+      const reply = await send(config);
+      noteReply(reply);
       return reply;
     } catch (error) {
-      noteTime(error.response);
+      noteReply(error.response);
       throw error;
     }
   }
@@ -81,5 +93,11 @@ export function createClient({ serverAddress, tokenStore, timekeeper, toUploadPa
     if (tokens) api.post('/auth/logout', { refreshToken: tokens.refreshToken }).catch(() => {});
   }
 
-  return { api, session, postFile, uploadFile, signOut };
+  /** Calls back at every reply that is our server's own, whatever its status. Returns the unsubscribe. */
+  function onReply(listener) {
+    replyListeners.add(listener);
+    return () => replyListeners.delete(listener);
+  }
+
+  return { api, session, postFile, uploadFile, signOut, onReply };
 }

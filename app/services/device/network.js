@@ -1,10 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 
 /**
- * Calls back with whether our server can be reached, and returns the unsubscribe. A hint for when to send,
- * never a reason not to. Left alone, the library would ask a Google address.
+ * Calls back with the phone's idea of the network, and returns the unsubscribe. Android passes on whether it
+ * finds the internet, which says nothing of a server in the office: that is `in_doubt`, not `offline`.
+ * Left alone, the library would ask a Google address.
  */
-export function watchReachability(serverAddress, listener) {
+export function watchNetwork(serverAddress, listener) {
   NetInfo.configure({
     reachabilityUrl: `${serverAddress}/health`,
     reachabilityMethod: 'GET',
@@ -12,6 +13,7 @@ export function watchReachability(serverAddress, listener) {
     useNativeReachability: false,
   });
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    listener(isConnected !== false && isInternetReachable !== false);
+    if (isConnected === false) listener('offline');
+    else listener(isInternetReachable === false ? 'in_doubt' : 'online');
   });
 }

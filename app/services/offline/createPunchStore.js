@@ -29,17 +29,18 @@ export function createPunchStore({ storage, frames, withLock }) {
 
   /** Removes frames that no entry needs: sent ones, and those of a save that was cut short. */
   async function removeSpareFrames() {
-    const needed = new Set((await list()).filter(({ state }) => state !== 'answered').map(({ id }) => id));
+    const needed = new Set((await list()).filter(({ receipt }) => !receipt).map(({ id }) => id));
     const spare = (await frames.list()).filter((name) => !needed.has(entryIdOfFrame(name)));
     await Promise.all(spare.map(frames.remove));
   }
 
   const quietly = (promise) => promise.catch(() => {});
 
-  async function add({ id, employeeId, platform, draft }) {
+  async function add(details) {
+    const { employeeId, draft } = details;
     // Counted, not timed: the wall clock can be turned back.
     const sequence = ((await list(employeeId)).at(-1)?.sequence ?? 0) + 1;
-    const entry = buildEntry({ id, employeeId, sequence, platform, draft });
+    const entry = buildEntry({ ...details, sequence });
     const uris = frameUrisOf(draft);
     try {
       for (const [index, { name }] of entry.frames.entries()) await frames.keep(name, uris[index]);
@@ -70,7 +71,6 @@ export function createPunchStore({ storage, frames, withLock }) {
 
   return {
     list,
-    get: (entry) => read(keyOf(entry)),
     add: (details) => locked(() => add(details)),
     /** `change` gets the entry as now stored, and returns the fields to change or nothing. */
     update: (entry, change) => locked(() => update(entry, change)),

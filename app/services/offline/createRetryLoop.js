@@ -7,7 +7,7 @@ const LONGEST_REST_MS = 5 * 60_000;
  * `onGiveUp` and rests, longer each time, until its timer or `wake` starts it again.
  * An error's `retryAfterMs` is added to the next pause or rest.
  */
-export function createRetryLoop({ step, onGiveUp, onBusy, setTimer, random }) {
+export function createRetryLoop({ step, onGiveUp = async () => {}, onBusy = () => {}, setTimer, random }) {
   let running = null;
   let woken = false;
   let stopped = false;
