@@ -15,8 +15,11 @@ module.exports = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: HRIS_APP_ID,
-    // Only Metro, on the local network, may be reached without TLS; the app itself refuses an http: server.
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      // Only Metro, on the local network, may be reached without TLS; the app itself refuses an http: server.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: 'Your company’s HR server may be on the office network.',
+    },
   },
   android: {
     package: HRIS_APP_ID,
@@ -68,6 +71,7 @@ module.exports = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: HRIS_ANDROID_MAPS_KEY }],
+    './plugins/keepOutOfBackups.cjs',
     ...(HRIS_TRUST_USER_CA === 'true' ? ['./plugins/trustUserAuthorities.cjs'] : []),
   ],
 };

@@ -1,6 +1,6 @@
 // What can be known about the phone builds without a phone or its SDK. Further arguments go to `expo export`.
 import assert from 'node:assert/strict';
-import { existsSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
@@ -77,6 +77,26 @@ test('iOS explains exactly the access that the app needs, and insists on TLS', (
   );
   assert.equal(infoPlist.UIBackgroundModes, undefined);
   assert.equal(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+});
+
+test('iOS keeps the local network’s sentence in release builds', () => {
+  // The dev launcher supplies one of its own, and strips that one from them.
+  assert.match(ios.infoPlist.NSLocalNetworkUsageDescription, /HR server/);
+});
+
+test('iOS marks unsent faces and sick notes as not for iCloud, at each launch', (t) => {
+  const project = mkdtempSync(path.join(os.tmpdir(), 'hris-ios-'));
+  t.after(() => rmSync(project, { recursive: true }));
+  for (const name of ['app.config.cjs', 'package.json', 'plugins', 'assets'])
+    cpSync(path.join(APP_DIR, name), path.join(project, name), { recursive: true });
+  symlinkSync(path.join(APP_DIR, '../node_modules'), path.join(project, 'node_modules'), 'junction');
+  runExpo(['prebuild', project, '--platform', 'ios', '--no-install']);
+
+  const delegate = readFileSync(path.join(project, 'ios/CompanyHR/AppDelegate.swift'), 'utf8');
+  assert.match(
+    delegate,
+    /didFinishLaunchingWithOptions[^}]+\.documentDirectory[^}]+isExcludedFromBackup = true/,
+  );
 });
 
 test('every native library links on both platforms, and none twice', () => {
