@@ -1,10 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
+import { turnOnIndoorPosition } from '../services/device/position';
 import { trackPosition } from '../services/positionTracker';
 import { useInForeground } from './useInForeground';
 
 const WAITING = { status: 'waiting', position: null };
 
-/** The live position while the screen is on show: `{status, position, retry}`. See `trackPosition`. */
+/**
+ * The live position while the screen is on show: `{status, position, retry}`. See `trackPosition`.
+ * `turnOnIndoors` is there when a setting of the phone keeps it from finding a position indoors.
+ */
 export function usePosition({ enabled = true } = {}) {
   const active = useInForeground() && enabled;
   const [state, setState] = useState(WAITING);
@@ -22,5 +26,8 @@ export function usePosition({ enabled = true } = {}) {
     };
   }, [active, attempt]);
 
-  return { ...state, retry: () => setAttempt(attempt + 1) };
+  const { status, position, indoorsOff } = state;
+  const retry = () => setAttempt(attempt + 1);
+  const turnOnIndoors = indoorsOff ? () => turnOnIndoorPosition().then(retry, () => {}) : null;
+  return { status, position, retry, turnOnIndoors };
 }

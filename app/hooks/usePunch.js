@@ -12,7 +12,7 @@ function phaseOf({ state, offlineQueued }) {
 /**
  * Saves a punch and follows it. `phase` goes idle → saving → sending → answered (see `record`), or to queued
  * ("Will send when online"; the verdict may still follow), refused or failed (see `message`).
- * A draft is `{ kind, position, photoUri, liveness?: { steps, frameUris }, site?, moment? }`.
+ * A draft is `{ kind, position, note?, photoUri, liveness?: { steps, frameUris }, site?, moment? }`.
  */
 export function usePunch() {
   const { t } = useTranslation();

@@ -19,12 +19,14 @@ function useVerdictToasts(entries, covered) {
   const { t } = useTranslation();
   const told = useRef(new Set());
   useEffect(() => {
-    for (const { id, kind, record } of entries) {
+    for (const entry of entries) {
+      const { id, kind, record } = entry;
       if (!record || record.status === 'accepted' || told.current.has(id)) continue;
       told.current.add(id);
       if (!covered) continue;
-      const title = `${t(`offline.kind.${kind}`)} ${record.localTime}: ${t(`offline.outcome.${record.status}`)}`;
-      showToast({ tone: OUTCOME_TONES[record.status], title, message: record.flagReason });
+      const outcome = outcomeOf(entry);
+      const title = `${t(`offline.kind.${kind}`)} ${record.localTime}: ${t(`offline.outcome.${outcome}`)}`;
+      showToast({ tone: OUTCOME_TONES[outcome], title, message: record.flagReason });
     }
   }, [entries, covered, t]);
 }
@@ -62,6 +64,7 @@ export function useQueueBanner() {
   return {
     summary,
     entries,
+    viewerId: state.employeeId,
     sending: state.sending,
     sheetOpen,
     openSheet: () => setSheetOpen(true),

@@ -3,6 +3,12 @@ import { useQueueState } from './useQueueState';
 
 /** The punches that the server does not have, oldest first: `{ id, kind, date, localTime, state, message }`. */
 export function useWaitingPunches() {
-  const { entries } = useQueueState();
-  return useMemo(() => entries.filter(({ state }) => state === 'waiting' || state === 'refused'), [entries]);
+  const { employeeId, entries } = useQueueState();
+  return useMemo(
+    () =>
+      entries.filter(
+        (entry) => entry.employeeId === employeeId && ['waiting', 'refused'].includes(entry.state),
+      ),
+    [employeeId, entries],
+  );
 }

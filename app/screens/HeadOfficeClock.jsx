@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TitleBar } from '../components/common';
 import { FaceStep } from '../components/HeadOfficeClock/FaceStep';
+import { NoteSheet } from '../components/HeadOfficeClock/NoteSheet';
 import { WhereStep } from '../components/HeadOfficeClock/WhereStep';
 import { PunchResult } from '../components/Punch/PunchResult';
 import { useHeadOfficeClock } from '../hooks/useHeadOfficeClock';
@@ -20,7 +21,15 @@ export function HeadOfficeClock({ route }) {
         tracking={clock.tracking}
         fence={clock.fence}
         canContinue={clock.canContinue}
-        onContinue={clock.toCamera}
+        canExplain={clock.canExplain}
+        onContinue={() => clock.toCamera()}
+        onExplain={clock.toNote}
+      />
+      <NoteSheet
+        visible={clock.step === 'note'}
+        note={clock.note}
+        onSubmit={clock.toCamera}
+        onClose={clock.toMap}
       />
     </>
   );

@@ -1,17 +1,20 @@
-import { findPositionObstacle, watchPosition } from './device/position';
+import { findPositionObstacle, indoorPositionIsOff, watchPosition } from './device/position';
 
 export const FIX_LIFETIME_MS = 30_000;
 const FIX_PATIENCE_MS = 20_000;
-/** Some providers fall silent while the phone is still. A new watch makes them answer. */
+/** Some providers fall silent while the phone is still, or repeat a cached fix. A new watch makes them answer. */
 const REWATCH_AFTER_MS = 12_000;
 
 /**
- * Reports `{status, position}` until the returned function is called. `status` is waiting, timeout, denied,
+ * Reports `{status, position, indoorsOff}` until the returned function is called. `status` is waiting, timeout, denied,
  * services_off, approximate or ready. There is a position only when ready, and it is under 30 s old.
  */
-export function trackPosition(report, { ask }) {
+export function trackPosition(onChange, { ask }) {
   let stopped = false;
+  let state = { indoorsOff: false };
   let stopWatch, deadline, rewatch;
+
+  const report = (changes) => onChange((state = { ...state, ...changes }));
 
   function after(ms, next) {
     clearTimeout(deadline);
@@ -36,8 +39,20 @@ export function trackPosition(report, { ask }) {
   }
 
   function watch() {
-    stopWatch?.();
+    // The new watch begins before the old one ends, so that the receiver does not lose its satellites.
+    const stopEarlier = stopWatch;
+    rewatchIn(REWATCH_AFTER_MS);
     stopWatch = watchPosition(receive, obstruct);
+    stopEarlier?.();
+  }
+
+  async function begin() {
+    const obstacle = await findPositionObstacle({ ask });
+    if (obstacle) return obstruct(obstacle);
+    const indoorsOff = await indoorPositionIsOff().catch(() => false);
+    if (stopped) return undefined;
+    if (indoorsOff) report({ indoorsOff });
+    return watch();
   }
 
   function stop() {
@@ -53,12 +68,6 @@ export function trackPosition(report, { ask }) {
   }
 
   wait();
-  findPositionObstacle({ ask }).then(
-    (obstacle) => {
-      if (obstacle) obstruct(obstacle);
-      else if (!stopped) watch();
-    },
-    () => obstruct('timeout'),
-  );
+  begin().catch(() => obstruct('timeout'));
   return stop;
 }

@@ -1,10 +1,16 @@
-/** Where a queue entry stands: waiting, refused, unreadable, or its verdict. */
-export const outcomeOf = (entry) => entry.record?.status ?? entry.state;
+import { isDuplicate } from './punchOutcome';
+
+/** Where a queue entry stands: waiting, refused, unreadable, duplicate, or its verdict. */
+export function outcomeOf({ record, state }) {
+  if (!record) return state;
+  return isDuplicate(record) ? 'duplicate' : record.status;
+}
 
 export const OUTCOME_TONES = {
   waiting: 'warning',
   accepted: 'success',
   flagged: 'warning',
+  duplicate: 'info',
   rejected: 'error',
   refused: 'error',
   unreadable: 'error',
@@ -25,6 +31,7 @@ export function summariseQueue(state) {
     about('attention', 'rejected', 'refused', 'unreadable') ??
     about(state.sending && state.reachable ? 'sending' : 'waiting', 'waiting') ??
     about('flagged', 'flagged') ??
+    about('duplicate', 'duplicate') ??
     about('sent', 'accepted') ??
     (state.employeeId && !state.reachable ? { topic: 'offline', count: 0 } : null)
   );

@@ -10,6 +10,7 @@ import { screenProps, STACK_SCREENS, TAB_SCREENS } from '../../navigation/screen
 import { sessionResumed } from '../../redux/sessionSlice';
 import { store, storeRestored } from '../../redux/store';
 import { setServerAddress, startSession } from '../../services/api/client';
+import { backKey } from './fakes/backKey';
 import { server } from './fakes/server';
 
 export { appState } from './fakes/appState';
@@ -101,3 +102,6 @@ export async function type(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => void fireEvent.changeText(field, text));
 }
+
+/** Presses Android's back key. Gives whether anything took it. */
+export const pressBackKey = () => act(async () => backKey.press());

@@ -53,3 +53,4 @@ jest.mock('expo-screen-capture', () => require('./fakes/screenLock').screenCaptu
 
 // A phone's FormData takes `{uri}` parts, which Node's refuses.
 global.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+global.FileReader = require('./fakes/blobs').FileReader;

@@ -2,9 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { POSITION_SETTINGS } from '../../services/device/systemSettings';
 import { Button, Notice, Stack } from '../common';
 
-/** Why `usePosition()` has no position, and the way on. Draws nothing while it is waiting or ready. */
-export function PositionObstacle({ status, retry }) {
+const GOOD_FIX_M = 50;
+
+/** Why `usePosition()` has no good position, and the way on. Draws nothing when waiting is all there is to do. */
+export function PositionObstacle({ status, position, retry, turnOnIndoors }) {
   const { t } = useTranslation();
+  if (turnOnIndoors && !(position?.accuracyM && position.accuracyM <= GOOD_FIX_M)) {
+    return (
+      <Notice
+        tone="warning"
+        icon="navigate-circle"
+        title={t('clock.position.indoorsOff.title')}
+        message={t('clock.position.indoorsOff.message')}
+        action={t('clock.position.indoorsOff.action')}
+        onPress={turnOnIndoors}
+      />
+    );
+  }
   if (status === 'ready' || status === 'waiting') return null;
   const openSettings = POSITION_SETTINGS[status];
   const advice = status === 'denied' && !openSettings ? 'inBrowser' : 'message';

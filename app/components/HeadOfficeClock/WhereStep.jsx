@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useInk } from '../../hooks/useInk';
 import { formatAccuracy, formatMetres } from '../../utils/measures';
-import { AppText, Button, Chip, LoadFailure, LoadingRows, Notice, Panel, Row, Screen } from '../common';
+import { AppText, Button, Chip, LoadingRows, Notice, Panel, Row, Screen } from '../common';
 import { GeofenceMap } from '../Geofence/GeofenceMap';
 import { PositionObstacle } from '../Geofence/PositionObstacle';
 
@@ -39,18 +39,19 @@ function Readings({ location, tracking: { position, status }, fence }) {
   );
 }
 
-export function WhereStep({ today, tracking, fence, canContinue, onContinue }) {
+export function WhereStep({ today, tracking, fence, canContinue, canExplain, onContinue, onExplain }) {
   const { t } = useTranslation();
   const { location } = today;
 
-  if (today.isLoading || today.error) {
+  if (today.isLoading) {
     return (
       <Screen>
-        {today.error ? <LoadFailure error={today.error} onRetry={today.refetch} /> : <LoadingRows />}
+        <LoadingRows />
       </Screen>
     );
   }
 
+  const noOffice = today.error ? 'officeUnknown' : 'noOffice';
   const why = fence?.problem ?? tracking.status;
   const footer = (
     <>
@@ -73,6 +74,7 @@ export function WhereStep({ today, tracking, fence, canContinue, onContinue }) {
           name: location?.name,
         })}
       </AppText>
+      {canExplain && <Button variant="plain" title={t('clock.note.open')} onPress={onExplain} />}
     </>
   );
 
@@ -95,7 +97,11 @@ export function WhereStep({ today, tracking, fence, canContinue, onContinue }) {
           />
         </Panel>
       ) : (
-        <Notice tone="warning" title={t('clock.noOffice.title')} message={t('clock.noOffice.message')} />
+        <Notice
+          tone="warning"
+          title={t(`clock.${noOffice}.title`)}
+          message={t(`clock.${noOffice}.message`)}
+        />
       )}
       <PositionObstacle {...tracking} />
       <Readings location={location} tracking={tracking} fence={fence} />

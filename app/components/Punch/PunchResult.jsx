@@ -22,7 +22,7 @@ export function PunchResult({ punch, kind, onRetry, onDone }) {
       <Button
         large={!canRetry}
         variant={canRetry ? 'outline' : 'filled'}
-        title={t(canRetry ? 'common.close' : 'common.done')}
+        title={t(canRetry && tone === 'error' ? 'common.close' : 'common.done')}
         onPress={onDone}
       />
     </>

@@ -10,12 +10,14 @@ function explain({ record, message }) {
   return (record ? record.flagReason : message)?.replace(/\.?$/, '.');
 }
 
-function EntryCard({ entry, acknowledge, discard }) {
+function EntryCard({ entry, viewerId, acknowledge, discard }) {
   const { t } = useTranslation();
   const outcome = outcomeOf(entry);
   const tone = OUTCOME_TONES[outcome];
   const { kind, date, localTime } = entry.record ?? entry;
-  const explanation = [explain(entry), t(`offline.advice.${outcome}`, { defaultValue: '' })]
+  const isOwn = entry.employeeId === viewerId;
+  const advice = isOwn ? outcome : viewerId ? 'forHr' : 'signedOut';
+  const explanation = [explain(entry), t(`offline.advice.${advice}`, { defaultValue: '' })]
     .filter(Boolean)
     .join(' ');
 
@@ -24,7 +26,8 @@ function EntryCard({ entry, acknowledge, discard }) {
       <Stack row>
         <IconTile icon={KIND_LOOKS[kind]?.icon ?? 'help-outline'} tone={tone} />
         <Stack grow gap="xs">
-          <AppText variant="label" tabular>
+          {!isOwn && <AppText variant="label">{entry.employeeName ?? t('offline.nameUnknown')}</AppText>}
+          <AppText variant={isOwn ? 'label' : 'body'} tabular>
             {kind
               ? `${t(`offline.kind.${kind}`)} ${localTime} · ${formatShortDay(date)}`
               : t('offline.kind.unknown')}
@@ -36,7 +39,7 @@ function EntryCard({ entry, acknowledge, discard }) {
       {entry.record && outcome !== 'accepted' && (
         <Button variant="outline" title={t('offline.acknowledge')} onPress={() => acknowledge(entry)} />
       )}
-      {!entry.record && !isWaiting(entry) && (
+      {viewerId && !entry.record && !isWaiting(entry) && (
         <Button variant="outline" title={t('offline.remove.action')} onPress={() => discard(entry)} />
       )}
     </Panel>

@@ -10,6 +10,7 @@ const LOOKS = {
   sending: { tone: 'info', icon: 'cloud-upload-outline' },
   waiting: { tone: 'warning', icon: 'cloud-offline-outline' },
   flagged: { tone: 'warning', icon: 'flag-outline' },
+  duplicate: { tone: 'info', icon: 'checkmark-done' },
   sent: { tone: 'success', icon: 'checkmark-circle' },
   offline: { tone: 'warning', icon: 'cloud-offline-outline' },
 };

@@ -1,11 +1,13 @@
 export default {
   couldNotSave: 'Could not save this on your phone. Free some storage space and try again.',
   acknowledge: 'Got it',
+  nameUnknown: 'A deactivated account',
   kind: { in: 'Clock-in', out: 'Clock-out', unknown: 'A saved punch' },
   outcome: {
     waiting: 'Will send when online',
     accepted: 'Accepted',
     flagged: 'HR will review it',
+    duplicate: 'Already recorded',
     rejected: 'Rejected',
     refused: 'Not sent',
     unreadable: 'Cannot be read',
@@ -13,6 +15,10 @@ export default {
   advice: {
     rejected: 'If you were at work, tell HR, who can put it right.',
     refused: 'Show this to HR, who can enter the time for you.',
+    duplicate: 'Your earlier time stands.',
+    signedOut: 'Show this to HR, who can enter the time, then sign in on this phone to remove it.',
+    forHr:
+      'It is sent if the account is active again and signs in here. Otherwise enter the time, then remove it.',
     unreadable:
       'It is damaged, or was saved by a newer version of the app. Check your history, and tell HR if a time is missing.',
   },
@@ -36,6 +42,11 @@ export default {
       title_one: 'HR will review 1 punch',
       title_other: 'HR will review {{count}} punches',
       message: 'See why.',
+    },
+    duplicate: {
+      title_one: '1 punch was already recorded',
+      title_other: '{{count}} punches were already recorded',
+      message: 'Your earlier time stands.',
     },
     sent: {
       title_one: '1 punch sent',

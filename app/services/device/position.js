@@ -14,11 +14,19 @@ export async function findPositionObstacle({ ask }) {
     : null;
 }
 
+/** With Google Location Accuracy off, Android counts location as on, yet gives no fix indoors. */
+export const indoorPositionIsOff = async () =>
+  (await Location.getProviderStatusAsync()).networkAvailable === false;
+
+/** Shows Android's own dialog for it, and rejects if the person declines. */
+export const turnOnIndoorPosition = () => Location.enableNetworkProviderAsync();
+
 /** Calls `onFix({lat, lng, accuracyM, mocked}, ageMs)` until the returned function is called. */
 export function watchPosition(onFix) {
   let previousStamp = Infinity;
 
   function receive({ coords, mocked, timestamp }) {
+    if (timestamp === previousStamp) return;
     // A watch may open with a cached fix. Stamps that advance are live, even if the phone's clock is wrong.
     const ageMs = timestamp > previousStamp ? 0 : Math.max(0, Date.now() - timestamp);
     previousStamp = timestamp;

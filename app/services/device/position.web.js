@@ -1,6 +1,9 @@
 // A browser asks for permission when the watch starts.
 export const findPositionObstacle = async () => (navigator.geolocation ? null : 'services_off');
 
+export const indoorPositionIsOff = async () => false;
+export const turnOnIndoorPosition = null;
+
 export function watchPosition(onFix, onObstacle) {
   const id = navigator.geolocation.watchPosition(
     ({ coords }) =>
