@@ -1,4 +1,4 @@
-import { endOfDay, wallClockIn } from '../../rules/localTime.js';
+import { DAY_MS, wallClock } from '../../rules/localTime.js';
 import { tooFast } from '../http/refusal.js';
 
 /**
@@ -12,12 +12,12 @@ const TIMES_FOR_HR = 10;
 
 const MEASURES = Object.keys(DAILY_ALLOWANCES);
 
-/** The company's date, by which use is counted. */
-export const allowanceDate = ({ clock, timeZone }) => wallClockIn(clock.now(), timeZone).date;
+/** The date by which use is counted. It is UTC's, so that no change of the company's zone renews it. */
+export const allowanceDate = ({ clock }) => wallClock(clock.now(), 0).date;
 
 /** Refuses with a 429, which the phone's queue waits out, once today's allowance of any of `measures` is used. */
 export async function assertAllowanceLeft(parts, account, ...measures) {
-  const { db, clock, timeZone, allowances = DAILY_ALLOWANCES } = parts;
+  const { db, clock, allowances = DAILY_ALLOWANCES } = parts;
   const date = allowanceDate(parts);
   const used = await db
     .selectFrom('dailyUse')
@@ -31,10 +31,9 @@ export async function assertAllowanceLeft(parts, account, ...measures) {
 
   const most = allowances[spent] * times;
   const limit = spent === 'bytes' ? `${most / 1024 / 1024} MB` : `${most.toLocaleString('en')} ${spent}`;
-  throw tooFast(
-    `One account can send at most ${limit} a day. Try again tomorrow.`,
-    Math.ceil((endOfDay(date, timeZone) - clock.now()) / 1000),
-  );
+  const waitS = Math.ceil((Date.parse(date) + DAY_MS - clock.now()) / 1000);
+  const wait = waitS > 3600 ? `${Math.ceil(waitS / 3600)} hours` : 'an hour';
+  throw tooFast(`One account can send at most ${limit} a day. Try again in ${wait}.`, waitS);
 }
 
 /** Adds `amounts`, such as `{punches: 1}`, to the account's use on `date`. Another date starts from nothing. */

@@ -1,29 +1,28 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { tooFast } from '../http/refusal.js';
 import { assertAllowanceLeft } from './allowances.js';
 
-const MOST_AT_ONCE = 48;
-
 /**
  * A line for each account, so that however much one sends at once, the others wait for one piece of it at most.
- * `join(accountId, work)` holds a place while `work(inTurn)` runs, and `inTurn(task)` runs one task at a time.
+ * `join(accountId, work, places)` holds that many of the line's `length` while `work(inTurn)` runs.
+ * `inTurn(task, restMs)` runs one task at a time, and the next only after the rest.
  */
-export function createAccountLines() {
+export function createAccountLines(length = 48) {
   const lines = new Map();
-  return async function join(accountId, work) {
-    const line = lines.get(accountId) ?? { places: 0, last: Promise.resolve() };
-    if (line.places >= MOST_AT_ONCE) throw tooFast('Too much was sent at once. Try again in a moment.', 3);
+  return async function join(accountId, work, places = 1) {
+    const line = lines.get(accountId) ?? { taken: 0, last: Promise.resolve() };
+    if (line.taken + places > length) throw tooFast('Too many requests at once. Try again in a moment.', 3);
     lines.set(accountId, line);
-    line.places += 1;
-    function inTurn(task) {
+    line.taken += places;
+    function inTurn(task, restMs) {
       const outcome = line.last.then(task);
-      line.last = outcome.catch(() => {});
+      line.last = outcome.catch(() => {}).then(() => restMs && pause(restMs));
       return outcome;
     }
     try {
       return await work(inTurn);
     } finally {
-      line.places -= 1;
-      if (!line.places) lines.delete(accountId);
+      line.taken -= places;
     }
   };
 }

@@ -4,9 +4,10 @@ import https from 'node:https';
 import path from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
+import { LARGEST_FILE_BYTES } from '../../rules/documents.js';
 import { formWithFile, refusalOf } from '../testing/apiClient.js';
 import { inDatabaseOf } from '../testing/databaseOfProcess.js';
-import { freshPicture } from '../testing/samples.js';
+import { freshPicture, samplePdf } from '../testing/samples.js';
 import { serverFor, setUpCompany } from '../testing/serverProcess.js';
 import { storedFiles, until } from '../testing/watching.js';
 
@@ -36,6 +37,16 @@ test('a real server’s files', async (t) => {
     await until(async () => (await storedFiles(root)).length === 1);
     request.destroy();
     await until(async () => (await storedFiles(root)).length === 0);
+  });
+
+  await t.test('one account holds at most 50 MB of unread downloads, until it hangs up', async () => {
+    const url = `/media/${await hr.upload(Buffer.concat([samplePdf()], LARGEST_FILE_BYTES))}`;
+    const options = { ca: server.ca, headers: { authorization: `Bearer ${hr.accessToken}` } };
+    const ask = () => new Promise((answered) => https.get(server.url + url, options, answered));
+    const unread = await Promise.all(Array.from({ length: 15 }, ask));
+    assert.deepEqual(new Set(unread.map(({ statusCode }) => statusCode)), new Set([200, 429]));
+    unread.forEach((reply) => reply.on('error', () => {}).destroy());
+    await until(async () => (await hr.get(url)).status === 200);
   });
 
   const DAMAGE = {
