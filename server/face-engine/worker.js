@@ -6,6 +6,8 @@ import { findLandmarks } from './landmarks.js';
 import { decodePicture } from './picture.js';
 import { measurePose } from './pose.js';
 
+export { surveySelfie } from './selfie.js';
+
 // Pictures are small and each is seen once, so sharp's own threads and cache only cost.
 sharp.concurrency(1);
 sharp.cache(false);
