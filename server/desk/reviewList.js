@@ -1,3 +1,4 @@
+import { countPendingCorrections } from '../attendance/corrections.js';
 import { presentPunch, selectPunches } from '../attendance/records.js';
 import { isOnlyAdministrator } from '../auth/access.js';
 import { mapPage, readPage } from '../db/paging.js';
@@ -80,5 +81,7 @@ export async function countReview(parts) {
   const counts = await selectShown(parts)
     .select(({ fn }) => [fn.countAll().as('review'), fn.count('shownUntil').as('blocked')])
     .executeTakeFirst();
-  return { ...counts, faceApprovals: await countPendingReferences(parts.db) };
+  const corrections = await countPendingCorrections(parts.db);
+  const faceApprovals = await countPendingReferences(parts.db);
+  return { ...counts, faceApprovals, ...(corrections > 0 && { corrections }) };
 }

@@ -1,6 +1,8 @@
+import { LARGEST_PAGE_SIZE } from '../../rules/paging.js';
 import { REASON_MESSAGES } from '../../rules/reasons.js';
 import { record } from '../attendance/schemas.js';
 import * as s from '../http/schema.js';
+import { decideMany } from './decideMany.js';
 import { countReasons, countReview, listReview, TYPES_THAT_ARE_REASONS } from './reviewList.js';
 
 const config = { access: 'hr' };
@@ -16,6 +18,21 @@ const entry = s.object({
   record,
   mayDecide: s.boolean,
 });
+
+const decisions = s.object(
+  {
+    ids: s.arrayOf(s.id, { minItems: 1, maxItems: LARGEST_PAGE_SIZE }),
+    status: s.oneOf('accepted', 'rejected'),
+    reason: s.text,
+    revisions: {
+      type: 'object',
+      additionalProperties: s.integer,
+      description: 'The revision that was seen, by punch id. A stale one gives 409 changed_meanwhile',
+    },
+    keepStanding: { ...s.boolean, description: 'Refuse with 409 rather than replace a punch that stands' },
+  },
+  ['ids', 'status'],
+);
 
 export function reviewRoutes(api, parts) {
   api.get(
@@ -49,10 +66,30 @@ export function reviewRoutes(api, parts) {
     {
       config,
       schema: {
-        summary: 'How much awaits a decision',
-        response: { 200: s.object({ review: s.integer, blocked: s.integer, faceApprovals: s.integer }) },
+        summary: 'How much awaits a decision. `corrections` is left out when there are none',
+        response: {
+          200: s.object({
+            review: s.integer,
+            blocked: s.integer,
+            faceApprovals: s.integer,
+            corrections: s.integer,
+          }),
+        },
       },
     },
     () => countReview(parts),
+  );
+
+  api.post(
+    '/attendance/review/decisions',
+    {
+      config,
+      schema: {
+        summary: 'Accept or reject several punches with one reason: all of them, or none',
+        body: decisions,
+        response: { 200: s.object({ items: s.arrayOf(record) }) },
+      },
+    },
+    ({ caller, body }) => decideMany(parts, caller, body),
   );
 }

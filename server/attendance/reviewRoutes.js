@@ -1,1 +1,0 @@
-export { deskRoutes as reviewRoutes } from '../desk/routes.js';
