@@ -1,24 +1,49 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shiftDate } from '../../rules/localTime.js';
+import { refreshAttendance } from '../queries/attendance';
+import { useExportReadiness, useLastExport } from '../queries/exports';
 import { SHEET_TIMEOUT_MS } from '../services/api/sheets';
-import { toMonth } from '../utils/dates';
+import { isRange, shiftMonth, toMonth } from '../utils/dates';
 import { useFileAction } from './useFileAction';
+
+const daysOf = (month) => ({ from: `${month}-01`, to: shiftDate(`${shiftMonth(month, 1)}-01`, -1) });
 
 export function useAttendanceExport() {
   const { t } = useTranslation();
-  const [choices, setChoices] = useState({ month: toMonth(), decimalMark: '.', keepZeros: true });
+  const [choices, setChoices] = useState({
+    period: 'month',
+    month: toMonth(),
+    by: 'day',
+    decimalMark: '.',
+    keepZeros: true,
+  });
+  const { period, month, dates, ...format } = choices;
+  const range = (period === 'range' && dates) || daysOf(month);
+  const isValid = isRange(range);
+  const readiness = useExportReadiness(range, isValid);
+  const lastExport = useLastExport(range, isValid).data;
   const { run, busy } = useFileAction('share');
+
+  function download() {
+    const title = t(`desk.export.file.${format.by}`, {
+      period: period === 'month' ? month : t('desk.export.fileRange', range),
+    });
+    const params = { ...(period === 'month' ? { month } : range), ...format };
+    run(
+      { url: '/attendance/export', params, timeout: SHEET_TIMEOUT_MS, title },
+      { onSettled: refreshAttendance },
+    );
+  }
 
   return {
     choices,
     setter: (name) => (value) => setChoices({ ...choices, [name]: value }),
+    range,
+    isValid,
+    readiness,
+    lastExport,
     busy,
-    exportMonth: () =>
-      run({
-        url: '/attendance/export',
-        params: choices,
-        timeout: SHEET_TIMEOUT_MS,
-        title: t('sheets.export.file', choices),
-      }),
+    download,
   };
 }

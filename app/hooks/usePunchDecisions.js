@@ -1,35 +1,103 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { refreshAttendance } from '../queries/attendance';
+import { listedEntries } from '../queries/review';
 import { decidePunch, unblockEmployee } from '../services/api/review';
-import { wallClockAt } from '../services/offline/wallClock';
-import { useSettleReview } from './useSettleReview';
+import { entryAfter, paramsOfEntry, STATUS_AFTER } from '../utils/reviewEntries';
+import { showToast } from '../utils/toast';
 
-/** HR's decisions on one punch. `asking` names the one whose reason is being asked for. */
-export function usePunchDecisions(record) {
+/** Moves on from a settled punch: to the next entry when it was opened from the review list, and else back. */
+function useMoveOn(review) {
   const navigation = useNavigation();
-  const settle = useSettleReview();
-  const [asking, setAsking] = useState(null);
-  const { id, employeeId, employeeName: name } = record;
+  const listBeforeForm = useRef(null);
+  const listed = useCallback(() => (review ? listedEntries(review.filters) : []), [review]);
 
-  const decisions = {
-    accept: (reason) => decidePunch(id, { status: 'accepted', reason }),
-    reject: (reason) => decidePunch(id, { status: 'rejected', reason }),
-    unblock: (reason) => unblockEmployee(employeeId, reason),
+  const moveOn = useCallback(
+    (before) => {
+      const next = review && entryAfter(review.entryId, before, listed());
+      if (next) navigation.replace('PunchDetail', paramsOfEntry(next, review.filters));
+      else navigation.goBack();
+    },
+    [navigation, review, listed],
+  );
+
+  // The form is a screen of its own, so whether it settled the entry shows only on coming back.
+  useFocusEffect(
+    useCallback(() => {
+      const before = listBeforeForm.current;
+      listBeforeForm.current = null;
+      if (before && review && !listed().some(({ id }) => id === review.entryId)) moveOn(before);
+    }, [review, listed, moveOn]),
+  );
+
+  return {
+    listed,
+    moveOn,
+    openForm(params) {
+      listBeforeForm.current = listed();
+      navigation.navigate('PunchEntry', params);
+    },
   };
-  const openForm = (params) => navigation.navigate('PunchEntry', { employeeId, name, ...params });
+}
+
+/**
+ * HR's decisions on one punch. `asking` is the one whose reason is being asked for, with the punch as HR then saw
+ * it. `overtaken` says that someone else changed the punch first.
+ */
+export function usePunchDecisions(record, review) {
+  const { t } = useTranslation();
+  const { listed, moveOn, openForm } = useMoveOn(review);
+  const [asking, setAsking] = useState(null);
+  const [overtaken, setOvertaken] = useState(false);
+  const { employeeId, employeeName: name, joinedOn, leftOn } = record;
+  const person = { employeeId, name, joinedOn, leftOn };
+
+  function send({ action, seen: { id, revision }, trustPhone }, reason) {
+    if (action === 'unblock') return unblockEmployee(employeeId, reason);
+    return decidePunch(id, {
+      status: STATUS_AFTER[action],
+      reason,
+      revision,
+      trustPhone: trustPhone || undefined,
+    });
+  }
+
+  async function decide(reason) {
+    const before = listed();
+    try {
+      await send(asking, reason);
+    } catch (error) {
+      if (error.code !== 'changed_meanwhile') throw error;
+      await refreshAttendance();
+      return setOvertaken(true);
+    }
+    showToast({ title: t(`review.done.${asking.action}`, { count: 1 }) });
+    await refreshAttendance();
+    return moveOn(before);
+  }
 
   return {
     asking,
-    ask: setAsking,
-    async decide(reason) {
-      await decisions[asking](reason);
-      settle(asking);
-    },
-    enterOtherEnd: () => openForm({ kind: record.kind === 'in' ? 'out' : 'in', date: record.date }),
+    overtaken,
+    ask: (action) => setAsking({ action, seen: record, trustPhone: false }),
+    setTrustPhone: (trustPhone) => setAsking({ ...asking, trustPhone }),
+    cancel: () => setAsking(null),
+    decide,
+    enterOtherEnd: () =>
+      openForm({ ...person, kind: record.kind === 'in' ? 'out' : 'in', date: record.date }),
     correct() {
-      // A night shift's clock-out is filed under the day before its own date.
-      const { date, localTime } = wallClockAt(Date.parse(record.timestamp), record.utcOffsetMinutes);
-      openForm({ punchId: id, kind: record.kind, date, time: localTime });
+      const { id: punchId, revision, kind, date, shiftDate, localTime: time, replaces } = record;
+      openForm({
+        ...person,
+        punchId,
+        revision,
+        kind,
+        date,
+        shiftDate,
+        time,
+        replacesTime: replaces?.localTime,
+      });
     },
   };
 }

@@ -4,29 +4,30 @@ import { PunchDecisions } from '../components/FlagReview/PunchDecisions';
 import { PunchEvidence } from '../components/Punch/PunchEvidence';
 import { PunchHeading } from '../components/Punch/PunchHeading';
 import { useIsHr } from '../hooks/useEmployee';
-import { usePunchRecord } from '../hooks/usePunchRecord';
+import { usePunchRecord } from '../queries/review';
+import { isAboutTheDay } from '../utils/reviewEntries';
 
-/** One punch with its proof, and for HR its decisions. `reviewType` is given by Flag review. */
+/** One punch with its proof, and for HR its decisions. `review` is given by Flag review. */
 export function PunchDetail({ route }) {
   const { t } = useTranslation();
-  const { id, reviewType } = route.params;
+  const { id, review } = route.params;
   const query = usePunchRecord(id);
   const mayDecide = useIsHr() && query.data;
 
   return (
     <Screen
       onRefresh={query.refetch}
-      footer={mayDecide && <PunchDecisions record={query.data} type={reviewType} />}
+      footer={mayDecide && <PunchDecisions record={query.data} review={review} />}
     >
       <Loaded query={query}>
         {(record) => (
           <>
             <PunchHeading record={record} />
-            {['blocked', 'missing_clock_out'].includes(reviewType) && (
+            {isAboutTheDay(review?.type) && (
               <Notice
                 tone="warning"
-                title={t(`review.types.${reviewType}`)}
-                message={t(`review.why.${reviewType}`)}
+                title={t(`review.types.${review.type}`)}
+                message={t(`review.why.${review.type}`)}
               />
             )}
             <PunchEvidence record={record} />

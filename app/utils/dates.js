@@ -14,3 +14,8 @@ export const shiftMonth = (month, by) => toMonth(addMonths(parseISO(month), by))
 /** "Fri 5 Mar" and "Friday 5 March", each with the year unless it is this one. */
 export const shortDayOf = (day) => formatShortDay(day, toDay());
 export const longDayOf = (day) => formatLongDay(day, toDay());
+
+/** While a year is being typed, a browser's date box holds such days as 0002-03-01. */
+export const isWholeDay = (day) => /^[12]\d{3}-\d\d-\d\d$/.test(day ?? '');
+
+export const isRange = ({ from, to }) => isWholeDay(from) && isWholeDay(to) && from <= to;

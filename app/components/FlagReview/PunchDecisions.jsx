@@ -1,19 +1,54 @@
 import { useTranslation } from 'react-i18next';
 import { usePunchDecisions } from '../../hooks/usePunchDecisions';
-import { Button, ReasonSheet, Stack } from '../common';
+import { Button, Notice, Stack, SwitchRow } from '../common';
+import { ExportedNotice } from '../Export/ExportedNotice';
+import { DecisionSheet } from './DecisionSheet';
 
 const SHARE = { flex: 1 };
 
-/** What HR can do about a punch. `type` is its review item's, when it was opened from that list. */
-export function PunchDecisions({ record, type }) {
+function Question({ decisions: { asking, decide, cancel, setTrustPhone } }) {
   const { t } = useTranslation();
-  const { asking, ask, decide, correct, enterOtherEnd } = usePunchDecisions(record);
-  const { status, kind, employeeName, localTime } = record;
+  const { action, seen, trustPhone } = asking;
+  const { employeeName: name, localTime: time, replaces, mayTrustPhone, phoneOwnerName: owner } = seen;
+  const accepting = action === 'accept';
+  return (
+    <DecisionSheet action={action} words={{ name, time, count: 1 }} onSubmit={decide} onClose={cancel}>
+      {accepting && replaces && (
+        <Notice tone="warning" message={t('review.replaces.warning', { time: replaces.localTime })} />
+      )}
+      {action !== 'unblock' && <ExportedNotice from={seen.shiftDate} />}
+      {accepting && mayTrustPhone && (
+        <SwitchRow
+          label={t('review.phone.trust')}
+          hint={t(owner ? 'review.phone.trustColleagues' : 'review.phone.trustWhy', { name, owner })}
+          value={trustPhone}
+          onChange={setTrustPhone}
+        />
+      )}
+    </DecisionSheet>
+  );
+}
+
+/** What HR can do about a punch. `review` is given when it was opened from that list. */
+export function PunchDecisions({ record, review }) {
+  const { t } = useTranslation();
+  const decisions = usePunchDecisions(record, review);
+  const { ask } = decisions;
+  const { status, kind } = record;
+  const type = review?.type;
   const lacksClockIn =
-    record.reasons.includes('not_clocked_in') || (type === 'flagged' && status === 'accepted');
+    record.reasons.includes('not_clocked_in') ||
+    (type === 'flagged' && status === 'accepted' && kind === 'out');
 
   return (
     <>
+      {decisions.overtaken && (
+        <Notice
+          tone="error"
+          title={t('review.overtaken.title')}
+          message={t('review.overtaken.message', { status: t(`attendance.status.${status}`).toLowerCase() })}
+        />
+      )}
       {type === 'blocked' && (
         <Button icon="lock-open-outline" title={t('review.unblock.action')} onPress={() => ask('unblock')} />
       )}
@@ -22,11 +57,11 @@ export function PunchDecisions({ record, type }) {
           variant={status === 'accepted' ? 'filled' : 'outline'}
           icon="add"
           title={t(`review.enterOtherEnd.${kind}`)}
-          onPress={enterOtherEnd}
+          onPress={decisions.enterOtherEnd}
         />
       )}
       <Stack row gap="sm" style={{ alignItems: 'stretch' }}>
-        <Button variant="outline" title={t('review.correct')} onPress={correct} style={SHARE} />
+        <Button variant="outline" title={t('review.correct')} onPress={decisions.correct} style={SHARE} />
         {(status !== 'rejected' || type === 'rejected') && (
           <Button
             variant="tinted"
@@ -45,18 +80,7 @@ export function PunchDecisions({ record, type }) {
           />
         )}
       </Stack>
-      {asking && (
-        <ReasonSheet
-          visible
-          title={t(`review.${asking}.title`, { name: employeeName })}
-          subtitle={t(`review.${asking}.explain`, { name: employeeName, time: localTime })}
-          placeholder={t(`review.${asking}.example`)}
-          confirmLabel={t(`review.${asking}.confirm`)}
-          danger={asking === 'reject'}
-          onSubmit={decide}
-          onClose={() => ask(null)}
-        />
-      )}
+      {decisions.asking && <Question decisions={decisions} />}
     </>
   );
 }

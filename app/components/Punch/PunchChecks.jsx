@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { wallClock } from '../../../rules/localTime.js';
 import { formatDate } from '../../../rules/writtenDate.js';
-import { wallClockAt } from '../../services/offline/wallClock';
-import { formatScore } from '../../utils/measures';
+import { formatHours, formatScore } from '../../utils/measures';
 import { AppText, Chip, Panel, Row } from '../common';
 
 function faceTone({ reasons }) {
@@ -9,12 +9,21 @@ function faceTone({ reasons }) {
   return reasons.includes('face_uncertain') ? 'warning' : 'success';
 }
 
+/** How long after it was made a punch reached the server. */
+function describeDelay({ receivedAt, timestamp, originalTimestamp }, t) {
+  const minutes = Math.floor((Date.parse(receivedAt) - Date.parse(originalTimestamp ?? timestamp)) / 60_000);
+  if (!(minutes >= 1)) return t('attendance.sentAtOnce');
+  if (minutes < 60) return t('review.delay.minutes', { count: minutes });
+  if (minutes < 48 * 60) return t('review.delay.hours', { hours: formatHours(minutes / 60) });
+  return t('review.delay.days', { count: Math.floor(minutes / (24 * 60)) });
+}
+
 export function PunchChecks({ record }) {
   const { t } = useTranslation();
   const { faceScore, livenessPassed, originalStatus, originalTimestamp, deviceTimestamp, reasons } = record;
   const officeTime = (instant) => {
-    const { date, localTime } = wallClockAt(Date.parse(instant), record.utcOffsetMinutes);
-    return date === record.date ? localTime : `${formatDate(date)}, ${localTime}`;
+    const { date, time } = wallClock(instant, record.utcOffsetMinutes);
+    return date === record.date ? time : `${formatDate(date)}, ${time}`;
   };
   const timeInDoubt = reasons.includes('clock_drift') || reasons.includes('time_unverified');
   const byFace = record.mode === 'head_office' && !record.enteredByHr;
@@ -25,10 +34,7 @@ export function PunchChecks({ record }) {
     record.qrVersion != null && ['qrVersion', record.qrVersion],
     record.lens && ['lens', record.lens],
     record.platform && ['device', t(`attendance.platforms.${record.platform}`)],
-    !record.enteredByHr && [
-      'sent',
-      t(record.offlineQueued ? 'attendance.sentLater' : 'attendance.sentAtOnce'),
-    ],
+    !record.enteredByHr && ['sent', describeDelay(record, t)],
     timeInDoubt && ['phoneClock', officeTime(deviceTimestamp)],
     originalTimestamp &&
       originalTimestamp !== record.timestamp && ['originalTime', officeTime(originalTimestamp)],

@@ -4,12 +4,13 @@ import { Notice, Panel } from '../common';
 import { PhotoStrip } from './PhotoStrip';
 import { PunchChecks } from './PunchChecks';
 import { PunchPlace } from './PunchPlace';
+import { RivalPunches } from './RivalPunches';
 
 // Each part takes a record from GET /attendance/:id, and draws nothing when the record has nothing for it.
 
 const REASON_TONES = { accepted: 'neutral', flagged: 'warning', rejected: 'error' };
 
-/** Why the server did not simply accept the punch, and what HR said about it. */
+/** Why the server did not simply accept the punch, and what the person and HR said about it. */
 function PunchReasons({ record }) {
   const { t } = useTranslation();
   return (
@@ -17,6 +18,20 @@ function PunchReasons({ record }) {
       {reasonSentences(record).map((sentence) => (
         <Notice key={sentence} tone={REASON_TONES[record.status]} message={sentence} />
       ))}
+      {record.phoneOwnerName ? (
+        <Notice
+          tone="error"
+          icon="phone-portrait"
+          message={t('review.phone.colleagues', { owner: record.phoneOwnerName })}
+        />
+      ) : null}
+      {record.note ? (
+        <Notice
+          icon="chatbubble"
+          title={t('review.noteBy', { name: record.employeeName })}
+          message={record.note}
+        />
+      ) : null}
       {record.decisionReason ? (
         <Notice
           icon="person-circle"
@@ -59,6 +74,7 @@ export function PunchEvidence({ record }) {
   return (
     <>
       <PunchReasons record={record} />
+      <RivalPunches record={record} />
       <PunchPhotos record={record} />
       <PunchChecks record={record} />
       <PunchPlace record={record} />
