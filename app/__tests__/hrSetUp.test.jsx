@@ -90,3 +90,28 @@ test('a look-alike needs a second yes, and a rejection needs a reason', async ()
     { status: 'rejected', reason: 'This is Budi' },
   ]);
 });
+
+test('demoting a supervisor names their reports first', async () => {
+  server.on('GET /employees/employee-1', { ...EMPLOYEE, role: 'supervisor', reportCount: 3 });
+  await renderScreen('EditEmployee', { employee: HR, params: { id: 'employee-1' } });
+  await press(/^Role,/);
+  await press(/^Employee, Their own/);
+  await press('Save');
+  expect(await screen.findByText(/^3 people report to them/)).toBeOnTheScreen();
+  expect(server.calls('PATCH /employees/employee-1')).toEqual([]);
+});
+
+test('another administrator’s record says where their code comes from, and offers none', async () => {
+  server.on('GET /employees/employee-1', { ...EMPLOYEE, role: 'hr_admin' });
+  await renderScreen('EditEmployee', { employee: HR, params: { id: 'employee-1' } });
+  await screen.findByText(/hris admin/);
+  expect(screen.queryByRole('button', { name: /^Get a sign-in code/ })).toBeNull();
+});
+
+test('saving a phone number leaves the emergency contact alone', async () => {
+  server.on('PATCH /me', EMPLOYEE);
+  await renderScreen('EditContact');
+  await type('Phone', '0812 555');
+  await press('Save');
+  expect(server.calls('PATCH /me').map(({ body }) => body)).toEqual([{ phone: '0812 555' }]);
+});

@@ -89,6 +89,30 @@ describe('the scan', () => {
     await screen.findByText('Code scanned');
   });
 
+  test('an inactive site’s code is taken once the site is active again', async () => {
+    server.on('POST /sites/verify', reply(422, { code: 'qr_invalid', message: 'This site is not active' }));
+    await openScanner();
+    await scan(codeOf(2));
+    await screen.findByText('This site is not active');
+    server.on('POST /sites/verify', { siteId: SITE.id, name: SITE.name, qrVersion: 2 });
+    await wait(6_000);
+    await scan(codeOf(2));
+    await screen.findByText('Code scanned');
+  });
+
+  test('offline, the confirmation shows the site’s own hour, and how far away the site is', async () => {
+    const far = { latitude: -6.3, longitude: 106.8, radiusM: 100, utcOffsetMinutes: 540 };
+    server.on('GET /sites', { items: [{ ...SITE, ...far }], next: null });
+    await openScanner();
+    await refreshKnownSites();
+    await goOffline();
+    await scan(codeOf(2));
+    await takeSelfie();
+    await screen.findByText('10:02');
+    await screen.findByText(/^11\.\d km from the site/);
+    await screen.findByText('You are away from this site');
+  });
+
   test('some other QR code is refused without being sent anywhere', async () => {
     await openScanner();
     await scan('WIFI:S:Canteen;P:secret;;');

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { siteForm } from '../../rules/locationForm.js';
+import { refreshPlaces, useLocationOptions } from '../queries/places';
 import { changeSite, createSite } from '../services/api/sites';
-import { queryClient } from '../services/queryClient';
+import { changesBetween } from '../utils/changes';
 import { showToast } from '../utils/toast';
-import { useLocationOptions } from './useLocationOptions';
 import { useScreenForm } from './useScreenForm';
 
 /** Changes `site`, or adds one and then shows its code. */
@@ -17,8 +17,8 @@ export function useEditSite(site) {
     initialValues: { name, locationId, active },
     schema: siteForm,
     async onSubmit(fields) {
-      const { id } = await (site ? changeSite(site.id, fields) : createSite(fields));
-      queryClient.invalidateQueries({ queryKey: ['sites'] });
+      const { id } = await (site ? changeSite(site.id, changesBetween(site, fields)) : createSite(fields));
+      refreshPlaces();
       showToast({ title: t('sites.form.saved') });
       if (site) navigation.goBack();
       else navigation.replace('SiteDetail', { id });

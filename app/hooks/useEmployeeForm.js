@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isHr } from '../../rules/access.js';
 import { employeeForm } from '../../rules/employeeForm.js';
+import { employeeWarnings } from '../../rules/recordRules.js';
+import { refreshEmployees } from '../queries/employees';
+import { useLocationOptions } from '../queries/places';
+import { refreshRequests } from '../queries/requests';
 import { changeEmployee, createEmployee, issueSignInCode } from '../services/api/employees';
 import { changesBetween, valuesFrom } from '../utils/changes';
 import { messageOf } from '../utils/errors';
 import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
-import { useLocationOptions } from './useLocationOptions';
+import { useEmployee } from './useEmployee';
 import { useScreenForm } from './useScreenForm';
 
 const BLANK = {
@@ -25,14 +30,16 @@ const BLANK = {
   leaveBalanceDays: 0,
   role: 'employee',
   active: true,
+  joinedOn: '',
+  leftOn: '',
 };
 
 /** The form for `employee`, or for a new one when that is null; `added` is the new one once saved. */
 export function useEmployeeForm(employee) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const confirm = useConfirm();
+  const self = useEmployee();
   const [added, setAdded] = useState(null);
   const locations = useLocationOptions(employee?.locationId);
 
@@ -48,35 +55,42 @@ export function useEmployeeForm(employee) {
   const form = useScreenForm({
     initialValues: { ...valuesFrom(employee, BLANK), reason: '' },
     schema: employeeForm,
+    linkedFields: ['joinedOn', 'leftOn'],
     async onSubmit({ reason, ...values }) {
       if (employee) await change(values, reason.trim());
       else setAdded(await createEmployee(values));
-      queryClient.invalidateQueries({ queryKey: ['employees'] });
+      refreshEmployees();
+      refreshRequests();
     },
   });
 
+  const person = employee ?? added;
   const code = useMutation({
-    mutationFn: () => issueSignInCode((employee ?? added).id),
+    mutationFn: () => issueSignInCode(person.id),
     onError: (error) => showToast({ tone: 'error', title: messageOf(error) }),
     gcTime: 0,
   });
 
-  const confirmDeactivation = () =>
+  const warnings = employeeWarnings(employee, form.values, employee?.reportCount);
+  const confirmWarning = (change, message) =>
     confirm({
-      title: t('employees.deactivate.title', { name: employee.fullName }),
-      message: t('employees.deactivate.message'),
-      confirmLabel: t('employees.deactivate.confirm'),
+      title: t(`employees.${change}.title`, { name: employee.fullName }),
+      message,
+      confirmLabel: t(`employees.${change}.confirm`),
       danger: true,
     });
 
   return {
     form,
     locations,
+    warnings,
     added,
-    code,
+    // One administrator never gets another's code, which would open their account.
+    code: { ...code, allowed: person && (!isHr(person) || person.id === self.id) },
     async save() {
-      const deactivating = employee?.active && !form.values.active;
-      if (!deactivating || (await confirmDeactivation())) form.submit();
+      if (warnings.active && !(await confirmWarning('deactivate', warnings.active))) return;
+      if (warnings.role && !(await confirmWarning('demote', warnings.role))) return;
+      form.submit();
     },
     leave: () => navigation.goBack(),
     openRecords: (screen) =>

@@ -6,8 +6,9 @@ import { messageOf } from '../utils/errors';
 /**
  * Formik, with the server's refusals. `onSubmit` gets the values as the Yup schema casts them. When it throws,
  * the typed text stays, `error.fields` go beside their fields and anything else goes to `<FormError />`.
+ * `linkedFields` are judged together, as a period's two dates are.
  */
-export function useForm({ initialValues, schema, onSubmit, ...options }) {
+export function useForm({ initialValues, schema, onSubmit, linkedFields = [], ...options }) {
   const [refusal, setRefusal] = useState(null);
 
   const formik = useFormik({
@@ -26,8 +27,11 @@ export function useForm({ initialValues, schema, onSubmit, ...options }) {
   });
 
   const refusedFields = Object.entries(refusal?.error.fields ?? {}).filter(([name]) => name in formik.values);
-  // The server's word on a field holds until that field is changed.
-  const standing = refusedFields.filter(([name]) => refusal.values[name] === formik.values[name]);
+  // The server's word on a field holds until that field, or one linked to it, is changed.
+  const isUnchanged = (name) => refusal.values[name] === formik.values[name];
+  const standing = refusedFields.filter(([name]) =>
+    (linkedFields.includes(name) ? linkedFields : [name]).every(isUnchanged),
+  );
 
   return {
     ...formik,

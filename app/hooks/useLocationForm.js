@@ -1,19 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { locationForm } from '../../rules/locationForm.js';
+import { refreshPlaces } from '../queries/places';
 import { changeLocation, createLocation } from '../services/api/locations';
 import { changesBetween, valuesFrom } from '../utils/changes';
 import { showToast } from '../utils/toast';
 import { useOneFix } from './useOneFix';
 import { useScreenForm } from './useScreenForm';
 
-const BLANK = { name: '', latitude: '', longitude: '', radiusM: 100, timeZone: '', active: true };
+const BLANK = {
+  name: '',
+  latitude: '',
+  longitude: '',
+  radiusM: 100,
+  timeZone: '',
+  overnight: false,
+  startsAt: '',
+  graceMinutes: 0,
+  active: true,
+};
+
 /** The form for `location`, or for a new one when that is null. */
 export function useLocationForm(location) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
 
   const form = useScreenForm({
     initialValues: valuesFrom(location, BLANK),
@@ -22,8 +32,11 @@ export function useLocationForm(location) {
       const saved = await (location
         ? changeLocation(location.id, changesBetween(location, values))
         : createLocation(values));
-      queryClient.invalidateQueries({ queryKey: ['locations'] });
-      showToast({ title: t('locations.saved', { name: saved.name }) });
+      refreshPlaces();
+      showToast({
+        title: t('locations.saved', { name: saved.name }),
+        message: t('requests.company.zone', { zone: saved.timeZone }),
+      });
       navigation.goBack();
     },
   });

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { fetchLocations } from '../services/api/locations';
-import { usePagedQuery } from './usePagedQuery';
+import { useLocationPages } from '../queries/places';
 
 export function useLocations() {
   const navigation = useNavigation();
   return {
-    query: usePagedQuery(['locations', 'list'], fetchLocations),
+    query: useLocationPages(),
     edit: (id) => navigation.navigate('EditLocation', { id }),
   };
 }

@@ -31,6 +31,8 @@ export function useOperationalClock(askedKind) {
   const { scan, selfie = null, submitted, hurried } = progress;
   const step = stepOf(progress, punch);
   const kind = askedKind ?? today.nextKind ?? 'in';
+  // A shift is told by the clock of the site where it begins, wherever the phone or the person's location is.
+  const utcOffsetMinutes = (kind === 'in' ? scan?.utcOffsetMinutes : null) ?? today.utcOffsetMinutes;
 
   // One permission dialog at a time: the position is asked for once the camera is allowed.
   const [cameraAllowed, setCameraAllowed] = useState(false);
@@ -40,7 +42,14 @@ export function useOperationalClock(askedKind) {
   const send = useEffectEvent(() => {
     const { siteId, qrVersion, qrPayload, scanned } = scan;
     const site = { siteId, qrVersion, qrPayload, scanned, lens: selfie.lens };
-    punch.submit({ kind, position: place.position, photoUri: selfie.uri, moment: selfie.moment, site });
+    punch.submit({
+      kind,
+      position: place.position,
+      photoUri: selfie.uri,
+      moment: selfie.moment,
+      site,
+      utcOffsetMinutes,
+    });
   });
   const fixMayCome = useInForeground() && !hurried && !place.position && place.status === 'waiting';
   const aboutToSend = Boolean(submitted) && step === 'confirm';
@@ -63,7 +72,7 @@ export function useOperationalClock(askedKind) {
     camera,
     place,
     punch,
-    takenAt: selfie && wallClockAt(selfie.moment.shownAt, today.utcOffsetMinutes),
+    takenAt: selfie && wallClockAt(selfie.moment.shownAt, utcOffsetMinutes),
     onFound: useCallback((found) => setProgress({ scan: found }), []),
     onTooLate: useCallback(() => setProgress({ notice: REASON_MESSAGES.selfie_too_late }), []),
     onTaken: (taken) => setProgress((now) => (now.scan === scan ? { scan, selfie: taken } : now)),

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useFreshProfile } from '../queries/employees';
 import { appearanceChosen } from '../redux/preferencesSlice';
 import { useConfirm } from './useConfirm';
 import { useEmployee } from './useEmployee';
-import { useFreshProfile } from './useFreshProfile';
 import { useSignOut } from './useSession';
 import { useWaitingPunches } from './useWaitingPunches';
 

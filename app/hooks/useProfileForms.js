@@ -6,6 +6,7 @@ import { contactForm } from '../../rules/employeeForm.js';
 import { newPasswordForm, passwordSignInForm } from '../../rules/signInForms.js';
 import { profileUpdated } from '../redux/sessionSlice';
 import { changeContact, setPassword } from '../services/api/profile';
+import { changesBetween } from '../utils/changes';
 import { showToast } from '../utils/toast';
 import { useEmployee } from './useEmployee';
 import { useScreenForm } from './useScreenForm';
@@ -29,10 +30,11 @@ function useProfileForm({ save, savedText, ...options }) {
 
 export function useContactForm() {
   const { phone, emergencyContact } = useEmployee();
+  const [initialValues] = useState({ phone, emergencyContact });
   return useProfileForm({
-    initialValues: { phone, emergencyContact },
+    initialValues,
     schema: contactForm,
-    save: changeContact,
+    save: (fields) => changeContact(changesBetween(initialValues, fields)),
     savedText: 'profile.contact.saved',
   });
 }

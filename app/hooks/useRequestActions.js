@@ -1,65 +1,93 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { changeRequestStatus } from '../services/api/requests';
+import { formatDate } from '../../rules/writtenDate.js';
+import { readRequestAfresh, refreshRequests } from '../queries/requests';
+import { changeLeaveDay, changeRequestStatus } from '../services/api/requests';
 import { messageOf } from '../utils/errors';
+import { requestFindings } from '../utils/requestFindings';
 import { requestHeadline, requestPeriod } from '../utils/requestText';
 import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
-import { refreshRequests } from './useRequests';
 
 const describe = (request) =>
   `${request.employeeName}\n${requestHeadline(request)}\n${requestPeriod(request)}`;
 
-/** Approving, rejecting and cancelling. The screen draws `<ReasonSheet {...reasonSheet} />`. */
+/** Deciding, cancelling, and changing a day of leave. The screen draws `<ReasonSheet {...reasonSheet} />`. */
 export function useRequestActions() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const [busyId, setBusyId] = useState(null);
   const [asking, setAsking] = useState(null);
 
-  async function send({ id }, status, reason) {
+  async function whileBusy({ id }, work) {
     setBusyId(id);
     try {
-      await changeRequestStatus(id, status, reason);
-      showToast({ title: t(`requests.actions.${status}.done`) });
-      await refreshRequests();
+      return await work();
     } catch (error) {
-      // Someone else was first: show what they decided.
-      if (error.code === 'already_decided') refreshRequests();
+      // It changed meanwhile: show how it now stands.
+      if (error.status === 409) refreshRequests();
       throw error;
     } finally {
       setBusyId(null);
     }
   }
 
-  const wordsFor = (status) => ({
-    title: t(`requests.actions.${status}.question`),
-    confirmLabel: t(`requests.actions.${status}.confirm`),
-    danger: status !== 'approved',
-  });
+  /** `words` is the path of an action's texts. */
+  const perform = (request, words, send) =>
+    whileBusy(request, async () => {
+      await send();
+      showToast({ title: t(`${words}.done`) });
+      await refreshRequests();
+    });
 
-  async function confirmAndSend(request, status) {
-    const question = { ...wordsFor(status), message: describe(request), cancelLabel: t('common.notNow') };
-    if (!(await confirm(question))) return;
-    await send(request, status).catch((error) =>
-      showToast({ tone: 'error', title: t(`requests.actions.${status}.failed`), message: messageOf(error) }),
-    );
+  const questionIn = (words) => ({ title: t(`${words}.question`), confirmLabel: t(`${words}.confirm`) });
+
+  async function confirmAndSend(request, status, { message = describe(request), days } = {}) {
+    const words = `requests.actions.${status}`;
+    const question = { ...questionIn(words), message, danger: status !== 'approved' };
+    if (await confirm({ ...question, cancelLabel: t('common.notNow') }))
+      await perform(request, words, () => changeRequestStatus(request.id, { status, days }));
   }
+
+  const reportFailure = (status) => (error) =>
+    showToast({ tone: 'error', title: t(`requests.actions.${status}.failed`), message: messageOf(error) });
+
+  /** The question is asked about the request as it stands now, and the server holds the approval to that count. */
+  async function approve(listed) {
+    const request = await whileBusy(listed, () => readRequestAfresh(listed.id));
+    const findings = requestFindings(request).map(({ text }) => text);
+    const message = [describe(request), findings.join('\n')].filter(Boolean).join('\n\n');
+    await confirmAndSend(request, 'approved', { message, days: request.days });
+  }
+
+  function askWhy(request, words, { send, ...sheet }) {
+    const onSubmit = (reason) => perform(request, words, () => send(reason));
+    setAsking({ ...questionIn(words), subtitle: describe(request), onSubmit, ...sheet });
+  }
+
+  const decideWithReason = (request, status) =>
+    askWhy(request, `requests.actions.${status}`, {
+      danger: true,
+      send: (reason) => changeRequestStatus(request.id, { status, reason }),
+    });
 
   return {
     busyId,
-    approve: (request) => confirmAndSend(request, 'approved'),
-    reject: (request) => setAsking({ request, status: 'rejected' }),
+    approve: (request) => approve(request).catch(reportFailure('approved')),
+    reject: (request) => decideWithReason(request, 'rejected'),
     cancel: (request) =>
       request.status === 'approved'
-        ? setAsking({ request, status: 'cancelled' })
-        : confirmAndSend(request, 'cancelled'),
+        ? decideWithReason(request, 'cancelled')
+        : confirmAndSend(request, 'cancelled').catch(reportFailure('cancelled')),
+    changeDay: (request, { date, charged }) =>
+      askWhy(request, `requests.leaveDays.${charged ? 'giveBack' : 'charge'}`, {
+        subtitle: `${request.employeeName}\n${formatDate(date)}`,
+        send: (reason) => changeLeaveDay(request.id, { date, charged: !charged, reason }),
+      }),
     reasonSheet: asking && {
-      ...wordsFor(asking.status),
+      ...asking,
       visible: true,
-      subtitle: describe(asking.request),
       placeholder: t('requests.actions.reasonHint'),
-      onSubmit: (reason) => send(asking.request, asking.status, reason),
       onClose: () => setAsking(null),
     },
   };

@@ -1,33 +1,22 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { discardDraft, listDrafts, openDraft, saveDraft } from '../services/drafts/requestDrafts';
+import { refreshDrafts, useStoredDraft, useStoredDrafts } from '../queries/requests';
+import { discardDraft, saveDraft } from '../services/drafts/requestDrafts';
 import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
 import { useEmployee } from './useEmployee';
 
 /** The signed-in employee's drafts on this phone, each shaped like a request. */
 export function useDraftList() {
-  const { id: employeeId } = useEmployee();
-  const { data = [] } = useQuery({ queryKey: ['drafts', employeeId], queryFn: () => listDrafts(employeeId) });
+  const { data = [] } = useStoredDrafts(useEmployee().id);
   return data.map(({ id, type, fields }) => ({ ...fields, id, type, status: 'draft' }));
 }
 
-/** Read once, when its form opens. */
-export function useDraft(id) {
-  const { id: employeeId } = useEmployee();
-  return useQuery({
-    queryKey: ['draft', id],
-    queryFn: () => openDraft(employeeId, id),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
-}
+export const useDraft = (id) => useStoredDraft(useEmployee().id, id);
 
 /** `save` and `discard` say how it went, and give true when it is done. */
 export function useDraftActions() {
   const { t } = useTranslation();
   const { id: employeeId } = useEmployee();
-  const queryClient = useQueryClient();
   const confirm = useConfirm();
 
   const write = (work) =>
@@ -36,7 +25,7 @@ export function useDraftActions() {
         () => true,
         () => false,
       )
-      .finally(() => queryClient.invalidateQueries({ queryKey: ['drafts'] }));
+      .finally(refreshDrafts);
 
   function report(done, action) {
     showToast({

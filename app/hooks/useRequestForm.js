@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { isCalendarDate } from '../../rules/calendarForms.js';
 import { measureRequest } from '../../rules/requestChecks.js';
 import { requestForm } from '../../rules/requestForms.js';
+import { useCalendar } from '../queries/calendar';
+import { refreshRequests, useLeaveBalance } from '../queries/requests';
 import { uploadFile } from '../services/api/client';
 import { submitRequest } from '../services/api/requests';
 import { toDay } from '../utils/dates';
 import { showToast } from '../utils/toast';
 import { useForm } from './useForm';
 import { useDraftActions } from './useRequestDrafts';
-import { refreshRequests, useCalendar, useLeaveBalance } from './useRequests';
 import { useLeaveGuard } from './useScreenForm';
 
 const BLANK = {
@@ -18,6 +19,8 @@ const BLANK = {
   leave: () => ({ leaveType: 'annual', startDate: '', endDate: '', note: '' }),
   overtime: () => ({ startDate: toDay(), startTime: '', endTime: '', note: '' }),
 };
+
+const PERIOD_FIELDS = ['startDate', 'endDate', 'startTime', 'endTime'];
 
 const FILE_REFUSALS = [413, 415, 422];
 
@@ -43,7 +46,8 @@ export function useRequestForm(type, draft) {
   const upload = useUploadOnce();
   const calendar = useCalendar(type === 'leave').data;
   const balanceQuery = useLeaveBalance(type === 'leave');
-  const balance = balanceQuery.data;
+  // A draft may have been sent already, with the reply lost. Only the server knows whether it reserves its own days.
+  const balance = draft ? undefined : balanceQuery.data;
   const [finished, setFinished] = useState(false);
   const [savingDraft, setSavingDraft] = useState(false);
   const [initialValues] = useState(() => ({
@@ -55,6 +59,7 @@ export function useRequestForm(type, draft) {
   const form = useForm({
     initialValues,
     schema: useMemo(() => requestForm(type, { calendar, balance }), [type, calendar, balance]),
+    linkedFields: PERIOD_FIELDS,
     async onSubmit({ attachmentKey: file, ...fields }) {
       try {
         await submitRequest({ type, ...fields, ...(file && { attachmentKey: await upload(file) }) });

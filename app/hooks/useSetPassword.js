@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { newPasswordForm } from '../../rules/signInForms.js';
+import { refreshProfile } from '../queries/employees';
 import { setPassword } from '../services/api/profile';
-import { queryClient } from '../services/queryClient';
 import { showToast } from '../utils/toast';
 import { useForm } from './useForm';
 
@@ -16,7 +16,7 @@ export function useSetPassword() {
     schema: newPasswordForm,
     async onSubmit({ password }) {
       await setPassword({ password });
-      queryClient.invalidateQueries({ queryKey: ['me'] });
+      refreshProfile();
       showToast({ title: t('auth.password.saved') });
       leave();
     },

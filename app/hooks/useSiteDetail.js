@@ -1,7 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { fetchSiteWithCode, rotateSiteCode, siteSheetUrl } from '../services/api/sites';
-import { queryClient } from '../services/queryClient';
+import { refreshPlaces, useSiteWithCode } from '../queries/places';
+import { rotateSiteCode, siteSheetUrl } from '../services/api/sites';
 import { messageOf } from '../utils/errors';
 import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
@@ -10,8 +10,7 @@ import { useFileAction } from './useFileAction';
 export function useSiteDetail(id) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const queryKey = ['sites', id];
-  const query = useQuery({ queryKey, queryFn: () => fetchSiteWithCode(id) });
+  const query = useSiteWithCode(id);
 
   const rotation = useMutation({
     mutationFn: () => rotateSiteCode(id),
@@ -19,7 +18,7 @@ export function useSiteDetail(id) {
     onError: (error) =>
       showToast({ tone: 'error', title: t('sites.rotate.failed'), message: messageOf(error) }),
     // A lost reply may still have rotated the code.
-    onSettled: () => queryClient.invalidateQueries({ queryKey }),
+    onSettled: refreshPlaces,
   });
 
   async function rotate() {

@@ -5,8 +5,11 @@ import { prepareQrReader } from '../services/device/qrReader';
 import { timekeeper } from '../services/offline/timekeeper';
 import { checkScan } from '../services/siteScan';
 
+/** A refusal is not for ever: HR may reactivate the site while the person stands there. */
+const ASK_AGAIN_AFTER_MS = 5_000;
+
 /**
- * Turns the camera's stream of sightings into one `onFound(scan)`, or one refusal for each bad code.
+ * Turns the camera's stream of sightings into one `onFound(scan)`, or a refusal for each bad code.
  * `onFound` must be stable, because a browser's scanner keeps the first callback that it is given.
  */
 export function useSiteScanner(onFound) {
@@ -23,17 +26,19 @@ export function useSiteScanner(onFound) {
   const onSighting = useCallback(
     async ({ data: qrPayload }) => {
       if (latched.current) return;
-      if (refused.current.has(qrPayload)) return setRefusal(refused.current.get(qrPayload));
-      latched.current = true;
-      setChecking(true);
-
       const scanned = timekeeper.read();
+      const earlier = refused.current.get(qrPayload);
+      if (scanned.elapsedMs < earlier?.until) return setRefusal(earlier.refusal);
+      latched.current = true;
+      setChecking(!earlier);
+
       const answer = await checkScan(qrPayload);
-      buzzOutcome(answer.site ? 'success' : 'error');
+      const isNews = !earlier || answer.refusal !== earlier.refusal;
+      if (isNews) buzzOutcome(answer.site ? 'success' : 'error');
       if (answer.site) return onFound({ ...answer.site, qrPayload, scanned });
 
-      refused.current.set(qrPayload, answer.refusal);
-      announce(answer.refusal);
+      refused.current.set(qrPayload, { ...answer, until: timekeeper.read().elapsedMs + ASK_AGAIN_AFTER_MS });
+      if (isNews) announce(answer.refusal);
       setRefusal(answer.refusal);
       setChecking(false);
       latched.current = false;

@@ -1,38 +1,36 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../rules/writtenDate.js';
-import { addHoliday, fetchHolidays, saveWorkWeek, withdrawHoliday } from '../services/api/requests';
+import { refreshCalendar, useCalendar, useCompany, useHolidays } from '../queries/calendar';
+import { addHoliday, saveWorkWeek, withdrawHoliday } from '../services/api/calendar';
 import { messageOf } from '../utils/errors';
 import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
-import { usePagedQuery } from './usePagedQuery';
-import { refreshRequests, useCalendar } from './useRequests';
 
 export function useWorkCalendar() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const [year, setYear] = useState(() => new Date().getFullYear());
-  const calendar = useCalendar();
-  const holidays = usePagedQuery(['requests', 'holidays', year], (cursor) => fetchHolidays(year, cursor));
 
-  async function announce(key) {
-    showToast({ title: t(key) });
-    await refreshRequests();
+  async function announce(key, { approvedLeave = {} }) {
+    const effects = Object.entries(approvedLeave).filter(([, count]) => count > 0);
+    const message = effects.map(([effect, count]) => t(`requests.calendar.${effect}`, { count })).join(' ');
+    showToast({ title: t(`requests.calendar.${key}`), message });
+    await refreshCalendar();
   }
 
   return {
     year,
     setYear,
-    calendar,
-    holidays,
-    async saveWeek({ workWeek }) {
-      await saveWorkWeek(workWeek);
-      await announce('requests.calendar.weekSaved');
-    },
+    company: useCompany().data,
+    calendar: useCalendar().data,
+    holidays: useHolidays(year),
+    saveWeek: async ({ workWeek, startsOn }) =>
+      announce('weekSaved', await saveWorkWeek({ workWeek, ...(startsOn && { startsOn }) })),
     async add(fields) {
-      const { date } = await addHoliday(fields);
-      setYear(Number(date.slice(0, 4)));
-      await announce('requests.calendar.added');
+      const holiday = await addHoliday(fields);
+      setYear(Number(holiday.date.slice(0, 4)));
+      await announce('added', holiday);
     },
     async withdraw({ id, name, date }) {
       const agreed = await confirm({
@@ -43,7 +41,7 @@ export function useWorkCalendar() {
       });
       if (!agreed) return;
       await withdrawHoliday(id).then(
-        () => announce('requests.calendar.removed'),
+        (holiday) => announce('removed', holiday),
         (error) =>
           showToast({ tone: 'error', title: t('requests.calendar.removeFailed'), message: messageOf(error) }),
       );

@@ -1,9 +1,8 @@
 import { LoadedScreen } from '../components/common';
 import { EmployeeForm } from '../components/EditEmployee/EmployeeForm';
-import { useRecordToEdit } from '../hooks/useRecordToEdit';
-import { fetchEmployee } from '../services/api/employees';
+import { useEmployeeToEdit } from '../queries/employees';
 
 export function EditEmployee({ route }) {
-  const query = useRecordToEdit('employee', route.params?.id, fetchEmployee);
+  const query = useEmployeeToEdit(route.params?.id);
   return <LoadedScreen query={query}>{(employee) => <EmployeeForm employee={employee} />}</LoadedScreen>;
 }

@@ -1,9 +1,8 @@
 import { LoadedScreen } from '../components/common';
 import { LocationForm } from '../components/EditLocation/LocationForm';
-import { useRecordToEdit } from '../hooks/useRecordToEdit';
-import { fetchLocation } from '../services/api/locations';
+import { useLocationToEdit } from '../queries/places';
 
 export function EditLocation({ route }) {
-  const query = useRecordToEdit('location', route.params?.id, fetchLocation);
+  const query = useLocationToEdit(route.params?.id);
   return <LoadedScreen query={query}>{(location) => <LocationForm location={location} />}</LoadedScreen>;
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { GroupTitle, PagedList, Screen } from '../components/common';
 import { RequestCard } from '../components/Requests/RequestCard';
-import { useRequestsOf } from '../hooks/useRequests';
+import { useRequestsOf } from '../queries/requests';
 
 /** One person's requests, for their supervisor or HR. */
 export function EmployeeRequests({ route }) {

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Loaded, ReasonSheet, Screen } from '../components/common';
 import { DecisionButtons } from '../components/Requests/DecisionButtons';
+import { LeaveDaysPanel } from '../components/Requests/LeaveDaysPanel';
 import { RequestFacts } from '../components/Requests/RequestFacts';
 import { useRequestActions } from '../hooks/useRequestActions';
-import { useRequest } from '../hooks/useRequests';
+import { useRequest } from '../queries/requests';
 
 function Cancellation({ request, actions }) {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ export function RequestDetail({ route }) {
         {(request) => (
           <>
             <RequestFacts request={request} />
+            <LeaveDaysPanel request={request} onChange={actions.changeDay} />
             <Cancellation request={request} actions={actions} />
           </>
         )}

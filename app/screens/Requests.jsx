@@ -6,7 +6,7 @@ import { BalancePanel } from '../components/Requests/BalancePanel';
 import { RequestCard } from '../components/Requests/RequestCard';
 import { useEmployee } from '../hooks/useEmployee';
 import { useDraftList } from '../hooks/useRequestDrafts';
-import { refreshRequests, useLeaveBalance, useRequestsOf } from '../hooks/useRequests';
+import { refreshRequests, useLeaveBalance, useRequestsOf } from '../queries/requests';
 import { REQUEST_LOOKS } from '../utils/requestText';
 
 export function Requests({ navigation }) {

@@ -20,6 +20,13 @@ export function SiteDetail({ navigation, route }) {
   const renderSite = ({ payload, ...site }) => (
     <>
       {!site.active && <Notice tone="warning" title={t('sites.inactive')} message={t('sites.inactiveWhy')} />}
+      {site.active && site.locationActive === false && (
+        <Notice
+          tone="warning"
+          title={t('sites.locationInactive')}
+          message={t('sites.locationInactiveWhy', { name: site.locationName })}
+        />
+      )}
       <Panel>
         <Stack center>
           <Stack center gap="xs">

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, PagedList, Panel, Row, Screen } from '../components/common';
-import { useSites } from '../hooks/useSites';
+import { useSitePages } from '../queries/places';
 
 export function Sites({ navigation }) {
   const { t } = useTranslation();
-  const query = useSites();
+  const query = useSitePages();
 
-  const renderSite = ({ id, name, locationName, qrVersion, active }) => {
+  const renderSite = ({ id, name, locationName, qrVersion, active, locationActive }) => {
+    const trouble =
+      (!active && t('sites.inactive')) || (locationActive === false && t('sites.locationInactive'));
     const subtitle = `${locationName} · ${t('sites.version', { qrVersion })}`;
     return (
       <Panel rows>
@@ -15,10 +17,11 @@ export function Sites({ navigation }) {
           tone={active ? 'accent' : 'neutral'}
           title={name}
           subtitle={subtitle}
-          label={active ? undefined : [name, subtitle, t('sites.inactive')].join(', ')}
-          right={!active && <Chip label={t('sites.inactive')} />}
+          label={[name, subtitle, trouble].filter(Boolean).join(', ')}
           onPress={() => navigation.navigate('SiteDetail', { id })}
-        />
+        >
+          {trouble && <Chip tone={active ? 'warning' : 'neutral'} label={trouble} />}
+        </Row>
       </Panel>
     );
   };

@@ -1,18 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatLongDay } from '../../rules/writtenDate.js';
+import { formatDate, formatLongDay } from '../../rules/writtenDate.js';
 import { Button, IconButton, PagedList, Panel, Row, Screen, Stack } from '../components/common';
+import { CompanySheet } from '../components/WorkCalendar/CompanySheet';
 import { HolidaySheet } from '../components/WorkCalendar/HolidaySheet';
 import { WeekSheet } from '../components/WorkCalendar/WeekSheet';
-import { refreshRequests } from '../hooks/useRequests';
 import { useWorkCalendar } from '../hooks/useWorkCalendar';
+import { refreshCalendar } from '../queries/calendar';
+import { toDay } from '../utils/dates';
 
 export function WorkCalendar() {
   const { t } = useTranslation();
-  const { year, setYear, calendar, holidays, saveWeek, add, withdraw } = useWorkCalendar();
+  const { year, setYear, company, calendar, holidays, saveWeek, add, withdraw } = useWorkCalendar();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
-  const workWeek = calendar.data?.workWeek;
+  const workWeek = calendar?.workWeek;
+  const nameDays = (days) => days.map((day) => t(`requests.calendar.shortWeekdays.${day}`)).join(', ');
+  const comingWeeks = (calendar?.workWeeks ?? [])
+    .filter(({ startsOn }) => startsOn > toDay())
+    .map((week) =>
+      t('requests.calendar.weekFrom', { date: formatDate(week.startsOn), days: nameDays(week.workWeek) }),
+    );
 
   const yearButtons = (
     <Stack row gap="none">
@@ -31,11 +39,24 @@ export function WorkCalendar() {
 
   const header = (
     <Panel rows>
+      {company && (
+        <Row
+          icon="globe-outline"
+          tone={company.needsTimeZone ? 'warning' : undefined}
+          title={company.name || t('requests.company.title')}
+          subtitle={
+            company.needsTimeZone
+              ? t('requests.company.unset')
+              : t('requests.company.zone', { zone: company.timeZone })
+          }
+          onPress={() => setSheet('company')}
+        />
+      )}
       {workWeek && (
         <Row
           icon="briefcase-outline"
           title={t('requests.calendar.week')}
-          subtitle={workWeek.map((day) => t(`requests.calendar.shortWeekdays.${day}`)).join(', ')}
+          subtitle={[nameDays(workWeek), ...comingWeeks].join('\n')}
           onPress={() => setSheet('week')}
         />
       )}
@@ -74,7 +95,7 @@ export function WorkCalendar() {
       }
     >
       <PagedList
-        query={{ ...holidays, refetch: refreshRequests }}
+        query={{ ...holidays, refetch: refreshCalendar }}
         header={header}
         renderItem={renderHoliday}
         empty={{
@@ -83,6 +104,7 @@ export function WorkCalendar() {
           message: t('requests.calendar.emptyHint'),
         }}
       />
+      {sheet === 'company' && <CompanySheet company={company} onClose={close} />}
       {sheet === 'week' && <WeekSheet workWeek={workWeek} onSubmit={saveWeek} onClose={close} />}
       {sheet === 'holiday' && <HolidaySheet onSubmit={add} onClose={close} />}
     </Screen>

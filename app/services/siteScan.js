@@ -14,10 +14,10 @@ async function checkOffline({ siteId, qrVersion }) {
   const known = await findKnownSite(siteId);
   if (known && qrVersion < known.qrVersion) return { refusal: REASON_MESSAGES.qr_outdated };
   const doubt = known?.active === false ? 'wasInactive' : 'unconfirmed';
-  return { site: { siteId, qrVersion, name: known?.name ?? null, doubt } };
+  return { site: { ...known, siteId, qrVersion, doubt } };
 }
 
-/** `{site: {siteId, qrVersion, name, doubt?}}` for a code to go on with, else `{refusal}`, a sentence. */
+/** `{site: {siteId, qrVersion, doubt?}}`, with what is known of the site, for a code to go on with; else `{refusal}`, a sentence. */
 export async function checkScan(payload) {
   const code = readSiteCode(payload);
   if (!code) return { refusal: REASON_MESSAGES.qr_invalid };

@@ -4,4 +4,4 @@ export const valuesFrom = (record, blank) =>
 
 /** Only what was edited is sent, so that a save cannot undo a change made elsewhere meanwhile. */
 export const changesBetween = (before, after) =>
-  Object.fromEntries(Object.entries(after).filter(([name, value]) => value !== before[name]));
+  Object.fromEntries(Object.entries(after).filter(([name, value]) => value !== (before[name] ?? null)));

@@ -39,7 +39,21 @@ test('a supervisor opens a sick note and approves', async () => {
   await press('Approve');
   await press('Approve request');
   expect(await screen.findByText('Nothing to approve')).toBeOnTheScreen();
-  expect(changes()).toEqual([{ status: 'approved' }]);
+  expect(changes()).toEqual([{ status: 'approved', days: 2 }]);
+});
+
+test('the approver is asked about the count as it stands, with the balance and what clashes', async () => {
+  serve();
+  await renderScreen('Team');
+  await screen.findByText('Annual leave · 2 working days');
+  const clashing = [{ ...LEAVE, id: 'r2', type: 'sick', leaveType: null, status: 'approved' }];
+  server.on('GET /requests/r1', { ...LEAVE, days: 3, clashing });
+  await press('Approve');
+  expect(
+    await screen.findByText(/3 working days.*Balance 12 days, 9 days after this.*Clashes with: Sick/s),
+  ).toBeOnTheScreen();
+  await press('Approve request');
+  await waitFor(() => expect(changes()).toEqual([{ status: 'approved', days: 3 }]));
 });
 
 test('a rejection is not sent without a reason', async () => {

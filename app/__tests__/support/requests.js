@@ -17,6 +17,11 @@ export const LEAVE = {
   note: '',
   status: 'pending',
   createdAt: '2027-02-20T03:00:00.000Z',
+  balanceDays: 12,
+  shifts: [],
+  clashing: [],
+  adjoining: [],
+  leaveDays: [],
 };
 
 export const sentRequests = () => server.calls('POST /requests').map(({ body }) => body);

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ROLES, WORK_MODES } from '../../../rules/employeeForm.js';
-import { ChoiceField, Notice, Panel, SwitchField, TextField } from '../common';
+import { ChoiceField, DateField, Notice, Panel, SwitchField, TextField } from '../common';
+import { ClearFieldButton } from '../common/ClearFieldButton';
 import { SupervisorField } from './SupervisorField';
 
-export function EmployeeFields({ employee, values, locations }) {
+export function EmployeeFields({ employee, values, warnings, locations }) {
   const { t } = useTranslation();
   const choices = (kind, all) =>
     all.map((value) => ({
@@ -32,9 +33,7 @@ export function EmployeeFields({ employee, values, locations }) {
           name="locationId"
           options={[...locations.options, { value: null, label: t('common.none') }]}
           placeholder={employee?.locationName}
-          hint={
-            values.workMode === 'head_office' && !values.locationId ? t('employees.noLocation') : undefined
-          }
+          hint={warnings.locationId}
         >
           {locations.error && (
             <Notice
@@ -47,6 +46,17 @@ export function EmployeeFields({ employee, values, locations }) {
         </ChoiceField>
         <SupervisorField employee={employee} />
         <TextField {...field('leaveBalance', 'sunny-outline')} name="leaveBalanceDays" inputMode="decimal" />
+        <DateField
+          {...field('joinedOn', 'calendar-outline')}
+          hint={t(`employees.joinedOnHint.${employee ? 'added' : 'new'}`)}
+        />
+        {employee && (
+          <DateField
+            {...field('leftOn', 'calendar-outline')}
+            hint={t(`employees.leftOnHint.${values.active && !employee.active ? 'returning' : 'usual'}`)}
+          />
+        )}
+        {employee && <ClearFieldButton name="leftOn" title={t('employees.clearLeftOn')} />}
       </Panel>
       <Panel icon="key-outline" title={t('employees.account')}>
         <ChoiceField {...field('role', 'shield-outline')} options={choices('role', ROLES)} />

@@ -14,7 +14,7 @@ function Added({ employee, code, onDone }) {
   const { t } = useTranslation();
   const footer = (
     <>
-      {!code.data && (
+      {code.allowed && !code.data && (
         <Button
           large
           variant="accent"
@@ -24,7 +24,11 @@ function Added({ employee, code, onDone }) {
           onPress={() => code.mutate()}
         />
       )}
-      <Button variant={code.data ? 'filled' : 'outline'} title={t('common.done')} onPress={onDone} />
+      <Button
+        variant={code.allowed && !code.data ? 'outline' : 'filled'}
+        title={t('common.done')}
+        onPress={onDone}
+      />
     </>
   );
   return (
@@ -33,7 +37,14 @@ function Added({ employee, code, onDone }) {
         tone="success"
         icon="checkmark"
         title={t('employees.code.added')}
-        message={code.data ? null : t('employees.code.addedAdvice', { name: employee.fullName })}
+        message={
+          code.data
+            ? null
+            : t(code.allowed ? 'employees.code.addedAdvice' : 'employees.code.forAdministrator', {
+                name: employee.fullName,
+                email: employee.email,
+              })
+        }
       />
       {code.data ? (
         <Panel>
@@ -46,7 +57,7 @@ function Added({ employee, code, onDone }) {
 
 export function EmployeeForm({ employee }) {
   const { t } = useTranslation();
-  const { form, locations, added, code, save, leave, openRecords } = useEmployeeForm(employee);
+  const { form, locations, warnings, added, code, save, leave, openRecords } = useEmployeeForm(employee);
   if (added) return <Added employee={added} code={code} onDone={leave} />;
 
   return (
@@ -59,7 +70,17 @@ export function EmployeeForm({ employee }) {
             subtitle={employee.employeeNo}
             right={!employee.active && <Chip label={t('employees.inactive')} />}
           />
-          {employee.active && (
+          {employee.active && !code.allowed && (
+            <Row
+              icon="key-outline"
+              title={t('employees.code.title')}
+              subtitle={t('employees.code.forAdministrator', {
+                name: employee.fullName,
+                email: employee.email,
+              })}
+            />
+          )}
+          {employee.active && code.allowed && (
             <Row
               icon="key-outline"
               tone="accent"
@@ -81,7 +102,7 @@ export function EmployeeForm({ employee }) {
           </Stack>
         </Panel>
       )}
-      <EmployeeFields employee={employee} values={form.values} locations={locations} />
+      <EmployeeFields employee={employee} values={form.values} warnings={warnings} locations={locations} />
 
       <Sheet sticky visible={Boolean(code.data)} title={t('employees.code.title')} onClose={code.reset}>
         <SignInCode code={code.data} employee={employee} />

@@ -1,21 +1,14 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormField } from '../../hooks/useFormField';
 import { useSearch } from '../../hooks/useSearch';
-import { fetchEmployees } from '../../services/api/employees';
+import { useEmployeeMatches } from '../../queries/employees';
 import { AppText, Captioned, ChoiceSheet, Notice, OpenerBox, SearchBox } from '../common';
-
-const MATCHES_SHOWN = 20;
 
 function SupervisorSheet({ employeeId, ...sheet }) {
   const { t } = useTranslation();
   const { text, term, onChangeText } = useSearch();
-  const { data, error, refetch } = useQuery({
-    queryKey: ['employees', 'matches', term],
-    queryFn: () => fetchEmployees({ q: term, limit: MATCHES_SHOWN }),
-    placeholderData: keepPreviousData,
-  });
+  const { data, error, refetch } = useEmployeeMatches(term);
   const people = (data?.items ?? [])
     .filter(({ id, active }) => active && id !== employeeId)
     .map(({ id, fullName, employeeNo, position }) => ({

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useLocationForm } from '../../hooks/useLocationForm';
+import { useCompany } from '../../queries/calendar';
 import { platformMap } from '../../services/device/map';
 import { formatAccuracy } from '../../utils/measures';
-import { Button, FormPage, Notice, Panel, Stack, SwitchField, TextField } from '../common';
+import { Button, FormPage, Notice, Panel, Stack, SwitchField, TextField, TimeField } from '../common';
+import { ClearFieldButton } from '../common/ClearFieldButton';
 import { GeofenceMap } from '../Geofence/GeofenceMap';
 import { PositionObstacle } from '../Geofence/PositionObstacle';
 
@@ -27,6 +29,10 @@ function FoundNotice({ accuracyM }) {
 export function LocationForm({ location }) {
   const { t } = useTranslation();
   const { form, here, preview } = useLocationForm(location);
+  const company = useCompany().data;
+  const emptyZone =
+    company &&
+    t(`locations.emptyZone.${company.needsTimeZone ? 'byPosition' : 'company'}`, { zone: company.timeZone });
 
   return (
     <FormPage summary form={form}>
@@ -41,7 +47,7 @@ export function LocationForm({ location }) {
           name="timeZone"
           label={t('locations.timeZone')}
           placeholder={t('locations.timeZoneExample')}
-          hint={t('locations.timeZoneHint')}
+          hint={[t('locations.timeZoneHint'), emptyZone].filter(Boolean).join(' ')}
           icon="globe-outline"
           autoCapitalize="none"
           autoCorrect={false}
@@ -79,6 +85,18 @@ export function LocationForm({ location }) {
           inputMode="numeric"
         />
         {preview && platformMap && <GeofenceMap location={preview} />}
+      </Panel>
+      <Panel icon="time-outline" title={t('locations.hours')}>
+        <TimeField name="startsAt" label={t('locations.startsAt')} hint={t('locations.startsAtHint')} />
+        <ClearFieldButton name="startsAt" title={t('locations.clearStartsAt')} />
+        <TextField
+          name="graceMinutes"
+          label={t('locations.grace')}
+          hint={t('locations.graceHint')}
+          icon="hourglass-outline"
+          inputMode="numeric"
+        />
+        <SwitchField name="overnight" label={t('locations.overnight')} hint={t('locations.overnightHint')} />
       </Panel>
     </FormPage>
   );

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { checkGeofence } from '../../../rules/geofence.js';
 import { formatLongDay } from '../../../rules/writtenDate.js';
 import { POSITION_SETTINGS } from '../../services/device/systemSettings';
-import { formatAccuracy } from '../../utils/measures';
+import { formatAccuracy, formatDistance } from '../../utils/measures';
 import { StepDots } from '../Camera/StepDots';
 import { Button, MediaPhoto, Notice, Panel, Row, Screen, TitleBar } from '../common';
 
@@ -19,6 +20,12 @@ function NoPositionNotice({ status }) {
   );
 }
 
+/** What the server will say of the position. A site that this phone does not know has no circle to judge by. */
+function judgePosition(position, site) {
+  if (site.locationActive === false) return { problem: 'location_inactive' };
+  return position && site.radiusM ? checkGeofence(position, site) : {};
+}
+
 export function ConfirmStep({ clock }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
@@ -27,7 +34,11 @@ export function ConfirmStep({ clock }) {
   const unavailable = !position && status !== 'waiting';
 
   let whereabouts = t(unavailable ? 'attendance.unavailable' : 'clock.why.waiting');
-  if (position) whereabouts = t('sites.confirm.found', { accuracy: formatAccuracy(position.accuracyM) });
+  const { distanceM, problem } = judgePosition(position, scan);
+  if (position) {
+    const figures = { accuracy: formatAccuracy(position.accuracyM), distance: formatDistance(distanceM) };
+    whereabouts = t(distanceM == null ? 'sites.confirm.found' : 'sites.confirm.distance', figures);
+  }
 
   const footer = (
     <>
@@ -51,6 +62,13 @@ export function ConfirmStep({ clock }) {
       <Screen footer={footer}>
         <StepDots count={3} done={2} />
         {unavailable && <NoPositionNotice status={status} />}
+        {problem && (
+          <Notice
+            tone="warning"
+            title={t(`sites.confirm.problem.${problem}`)}
+            message={t('sites.confirm.reviewed')}
+          />
+        )}
         {scan.doubt === 'wasInactive' && <Notice tone="warning" message={t('sites.confirm.wasInactive')} />}
         <MediaPhoto
           uri={selfie.uri}

@@ -3,6 +3,7 @@ import { formatInstant } from '../../../rules/writtenDate.js';
 import { REQUEST_LOOKS, requestAmount, requestPeriod, requestTitle } from '../../utils/requestText';
 import { AppText, IconTile, MediaPhoto, Notice, Panel, Row, Stack } from '../common';
 import { DocumentRow } from './DocumentRow';
+import { FindingsPanel } from './FindingsPanel';
 import { RequestStatusChip } from './RequestStatusChip';
 
 export function RequestFacts({ request }) {
@@ -32,6 +33,7 @@ export function RequestFacts({ request }) {
           message={decisionReason}
         />
       )}
+      <FindingsPanel request={request} />
       <Panel rows>
         <Row title={t('requests.detail.employee')} value={request.employeeName} />
         <Row title={t('requests.detail.length')} value={requestAmount(request)} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useTeamToday } from '../../hooks/useTeam';
+import { useTeamToday } from '../../queries/requests';
 import { teamMarks } from '../../utils/teamMarks';
 import { PagedList } from '../common';
 import { PersonCard } from './PersonCard';

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { workWeekForm } from '../../../rules/calendarForms.js';
 import { WEEKDAYS } from '../../../rules/workingDays.js';
 import { useForm } from '../../hooks/useForm';
-import { Button, Captioned, Form, FormError, Sheet, SwitchRow } from '../common';
+import { toDay } from '../../utils/dates';
+import { Button, Captioned, DateField, Form, FormError, Sheet, SwitchRow } from '../common';
 
 export function WeekSheet({ workWeek, onSubmit, onClose }) {
   const { t } = useTranslation();
   const form = useForm({
-    initialValues: { workWeek },
+    initialValues: { workWeek, startsOn: '' },
     schema: workWeekForm,
     onSubmit: (values) => onSubmit(values).then(onClose),
   });
@@ -28,6 +29,12 @@ export function WeekSheet({ workWeek, onSubmit, onClose }) {
             />
           ))}
         </Captioned>
+        <DateField
+          name="startsOn"
+          label={t('requests.calendar.startsOn')}
+          hint={t('requests.calendar.startsOnHint')}
+          min={toDay()}
+        />
         <FormError />
         <Button title={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
       </Form>

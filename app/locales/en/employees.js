@@ -17,12 +17,22 @@ export default {
     operational: 'Clocks by site code and selfie',
   },
   location: 'Location',
-  noLocation: 'With no location, every head office punch goes to HR for review.',
   supervisor: 'Supervisor',
   noSupervisor: 'HR decides their requests',
   searchSupervisor: 'Search by name or department',
   nobodyFound: 'Nobody matches. Try another spelling.',
   leaveBalance: 'Leave balance in days',
+  joinedOn: 'First day',
+  joinedOnHint: {
+    added: 'They are not absent before it.',
+    new: 'They are not absent before it. Today, if empty.',
+  },
+  leftOn: 'Last day (optional)',
+  leftOnHint: {
+    usual: 'They are not absent after it. If empty, the day that they are deactivated.',
+    returning: 'Making them active clears this, unless you choose a new date.',
+  },
+  clearLeftOn: 'Remove the last day',
   role: 'Role',
   roleHints: {
     employee: 'Their own attendance, slips and requests',
@@ -40,15 +50,17 @@ export default {
   saved: 'Saved {{name}}',
   deactivate: {
     title: 'Deactivate {{name}}?',
-    message: 'They are signed out at once and cannot clock in. You can make them active again.',
     confirm: 'Deactivate',
   },
+  demote: { title: 'Make {{name}} an ordinary employee?', confirm: 'Change the role' },
   code: {
     issue: 'Get a sign-in code',
     advice: 'For a first sign-in or a forgotten password',
     title: 'Sign-in code',
     handOver: 'Give this to {{name}} privately. They sign in with it and {{email}}.',
     terms: 'It works once, within seven days. It is not shown again.',
+    forAdministrator:
+      'No administrator can get another’s code. {{name}} asks for one by mail at Sign-in, or whoever runs the server gets it with “hris admin {{email}}”.',
     added: 'Employee added',
     addedAdvice:
       '{{name}} needs a one-time code for their first sign-in. Get it now, or later from Directory.',

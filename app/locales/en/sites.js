@@ -9,6 +9,9 @@ export default {
   codeOf: 'QR code of {{name}}',
   inactive: 'Inactive',
   inactiveWhy: 'Nobody can clock here. Edit the site to make it active again.',
+  locationInactive: 'Location inactive',
+  locationInactiveWhy:
+    'Punches here go to HR for review until {{name}} is active again, or the site has another location.',
   print: 'Print the sheet',
   share: 'Save or share as PDF',
   download: 'Download the sheet to print',
@@ -60,6 +63,14 @@ export default {
     checked: 'Site code is valid',
     checkedLater: 'The code is checked when this is sent',
     found: 'Found, {{accuracy}}',
+    distance: '{{distance}} from the site, {{accuracy}}',
+    problem: {
+      outside_geofence: 'You are away from this site',
+      accuracy_too_low: 'Your position is too rough',
+      location_unavailable: 'Your position is unknown',
+      location_inactive: 'This site’s location is not active',
+    },
+    reviewed: 'You can still submit, and HR will review the punch.',
     noPosition:
       'You can still submit. The location is recorded as unavailable, and HR will review the punch.',
     wasInactive:

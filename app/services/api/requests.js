@@ -6,14 +6,9 @@ export const fetchRequests = (employeeId, cursor) => read('/requests', { employe
 export const fetchRequest = (id) => read(`/requests/${id}`);
 export const fetchLeaveBalance = () => read('/requests/balance');
 export const submitRequest = async (fields) => (await api.post('/requests', fields)).data;
-export const changeRequestStatus = async (id, status, reason) =>
-  (await api.patch(`/requests/${id}`, { status, reason })).data;
+export const fetchRequestCounts = () => read('/requests/counts');
+export const changeRequestStatus = (id, decision) => api.patch(`/requests/${id}`, decision);
+export const changeLeaveDay = (id, day) => api.patch(`/requests/${id}/days`, day);
 
-export const fetchAwaitingDecision = (cursor) => read('/team/pending', { cursor });
+export const fetchAwaitingDecision = (scope, cursor) => read('/team/pending', { scope, cursor });
 export const fetchTeamToday = (cursor) => read('/team/today', { cursor });
-
-export const fetchCalendar = () => read('/calendar');
-export const saveWorkWeek = async (workWeek) => (await api.patch('/calendar', { workWeek })).data;
-export const fetchHolidays = (year, cursor) => read('/holidays', { year, cursor });
-export const addHoliday = async (fields) => (await api.post('/holidays', fields)).data;
-export const withdrawHoliday = (id) => api.patch(`/holidays/${id}`, { withdrawn: true });

@@ -1,4 +1,0 @@
-import { fetchSites } from '../services/api/sites';
-import { usePagedQuery } from './usePagedQuery';
-
-export const useSites = () => usePagedQuery(['sites', 'list'], fetchSites);
