@@ -3,7 +3,18 @@ import { notificationAsync } from 'expo-haptics';
 import { REASON_MESSAGES } from '../../rules/reasons.js';
 import { writeSiteCode } from '../../rules/siteCode.js';
 import { refreshKnownSites } from '../services/offline/knownSites';
-import { appState, camera, files, location, network, press, renderScreen, reply, server } from './support';
+import {
+  appState,
+  camera,
+  files,
+  location,
+  network,
+  press,
+  pressBackKey,
+  renderScreen,
+  reply,
+  server,
+} from './support';
 
 const SITE = { id: '11111111-1111-4111-8111-111111111111', name: 'North Gate', qrVersion: 2, active: true };
 const OTHER_SITE_ID = '22222222-2222-4222-8222-222222222222';
@@ -111,6 +122,14 @@ describe('the scan', () => {
     await screen.findByText('10:02');
     await screen.findByText(/^11\.\d km from the site/);
     await screen.findByText('You are away from this site');
+  });
+
+  test('the back key goes one step back at a time', async () => {
+    await reachConfirmation();
+    await pressBackKey();
+    await screen.findByText('Site selfie');
+    await pressBackKey();
+    await screen.findByText('Fit the QR code inside the square');
   });
 
   test('some other QR code is refused without being sent anywhere', async () => {

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { REASON_MESSAGES } from '../../rules/reasons.js';
 import { discardPhoto } from '../services/device/photo';
 import { wallClockAt } from '../services/offline/wallClock';
+import { useBackKey } from './useBackKey';
 import { useCamera } from './useCamera';
 import { useInForeground } from './useInForeground';
 import { useKnownSites } from './useKnownSites';
@@ -65,6 +66,13 @@ export function useOperationalClock(askedKind) {
   const discardUnsent = useEffectEvent(() => selfie && step !== 'result' && discardPhoto(selfie.uri));
   useEffect(() => () => void discardUnsent(), []);
 
+  const rescan = () => setProgress({});
+  function retake() {
+    discardPhoto(selfie.uri);
+    setProgress({ scan });
+  }
+  useBackKey(aboutToSend ? null : { selfie: rescan, confirm: retake }[step]);
+
   return {
     ...progress,
     step,
@@ -76,11 +84,8 @@ export function useOperationalClock(askedKind) {
     onFound: useCallback((found) => setProgress({ scan: found }), []),
     onTooLate: useCallback(() => setProgress({ notice: REASON_MESSAGES.selfie_too_late }), []),
     onTaken: (taken) => setProgress((now) => (now.scan === scan ? { scan, selfie: taken } : now)),
-    rescan: () => setProgress({}),
-    retake() {
-      discardPhoto(selfie.uri);
-      setProgress({ scan });
-    },
+    rescan,
+    retake,
     submit: () => setProgress({ scan, selfie, submitted: true }),
     leave: () => navigation.goBack(),
     retry() {

@@ -1,5 +1,4 @@
-import { changePassword, confirmPassword } from '../auth/passwords.js';
-import { noContent, nullable, object, text } from '../http/schema.js';
+import { object } from '../http/schema.js';
 import { describeSelf } from './profile.js';
 import { saveEmployee } from './saveEmployee.js';
 import { contactFields, self } from './schemas.js';
@@ -16,30 +15,5 @@ export function profileRoutes(api, parts) {
       await saveEmployee(parts, caller, caller.id, body);
       return describeSelf(parts, caller);
     },
-  );
-
-  api.put(
-    '/me/password',
-    {
-      schema: {
-        summary: 'Set the password, and end other sessions',
-        body: object({ password: text, currentPassword: nullable(text) }, ['password']),
-        response: { 200: self },
-      },
-    },
-    async ({ caller, body }) => describeSelf(parts, await changePassword(parts, caller, body)),
-  );
-
-  api.post(
-    '/me/password/confirm',
-    {
-      schema: {
-        summary: 'Check the password, as a browser does before it shows a slip',
-        body: object({ password: text }, ['password']),
-        response: { 204: noContent },
-      },
-    },
-    async ({ caller, body }, reply) =>
-      reply.code(204).send(await confirmPassword(parts, caller, body.password)),
   );
 }

@@ -19,13 +19,6 @@ export async function assertLocationExists(db, id) {
     throw refusedField('locationId', 'invalid_location', 'Choose a location.');
 }
 
-/** Where an employee works, and the zone in which their days are counted. */
-export async function workplaceOf({ db }, employee) {
-  const location = await findLocation(db, employee.locationId);
-  const { timeZone } = location ?? (await readCompany(db));
-  return { location: location?.active ? location : null, timeZone };
-}
-
 export const listLocations = async ({ db }, page) =>
   mapPage(await readPage(db.selectFrom('locations').selectAll(), page, { by: ['name', 'id'] }), presentPlace);
 

@@ -16,14 +16,23 @@ import {
 } from './schemas.js';
 import { submitRequest } from './submitRequest.js';
 import { viewWithSurroundings } from './surroundings.js';
-import { countPending } from './team.js';
-import { teamRoutes } from './teamRoutes.js';
+import { countPending, listAwaitingDecision } from './team.js';
 
-/** `parts` also holds attendance’s `shiftsBetween`, which this folder cannot import without a cycle. */
-export function requestRoutes(api, given) {
-  const parts = { shiftsBetween: async () => [], ...given };
+export function requestRoutes(api, parts) {
   calendarRoutes(api, { ...parts, onCalendarChange: refitLeave });
-  teamRoutes(api, parts);
+
+  api.get(
+    '/team/pending',
+    {
+      schema: {
+        summary:
+          'Requests that await the caller’s decision, oldest first; for HR, optionally the whole company’s',
+        querystring: s.pageQuery({ scope: s.oneOf('team', 'company') }),
+        response: { 200: s.pageOf(listedRequest) },
+      },
+    },
+    ({ caller, query }) => listAwaitingDecision(parts, caller, query),
+  );
 
   api.post(
     '/requests',

@@ -47,8 +47,8 @@ function describeLeaveDays(leave, stored, { calendar, others, shifts }) {
 }
 
 /** Overtime in the small hours may lie in the shift of the day before. */
-async function shiftsDuring({ db, shiftsBetween }, { employeeId, type, startDate, endDate }) {
-  const shifts = await shiftsBetween(db, [employeeId], shiftDate(startDate, -1), endDate);
+async function shiftsDuring(parts, { employeeId, type, startDate, endDate }) {
+  const shifts = (await parts.describeShifts?.(parts, employeeId, shiftDate(startDate, -1), endDate)) ?? [];
   const runsInto = (shift) => type === 'overtime' && shift.in && shift.out && shift.out < shift.in;
   return shifts.filter(
     (shift) =>

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { listDrafts, openDraft, saveDraft } from '../../services/drafts/requestDrafts';
 import version1 from '../fixtures/requestDraft.v1.json';
-import { EMPLOYEE, files, press, type } from '../support';
+import { EMPLOYEE, files, press, reply, server, type } from '../support';
 import { attach, chooseDates, openRequests, sentRequests, startRequest } from '../support/requests';
 
 const DRAFT_ROW = 'Sick, 1 Mar – 3 Mar 2027, Draft';
@@ -99,4 +99,15 @@ test('entries that are damaged or from a later release are passed over and kept'
   await saveDraft(EMPLOYEE.id, { type: 'leave', fields: {} });
   expect((await listDrafts(EMPLOYEE.id)).map((draft) => draft.type)).toEqual(['leave']);
   expect(await AsyncStorage.multiGet(Object.keys(foreign))).toEqual(Object.entries(foreign));
+});
+
+test('a draft whose reply was lost is not stopped by the days that it reserves itself', async () => {
+  const fields = { leaveType: 'annual', startDate: '2027-03-01', endDate: '2027-03-02', note: '' };
+  await saveDraft(EMPLOYEE.id, { type: 'leave', fields });
+  await openRequests({ availableDays: 0 });
+  server.on('POST /requests', reply(409, { code: 'already_submitted', message: 'Already sent' }));
+  await press(/Draft$/);
+  await screen.findByText('2 days short');
+  await press('Submit');
+  await waitFor(async () => expect(await listDrafts(EMPLOYEE.id)).toEqual([]));
 });

@@ -119,3 +119,15 @@ describe('a sick request of 3 days', () => {
     expect(navigation.getCurrentRoute().name).toBe('RequestForm');
   });
 });
+
+test('an overlap is no longer shown once either date is mended', async () => {
+  const message = 'This overlaps your pending leave request for 8 Mar 2027';
+  await openRequests();
+  server.on('POST /requests', reply(409, { code: 'overlap', message, fields: { startDate: message } }));
+  await startRequest('Leave');
+  await chooseDates('2027-03-05', '2027-03-08');
+  await press('Submit');
+  await screen.findByText(message);
+  await choose('End date', '2027-03-05');
+  expect(screen.queryByText(message)).toBeNull();
+});

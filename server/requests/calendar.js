@@ -1,1 +1,0 @@
-export { readCalendar } from '../calendar/calendar.js';
