@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatAccuracy, formatCoordinates, formatDistance } from '../../utils/measures';
+import { formatAccuracy, formatCoordinates, formatMetres } from '../../utils/measures';
 import { Chip, Panel, Row } from '../common';
 import { GeofenceMap } from '../Geofence/GeofenceMap';
 
@@ -23,7 +23,7 @@ export function PunchPlace({ record }) {
       {distanceM != null && (
         <Row
           title={t('clock.distance')}
-          value={formatDistance(distanceM)}
+          value={formatMetres(distanceM)}
           right={outside && <Chip tone="error" label={t('clock.outside')} />}
         />
       )}
