@@ -3,8 +3,15 @@ function decodeDataUri(uri) {
   return Uint8Array.from(atob(uri.slice(uri.indexOf(',') + 1)), (character) => character.charCodeAt(0));
 }
 
-/** A browser's FormData needs a Blob. `file` is one already, as the pickers give it. */
+/** A browser refuses to read a chosen file that has changed since, and would report that as a network failure. */
+const readChosen = (file) =>
+  file.arrayBuffer().catch(() => {
+    throw new Error('This file has changed or moved since you chose it. Choose it again.');
+  });
+
+const readAddress = async (uri) => (uri.startsWith('data:') ? decodeDataUri(uri) : (await fetch(uri)).blob());
+
+/** A browser's FormData needs a Blob. `file` is a picker's File, or the bytes of a kept one. */
 export async function toUploadPart({ uri, type, file }) {
-  const bytes = file ?? (uri.startsWith('data:') ? decodeDataUri(uri) : await (await fetch(uri)).blob());
-  return new Blob([bytes], { type });
+  return new Blob([await (file ? readChosen(new Blob([file])) : readAddress(uri))], { type });
 }
