@@ -1,0 +1,45 @@
+// A receipt is a punch's row, sealed so that the phone which keeps it can neither read nor change it.
+import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+
+const CIPHER = 'aes-256-gcm';
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
+async function readKey(db) {
+  const { value } = await db
+    .selectFrom('settings')
+    .select('value')
+    .where('key', '=', 'receiptKey')
+    .executeTakeFirstOrThrow();
+  return Buffer.from(value, 'base64');
+}
+
+/** Ties a receipt to its punch and its owner. */
+const labelOf = ({ employeeId, id }) => Buffer.from(`${employeeId}:${id}`);
+
+/** @param {import('./records.js').Punch} punch */
+export async function sealReceipt(db, { locationName, siteName, photoKey, liveness, ...punch }) {
+  const nonce = randomBytes(NONCE_BYTES);
+  const cipher = createCipheriv(CIPHER, await readKey(db), nonce).setAAD(labelOf(punch));
+  const text = JSON.stringify(punch, (_, value) => value ?? undefined);
+  const sealed = Buffer.concat([cipher.update(text), cipher.final()]);
+  return Buffer.concat([nonce, cipher.getAuthTag(), sealed]).toString('base64url');
+}
+
+/** The row in `seal`, without its pictures. Null unless this server sealed it for this `{employeeId, id}`. */
+export async function openReceipt(db, seal, punch) {
+  const key = await readKey(db);
+  const bytes = Buffer.from(seal ?? '', 'base64url');
+  try {
+    const decipher = createDecipheriv(CIPHER, key, bytes.subarray(0, NONCE_BYTES), {
+      authTagLength: TAG_BYTES,
+    })
+      .setAAD(labelOf(punch))
+      .setAuthTag(bytes.subarray(NONCE_BYTES, NONCE_BYTES + TAG_BYTES));
+    return JSON.parse(
+      Buffer.concat([decipher.update(bytes.subarray(NONCE_BYTES + TAG_BYTES)), decipher.final()]),
+    );
+  } catch {
+    return null;
+  }
+}
