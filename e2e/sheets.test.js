@@ -15,9 +15,9 @@ Employee No;Full Name;Email;Work Mode;Department;Supervisor No;Location
 
 const PAYROLL = workbook({
   March: [
-    ['Employee No', 'Name', 'Bank Account', 'Base salary', 'Transport', 'Income tax', 'Canteen', 'Net'],
+    ['Employee No', 'Name', 'Bank Account', 'Base salary', 'Transport', 'Income tax', 'Canteen', 'Transfer'],
     ['00417', 'Sari Wulandari', 5270123456, 4750000.5, 300000, 120000, 80000, 4850000.5],
-    ['00419', 'Nguyen Thi Hong', 5270654321, 9000000, 0, 450000, 50000, 8500000],
+    ['00419', 'Nguyen Thi Lan', 5270654321, 9000000, 0, 450000, 50000, 8500000],
     ['Total', '', '', 13750000.5, 300000, 570000, 130000, 13350000.5],
   ],
 });
@@ -66,10 +66,15 @@ test(
     await phone.type('Currency', 'idr');
     await phone.shot('slips-start');
     await pick(phone, /^Choose the payroll sheet/, 'payroll.xlsx', PAYROLL);
-    await phone.see(/^Row 2, “Net” \(H2\): The sheet states 4,850,000\.50/);
-    await phone.press(/^Canteen, Earning/);
+    await phone.see(/No column is known to be the Net/);
+    await phone.shot('slips-proposal');
+    await phone.press(/^Canteen, Deduction\?/);
     await phone.shot('slips-mark');
     await phone.press(/^Deduction, /);
+    await phone.press('These marks are right');
+    await phone.find('button', '1 error to mend first').waitFor();
+    await phone.see(/but the sheet says “Nguyen Thi Lan”/);
+    await phone.find('switch', 'I have checked it, and it is right').click();
     await phone.see('IDR 13,350,000.50');
     await phone.shot('slips-preview');
     await phone.press('Publish 2 slips');

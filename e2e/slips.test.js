@@ -103,52 +103,66 @@ test('slips', { skip: skipWithoutBrowser }, async (t) => {
     assert.deepEqual([failures, await phone.page.getByRole('alert').count()], [[], 0]);
   });
 
-  await t.test('HR withdraws a wrong slip and publishes the right one with their own PDF', async () => {
-    const person = await company.hire({ fullName: 'Budi Santoso' });
-    await publish(person, { period: '2027-03', lines: LINES.slice(0, 1) });
-    const ownPdf = await samplePdf();
-    const desk = await company.phoneOf(company.hr);
-    await desk.press('Publish slips');
-    await desk.press(/^One employee/);
-    await desk.type('Search by name or department', 'budi');
-    await desk.press(/^Budi Santoso/);
+  await t.test(
+    'HR withdraws a wrong slip, publishes another with their own PDF, and corrects that',
+    async () => {
+      const person = await company.hire({ fullName: 'Budi Santoso' });
+      await publish(person, { period: '2027-03', lines: LINES.slice(0, 1) });
+      const ownPdf = await samplePdf();
+      const desk = await company.phoneOf(company.hr);
+      await desk.press('Publish slips');
+      await desk.press(/^One employee/);
+      await desk.type('Search by name or department', 'budi');
+      await desk.press(/^Budi Santoso/);
 
-    await desk.press(/^March 2027/);
-    await unlock(desk);
-    await desk.press('Withdraw this slip');
-    await desk.type('Reason', 'Overtime was left out');
-    await desk.shot('slip-withdraw');
-    await desk.press('Withdraw');
-    await desk.see('Withdrawn 1 Mar 2027');
-    await desk.press('Back');
-    await desk.see('Withdrawn');
+      await desk.press(/^March 2027/);
+      await unlock(desk);
+      await desk.press('Withdraw this slip');
+      await desk.type('Reason', 'Overtime was left out');
+      await desk.shot('slip-withdraw');
+      await desk.press('Withdraw');
+      await desk.see('Withdrawn 1 Mar 2027');
+      await desk.press('Back');
+      await desk.see('Withdrawn');
 
-    await desk.press('Publish a slip');
-    await desk.shot('slip-form-new');
-    await desk.press('Add an earning');
-    await desk.press('Add a deduction');
-    await desk.press('Publish');
-    await desk.see('Name this line');
-    await desk.shot('slip-form-errors');
-    for (const [index, name] of ['Earning 1', 'Earning 2', 'Deduction 1'].entries()) {
-      await desk.type(name, LINES[index].label);
-      await desk.type(`${name} amount`, String(LINES[index].amount));
-    }
-    await desk.see(NET);
-    const [chooser] = await Promise.all([
-      desk.page.waitForEvent('filechooser'),
-      desk.press(/^Attach your own PDF/),
-    ]);
-    await chooser.setFiles({ name: 'march.pdf', mimeType: 'application/pdf', buffer: ownPdf });
-    await desk.see('march.pdf');
-    await desk.shot('slip-form-filled');
-    await desk.press('Publish');
-    await desk.find('button', 'March 2027, Published 1 Mar 2027').waitFor();
-    await desk.see('Withdrawn');
-    await desk.shot('employee-slips');
+      await desk.press('Publish a slip');
+      await desk.shot('slip-form-new');
+      await desk.press('Add an earning');
+      await desk.press('Add a deduction');
+      await desk.press('Publish');
+      await desk.see('Name this line');
+      await desk.shot('slip-form-errors');
+      for (const [index, name] of ['Earning 1', 'Earning 2', 'Deduction 1'].entries()) {
+        await desk.type(name, LINES[index].label);
+        await desk.type(`${name} amount`, String(LINES[index].amount));
+      }
+      await desk.see(NET);
+      const [chooser] = await Promise.all([
+        desk.page.waitForEvent('filechooser'),
+        desk.press(/^Attach your own PDF/),
+      ]);
+      await chooser.setFiles({ name: 'march.pdf', mimeType: 'application/pdf', buffer: ownPdf });
+      await desk.see('march.pdf');
+      await desk.shot('slip-form-filled');
+      await desk.press('Publish');
+      await desk.find('button', 'March 2027, Published 1 Mar 2027').waitFor();
+      await desk.see('Withdrawn');
+      await desk.shot('employee-slips');
 
-    const [current, ...others] = (await person.get('/slips?type=pay')).body.items;
-    assert.deepEqual([(await person.get(`/slips/${current.id}`)).body.net, others], [1400.35, []]);
-    assert.deepEqual((await person.get(`/media/${current.fileKey}`)).bytes, ownPdf);
-  });
+      const [current, ...others] = (await person.get('/slips?type=pay')).body.items;
+      assert.deepEqual([(await person.get(`/slips/${current.id}`)).body.net, others], [1400.35, []]);
+      assert.deepEqual((await person.get(`/media/${current.fileKey}`)).bytes, ownPdf);
+
+      await desk.press('March 2027, Published 1 Mar 2027');
+      await unlock(desk);
+      await desk.press('Correct this slip');
+      await desk.type('Earning 2 amount', '$1,300');
+      await desk.see('USD 1,300.00');
+      await desk.shot('slip-correction');
+      await desk.press('Publish');
+      await desk.find('button', 'Publish a slip').waitFor();
+      const [corrected] = (await person.get('/slips?type=pay')).body.items;
+      assert.equal((await person.get(`/slips/${corrected.id}`)).body.net, 2400.15);
+    },
+  );
 });

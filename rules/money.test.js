@@ -65,17 +65,29 @@ test('a written number has a value for each decimal mark that fits it', () => {
   }
 });
 
-test('the form reads a typed amount, unless it could be read two ways', () => {
-  const typed = (amount) =>
+test('the form reads an amount as people type it in its currency, or says how to write it', () => {
+  const typed = (currency, amount) =>
     slipForm.validateSync({
       type: 'pay',
       period: '2027-03',
-      currency: 'IDR',
+      currency,
       lines: [{ label: 'Pay', kind: 'earning', amount }],
     }).lines[0].amount;
-  assert.equal(typed('4.750.000,50'), 4750000.5);
-  assert.equal(typed('99,95'), 99.95);
-  assert.throws(() => typed('750.000'), /two ways/);
-  assert.throws(() => typed('5k'), /Enter an amount/);
-  assert.throws(() => typed(' '), /Enter the amount/);
+  for (const [currency, text, amount] of [
+    ['IDR', '4.750.000,50', 4750000.5],
+    ['IDR', '750.000', 750000],
+    ['idr', 'Rp 375.000', 375000],
+    ['KWD', '750.125', 750.125],
+    ['KWD', '1,750.125', 1750.125],
+    ['USD', '$4,750', 4750],
+    ['EUR', '99,95 €', 99.95],
+    ['JPY', '4.750 JPY', 4750],
+  ]) {
+    assert.equal(typed(currency, text), amount, text);
+  }
+  assert.throws(() => typed('KWD', '750,125'), /Write 750125 or 750\.125/);
+  assert.throws(() => typed('USD', '4.750'), /Write 4\.75 or 4750/);
+  for (const text of ['5k', '5 jt', 'USD 5']) assert.throws(() => typed('IDR', text), /Enter an amount/);
+  assert.throws(() => typed('IDR', ' '), /Enter the amount/);
+  assert.throws(() => typed('IDR', '-750.000'), /without a minus/);
 });

@@ -1,7 +1,7 @@
 import { array, number, object, string } from 'yup';
 import { requiredText } from './formFields.js';
 import { MONTH_PATTERN } from './localTime.js';
-import { amountProblem, isCurrency, MOST_LINES } from './money.js';
+import { amountProblem, decimalsOf, isCurrency, MOST_LINES } from './money.js';
 import { possibleValues, readWrittenNumber } from './writtenNumber.js';
 
 export const SLIP_TYPES = ['pay', 'holiday_bonus'];
@@ -13,23 +13,40 @@ const PERIODS = {
   holiday_bonus: [/^[12]\d{3}$/, 'Give the year, like 2027'],
 };
 
-function valuesTyped(text) {
+// Currencies with cents, in which 750.000 is how people write thousands.
+const GROUPED_BY_POINTS = ['IDR', 'EUR', 'ARS', 'BRL', 'COP', 'DKK', 'RON', 'RSD', 'TRY', 'UYU'];
+
+/** What typed text can mean in a currency: one value, none, or two. */
+function valuesTyped(text, currency) {
   const written = readWrittenNumber(text);
-  return written && !written.unit ? possibleValues(written) : [];
+  const unit = written?.unit?.toUpperCase();
+  // After the digits, a word such as "k" or "jt" multiplies them.
+  if (!written || (unit && unit !== currency && (isCurrency(unit) || /\d[^\d\p{Sc}]*\p{L}/u.test(text))))
+    return [];
+  const values = possibleValues(written);
+  const [decimals, hasComma] = [decimalsOf(currency), text.includes(',')];
+  if (values.length === 1) return values;
+  if (decimals >= 3) return hasComma ? values : [written.readings['.']];
+  return hasComma || decimals === 0 || GROUPED_BY_POINTS.includes(currency) ? [Math.max(...values)] : values;
+}
+
+/** A typed amount as a number, or as it is when it has no one meaning. Nothing typed is undefined. */
+export function readTypedAmount(typed, currency) {
+  if (typeof typed !== 'string') return typed;
+  if (!typed.trim()) return undefined;
+  const values = valuesTyped(typed, String(currency).trim().toUpperCase());
+  return values.length === 1 ? values[0] : typed;
 }
 
 const amountField = number()
-  .transform((value, typed) => {
-    if (typeof typed !== 'string') return value;
-    if (!typed.trim()) return undefined;
-    const values = valuesTyped(typed);
-    return values.length === 1 ? values[0] : NaN;
+  .transform((value, typed) => (typeof typed === 'string' ? NaN : value))
+  .typeError(({ originalValue }) => {
+    const written = readWrittenNumber(String(originalValue));
+    const values = written && !written.unit ? possibleValues(written) : [];
+    return values.length > 1
+      ? `This can be read two ways. Write ${values.join(' or ')}`
+      : 'Enter an amount, like 1200.50';
   })
-  .typeError(({ originalValue }) =>
-    valuesTyped(String(originalValue)).length > 1
-      ? 'This can be read two ways. Leave out the thousands separator'
-      : 'Enter an amount, like 1200.50',
-  )
   .required('Enter the amount')
   .min(0, 'Enter the amount without a minus, and choose earning or deduction')
   .test('fits-currency', (amount, { from, createError }) => {
@@ -56,15 +73,22 @@ export const slipPeriodForm = object({
 });
 
 /** One employee's slip. An amount is a number in major units, or text such as "4.750.000,50". */
-export const slipForm = slipPeriodForm.shape({
-  lines: array(
-    object({
-      label: requiredText(LONGEST_LABEL, 'Name this line'),
-      amount: amountField,
-      kind: string().required('Choose earning or deduction').oneOf(LINE_KINDS, 'Choose earning or deduction'),
-    }),
-  )
-    .required('Add at least one line')
-    .min(1, 'Add at least one line')
-    .max(MOST_LINES, `A slip has at most ${MOST_LINES} lines`),
-});
+export const slipForm = slipPeriodForm
+  .shape({
+    lines: array(
+      object({
+        label: requiredText(LONGEST_LABEL, 'Name this line'),
+        amount: amountField,
+        kind: string()
+          .required('Choose earning or deduction')
+          .oneOf(LINE_KINDS, 'Choose earning or deduction'),
+      }),
+    )
+      .required('Add at least one line')
+      .min(1, 'Add at least one line')
+      .max(MOST_LINES, `A slip has at most ${MOST_LINES} lines`),
+  })
+  .transform((slip) => ({
+    ...slip,
+    lines: slip.lines?.map((line) => ({ ...line, amount: readTypedAmount(line.amount, slip.currency) })),
+  }));

@@ -24,7 +24,12 @@ const CLEAN = {
   warningCount: 0,
 };
 const SARI = { row: 2, action: 'created', employeeNo: '00417', fullName: '=1+1 <b>' };
-const STAFF = { ...CLEAN, changes: [], sample: [SARI] };
+const STAFF = {
+  ...CLEAN,
+  changes: [],
+  columns: [{ letter: 'D', name: 'Bagian', role: 'ignore' }],
+  sample: [SARI],
+};
 const PAYROLL = {
   ...CLEAN,
   currency: 'USD',
@@ -97,6 +102,32 @@ describe('Import staff', () => {
     expect(applied(ROUTE).map(fieldsOf)).toEqual([{ worksheet: 'New' }]);
   });
 
+  test('sends the column, the encoding and the confirmation that HR chose', async () => {
+    const doubting = { ...STAFF, encoding: 'windows-1252', confirmation: 'abc', doubtCount: 1 };
+    server.on(ROUTE, (call) => ({ ...doubting, ...(!fieldsOf(call).confirm && errors('Row 2: Hidden.')) }));
+    await open('StaffImport');
+    await choose();
+    await press(/^Encoding.*Western European/);
+    await press(/^Central European/);
+    await press(/^Bagian, Ignored/);
+    await press('Department');
+    expect(await button('1 error to mend first')).toBeDisabled();
+    await act(async () => fireEvent(screen.getByLabelText(/^I have checked it/), 'valueChange', true));
+    await press('Import 2 employees');
+    await screen.findByText('Staff imported');
+    expect(applied(ROUTE).map(fieldsOf)).toEqual([
+      { encoding: 'windows-1250', department: '$D', confirm: 'abc' },
+    ]);
+  });
+
+  test('a repeat after a lost reply says that the rows are saved', async () => {
+    server.on(ROUTE, ({ params }) => (params.dryRun ? STAFF : { ...STAFF, created: 0, unchanged: 2 }));
+    await open('StaffImport');
+    await choose();
+    await press('Import 2 employees');
+    await screen.findByText(/^All 2 rows had been saved already/);
+  });
+
   test('keeps the file when the network fails', async () => {
     server.on(ROUTE, STAFF);
     await open('StaffImport');
@@ -145,7 +176,7 @@ describe('Publish slips', () => {
 
     const [previewed, published] = server.calls(ROUTE).slice(-2).map(fieldsOf);
     expect(published).toEqual(previewed);
-    expect(published).toMatchObject({ type: 'pay', period: toMonth(), currency: 'USD', deductions: '$C,$B' });
+    expect(published).toMatchObject({ type: 'pay', period: toMonth(), currency: 'USD', deductions: '$B' });
   });
 
   test('offers the choices that settle an error', async () => {
@@ -160,6 +191,37 @@ describe('Publish slips', () => {
     await press('Comma: 1.234,50', 'tab');
     await act(async () => fireEvent(screen.getByLabelText('Replace slips that differ'), 'valueChange', true));
     expect(await button('Publish 3 slips')).toBeEnabled();
+  });
+
+  test('starts with the last currency, and waits until the proposed marks are accepted', async () => {
+    server.on('GET /slips', { items: [{ currency: 'USD' }], next: null });
+    const columns = PAYROLL.columns.map((column) => ({ ...column, isProposal: true }));
+    server.on(ROUTE, (call) =>
+      fieldsOf(call).earnings ? PAYROLL : { ...PAYROLL, columns, ...errors('Row 1: Mark.') },
+    );
+    await open('PublishSlips');
+    await choose();
+    await press('These marks are right');
+    expect(await button('Publish 2 slips')).toBeEnabled();
+    expect(fieldsOf(server.calls(ROUTE).at(-1))).toMatchObject({
+      currency: 'USD',
+      earnings: '$B',
+      deductions: '$C',
+    });
+  });
+
+  test('withdraws the chosen period', async () => {
+    server.on('POST /slips/withdrawals', { withdrawn: 300 });
+    await open('PublishSlips');
+    await press(/^Withdraw all pay slips for /);
+    await type('Reason', 'Wrong sheet');
+    await press('Withdraw');
+    await screen.findByText('300 slips withdrawn');
+    expect(server.calls('POST /slips/withdrawals')[0].body).toEqual({
+      type: 'pay',
+      period: toMonth(),
+      reason: 'Wrong sheet',
+    });
   });
 
   test('leads to one employee’s slips', async () => {

@@ -219,7 +219,8 @@ test('HR publishes lines as typed with their own PDF, whose copy is then removed
   await screen.findByText(/can be read two ways/);
 
   await type('Earning 1 amount', '4.750,50');
-  await screen.findByText('USD 4,750.50');
+  // Beside the field, and as the net.
+  expect(await screen.findAllByText('USD 4,750.50')).toHaveLength(2);
   pickers.offer({ name: 'bonus.pdf', mimeType: 'application/pdf' });
   await press(/^Attach your own PDF/);
   await press('Publish');

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addUp, formatMoney, isCurrency, toMajor, toMinor } from '../../rules/money.js';
+import { addUp, formatAmount, formatMoney, isCurrency, toMajor, toMinor } from '../../rules/money.js';
 import { slipForm } from '../../rules/slipForm.js';
 import { formatPeriod } from '../../rules/writtenDate.js';
+import { refreshSlips } from '../queries/slips';
 import { uploadFile } from '../services/api/client';
 import { publishSlip } from '../services/api/slips';
 import { discardPicked, chooseFile } from '../services/device/chooseFile';
-import { queryClient } from '../services/queryClient';
 import { messageOf } from '../utils/errors';
 import { currentPeriodOf } from '../utils/slipPeriod';
 import { showToast } from '../utils/toast';
@@ -23,7 +23,13 @@ function netOf(values) {
   return formatMoney(toMajor(addUp(exact).net, currency), currency);
 }
 
-export function useNewSlip({ employeeId, name, type = 'pay', currency = '' }) {
+const valuesOf = ({ type, period, currency, lines }) => ({
+  ...{ type, period, currency },
+  lines: lines.map((line) => ({ ...line, amount: formatAmount(line.amount, currency) })),
+});
+
+/** A new slip, or the correction of an `old` one. */
+export function useNewSlip({ employeeId, name, old, type = 'pay', currency = '' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   useNoScreenshots();
@@ -35,11 +41,12 @@ export function useNewSlip({ employeeId, name, type = 'pay', currency = '' }) {
       currency,
       lines: [{ label: '', amount: '', kind: 'earning' }],
       pdf: null,
+      ...(old && valuesOf(old)),
     },
     schema: slipForm,
     async onSubmit({ pdf, ...slip }) {
-      await publishSlip({ ...slip, employeeId, fileKey: pdf && (await uploadFile(pdf)) });
-      queryClient.invalidateQueries({ queryKey: ['slips'] });
+      await publishSlip({ ...slip, employeeId, replaces: old?.id, fileKey: pdf && (await uploadFile(pdf)) });
+      refreshSlips();
       showToast({
         title: t('slips.form.done'),
         message: `${name} · ${t(`slips.name.${slip.type}`)} · ${formatPeriod(slip.period)}`,

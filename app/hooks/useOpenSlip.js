@@ -1,13 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { refreshSlips } from '../queries/slips';
 import { fetchSlip, slipFileUrl, withdrawSlip } from '../services/api/slips';
-import { queryClient } from '../services/queryClient';
 import { showToast } from '../utils/toast';
 import { useFileAction } from './useFileAction';
 
 /** An unlocked slip. It is held here and in no cache, so it is gone when the screen locks. */
 export function useOpenSlip(id) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [{ data: slip, error }, setAnswer] = useState({});
   const [attempt, setAttempt] = useState(0);
 
@@ -25,7 +27,7 @@ export function useOpenSlip(id) {
 
   async function withdraw(reason) {
     setAnswer({ data: await withdrawSlip(id, reason) });
-    queryClient.invalidateQueries({ queryKey: ['slips'] });
+    refreshSlips();
     showToast({ title: t('slips.withdraw.done') });
   }
 
@@ -42,6 +44,8 @@ export function useOpenSlip(id) {
     query: { data: slip, error, isError: Boolean(error), refetch },
     saveButton: pdfButton(useFileAction('save')),
     shareButton: pdfButton(useFileAction('share')),
+    correct: () =>
+      navigation.replace('NewSlip', { employeeId: slip.employeeId, name: slip.employeeName, old: slip }),
     withdraw,
   };
 }

@@ -1,27 +1,20 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '../../rules/money.js';
-import { COLUMN_MARKS } from '../../rules/sheetFile.js';
+import { PAYROLL_MARKS } from '../../rules/sheetFile.js';
 import { slipPeriodForm } from '../../rules/slipForm.js';
 import { formatPeriod } from '../../rules/writtenDate.js';
+import { refreshSlips, useUsualCurrency } from '../queries/slips';
 import { sendPayrollSheet } from '../services/api/sheets';
+import { withdrawPeriod } from '../services/api/slips';
 import { currentPeriodOf } from '../utils/slipPeriod';
+import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
 import { useForm } from './useForm';
 import { useNoScreenshots } from './useNoScreenshots';
 import { useSheetImport } from './useSheetImport';
 
-/** `{C: 'deduction'}` as the upload's `deductions: '$C'`, and likewise for each role. */
-function markFields(marks) {
-  const lettersOf = (role) => Object.keys(marks).filter((letter) => marks[letter] === role);
-  return Object.fromEntries(
-    Object.entries(COLUMN_MARKS).map(([field, role]) => [
-      field,
-      lettersOf(role)
-        .map((letter) => `$${letter}`)
-        .join(','),
-    ]),
-  );
-}
+const periodOnly = slipPeriodForm.omit(['currency']);
 
 export function usePublishSlips() {
   const { t } = useTranslation();
@@ -33,27 +26,27 @@ export function usePublishSlips() {
     schema: slipPeriodForm,
   });
   const period = slipPeriodForm.isValidSync(form.values) ? slipPeriodForm.cast(form.values) : null;
+  const { values, setValues } = form;
+  const periodName = periodOnly.isValidSync(values)
+    ? { period: formatPeriod(values.period.trim()), context: values.type }
+    : null;
+  const currency = useUsualCurrency();
+  useEffect(
+    () => void (currency && setValues((typed) => ({ ...typed, currency: typed.currency || currency }))),
+    [currency, setValues],
+  );
 
   const sheet = useSheetImport({
     send: sendPayrollSheet,
-    refreshes: ['slips'],
-    fieldsOf: ({ marks, decimalMark, replace }) =>
-      period && {
-        ...period,
-        ...(marks && markFields(marks)),
-        ...(decimalMark && { decimalMark }),
-        replace: String(Boolean(replace)),
-      },
+    roleFields: PAYROLL_MARKS,
+    fields: period,
+    onApplied: refreshSlips,
   });
 
-  function markColumn(letter, role) {
-    // Once any deductions are named the server proposes none, so those on show are named too.
-    const shown = sheet.report.columns.filter((column) => column.role === 'deduction');
-    const marks = {
-      ...Object.fromEntries(shown.map((column) => [column.letter, column.role])),
-      ...sheet.choices.marks,
-    };
-    sheet.choose({ marks: { ...marks, [letter]: role } });
+  async function withdrawAll(reason) {
+    const { withdrawn } = await withdrawPeriod({ type: values.type, period: values.period, reason });
+    refreshSlips();
+    showToast({ title: t('slips.withdrawAll.done', { count: withdrawn }) });
   }
 
   async function publish() {
@@ -68,5 +61,5 @@ export function usePublishSlips() {
     if (agreed) sheet.apply();
   }
 
-  return { form, sheet, needsPeriod: Boolean(sheet.slot.file && !period), markColumn, publish };
+  return { form, sheet, needsPeriod: Boolean(sheet.slot.file && !period), periodName, publish, withdrawAll };
 }

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { STAFF_MARKS } from '../../rules/sheetFile.js';
 import { sendStaffSheet, SHEET_TIMEOUT_MS } from '../services/api/sheets';
+import { queryClient } from '../services/queryClient';
 import { useFileAction } from './useFileAction';
 import { useSheetImport } from './useSheetImport';
 
@@ -17,7 +19,11 @@ export function useStaffImport() {
   }
 
   return {
-    sheet: useSheetImport({ send: sendStaffSheet, refreshes: ['employees'] }),
+    sheet: useSheetImport({
+      send: sendStaffSheet,
+      roleFields: STAFF_MARKS,
+      onApplied: () => queryClient.invalidateQueries({ queryKey: ['employees'] }),
+    }),
     templateButton: {
       busy: template.busy,
       onPress: () =>

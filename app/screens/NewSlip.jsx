@@ -12,6 +12,7 @@ export function NewSlip({ route }) {
 
   return (
     <FormPage summary form={form} action={t('slips.form.publish')}>
+      {route.params.old?.withdrawn === false && <Notice message={t('slips.form.replaces')} />}
       <Panel title={route.params.name} icon="person-outline">
         <SlipPeriodFields />
       </Panel>

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Form, Notice, Panel, Row } from '../components/common';
+import { Form, Notice, Panel, ReasonSheet, Row } from '../components/common';
 import { ImportPage } from '../components/Sheets/ImportPage';
 import { PayrollPreview } from '../components/Sheets/PayrollPreview';
 import { SheetSlot } from '../components/Sheets/SheetSlot';
@@ -8,7 +9,8 @@ import { usePublishSlips } from '../hooks/usePublishSlips';
 
 export function PublishSlips({ navigation }) {
   const { t } = useTranslation();
-  const { form, sheet, needsPeriod, markColumn, publish } = usePublishSlips();
+  const { form, sheet, needsPeriod, periodName, publish, withdrawAll } = usePublishSlips();
+  const [withdrawing, setWithdrawing] = useState(false);
 
   return (
     <ImportPage job="slips" sheet={sheet} onApply={publish}>
@@ -19,7 +21,7 @@ export function PublishSlips({ navigation }) {
         <SheetSlot sheet={sheet} prompt={t('sheets.slips.choose')} />
         {needsPeriod && <Notice message={t('sheets.slips.needsPeriod')} />}
       </Panel>
-      {sheet.report && <PayrollPreview sheet={sheet} onMark={markColumn} />}
+      {sheet.report && <PayrollPreview sheet={sheet} />}
       {!sheet.slot.file && (
         <Panel rows>
           <Row
@@ -28,8 +30,25 @@ export function PublishSlips({ navigation }) {
             subtitle={t('sheets.slips.oneHint')}
             onPress={() => navigation.navigate('EmployeeSlips')}
           />
+          {periodName && (
+            <Row
+              icon="arrow-undo-outline"
+              tone="error"
+              title={t('slips.withdrawAll.action', periodName)}
+              onPress={() => setWithdrawing(true)}
+            />
+          )}
         </Panel>
       )}
+      <ReasonSheet
+        danger
+        visible={withdrawing}
+        title={t('slips.withdrawAll.action', periodName)}
+        subtitle={t('slips.withdrawAll.message')}
+        confirmLabel={t('slips.withdraw.confirm')}
+        onSubmit={withdrawAll}
+        onClose={() => setWithdrawing(false)}
+      />
     </ImportPage>
   );
 }

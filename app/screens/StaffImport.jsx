@@ -28,7 +28,7 @@ export function StaffImport() {
       {report && (
         <SheetPreview
           job="staff"
-          report={report}
+          sheet={sheet}
           figures={report.changes.map(({ column, count }) => (
             <AmountLine key={column} label={column} amount={t('sheets.staff.changes', { count })} />
           ))}

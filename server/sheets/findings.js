@@ -1,13 +1,13 @@
-import { refused } from '../http/refusal.js';
-import { columnLetter, isBlank, quoted, textOf } from './reader/cells.js';
+import { createHash } from 'node:crypto';
+import { quoted } from './reader/cells.js';
 
 const MOST_LISTED = 200;
-export const SAMPLE_ROWS = 10;
 
-function createList() {
+function createList(onAdd) {
   const list = { count: 0, items: [] };
-  const add = (row, column, sentence) => {
+  list.add = (row, column, sentence) => {
     list.count += 1;
+    onAdd?.(`${row} ${sentence}\n`);
     if (list.count > MOST_LISTED) return;
     const cell = column ? `${column.letter}${row}` : null;
     const place = column
@@ -20,71 +20,46 @@ function createList() {
       message: `${place}: ${sentence.replace(/\.$/, '')}.`,
     });
   };
-  return { add, count: () => list.count, sorted: () => list.items.toSorted((a, b) => a.row - b.row) };
-}
-
-/** A value under no heading is often half of one that a separator has split, which shifts the rest. */
-function checkStrayCells({ columns, rows }, error) {
-  const headed = new Set(columns.map(({ index }) => index));
-  const isStray = (cell, index) => index > columns[0].index && !headed.has(index) && !isBlank(cell);
-  for (const { number, cells } of rows) {
-    const index = cells.findIndex(isStray);
-    if (index < 0) continue;
-    const advice =
-      'Give its column one, or, if a comma or semicolon has split a value, put that value in quotation marks';
-    error(
-      number,
-      { letter: columnLetter(index) },
-      `${quoted(textOf(cells[index]))} has no heading above it. ${advice}`,
-    );
-  }
+  return list;
 }
 
 /**
- * Collects what an import finds, starting with what is wrong with the table itself.
- * `error` and `warn` take the row's number, the column or null, and a sentence. Only errors stop the import.
+ * Collects what an import finds. `error`, `doubt` and `warn` take the row's number, the column or null, and a
+ * sentence. Doubts are errors until the upload's `confirm` quotes the report's `confirmation`, which stands for
+ * exactly these doubts; they are then warnings.
  */
-export function startFindings(table) {
-  const [errors, warnings] = [createList(), createList()];
-  checkStrayCells(table, errors.add);
-  for (const { number, reason } of table.skipped)
-    warnings.add(number, null, `Left out, because it ${reason}`);
-  return {
-    error: errors.add,
-    warn: warnings.add,
-    errorCount: errors.count,
-    report: () => ({
-      rows: table.rows.length,
-      errors: errors.sorted(),
-      errorCount: errors.count(),
-      warnings: warnings.sorted(),
-      warningCount: warnings.count(),
-    }),
-  };
+export function startFindings(confirm) {
+  const digest = createHash('sha256');
+  const [errors, warnings, doubts] = [createList(), createList(), createList((text) => digest.update(text))];
+
+  function report() {
+    const confirmation = doubts.count ? digest.copy().digest('hex').slice(0, 16) : null;
+    const joined = (list, withDoubts) => {
+      const extra = withDoubts ? doubts : createList();
+      const items = [...list.items, ...extra.items.map((item) => ({ ...item, confirmable: true }))];
+      return [items.slice(0, MOST_LISTED).sort((a, b) => a.row - b.row), list.count + extra.count];
+    };
+    const [stops, errorCount] = joined(errors, confirm !== confirmation);
+    const [notes, warningCount] = joined(warnings, confirm === confirmation);
+    return {
+      errors: stops,
+      errorCount,
+      warnings: notes,
+      warningCount,
+      doubtCount: doubts.count,
+      confirmation,
+    };
+  }
+  return { error: errors.add, doubt: doubts.add, warn: warnings.add, report };
 }
 
 /** Refuses columns that mean the same thing, since either could be the right one. */
-export function checkDistinct(columns, meaningOf, { headingRow }, findings) {
+export function checkDistinct(columns, meaningOf, { headingRow, findings }) {
   const seen = new Map();
   for (const column of columns) {
     const twin = seen.get(meaningOf(column));
     if (twin)
-      findings.error(headingRow, column, `Column ${twin.letter} has this heading too. Rename or remove one`);
+      findings.error(headingRow, column, `Column ${twin.letter} holds this too. Rename one, or ignore it`);
     else seen.set(meaningOf(column), column);
   }
-}
-
-export const countActions = (entries) =>
-  Object.fromEntries(
-    ['created', 'updated', 'unchanged'].map((name) => [
-      name,
-      entries.filter(({ action }) => action === name).length,
-    ]),
-  );
-
-export function assertNoErrors(report) {
-  const { errors, errorCount } = report;
-  if (!errorCount) return;
-  const others = errorCount > 1 ? ` The sheet has ${errorCount} errors in all.` : '';
-  throw refused('sheet_has_errors', `Nothing was imported. ${errors[0].message}${others}`, report);
 }

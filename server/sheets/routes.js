@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { PDF } from '../../rules/documents.js';
-import { LARGEST_SHEET_BYTES } from '../../rules/sheetFile.js';
+import { LARGEST_SHEET_BYTES, STAFF_HEADINGS } from '../../rules/sheetFile.js';
 import { receiveFile } from '../http/multipart.js';
 import { malformed } from '../http/refusal.js';
 import { fileOf, oneOf } from '../http/schema.js';
@@ -8,7 +8,6 @@ import { BOM, csvFields, LINE_END, sendCsv } from './csvFile.js';
 import { importSlips } from './payroll/importSlips.js';
 import { createSheetReader } from './reader/readSheet.js';
 import { slipsReport, slipsUpload, staffReport, staffUpload } from './schemas.js';
-import { TEMPLATE_HEADINGS } from './staff/columns.js';
 import { importStaff } from './staff/importStaff.js';
 import { printSignInCodes } from './staff/signInSheet.js';
 
@@ -42,7 +41,7 @@ export function sheetRoutes(api, parts) {
       const upload = await receiveFile(request, LARGEST_SHEET_BYTES);
       const bytes = await buffer(upload.chunks);
       const fields = readFields(upload.fields, form);
-      const table = await reader.read(bytes, fields.worksheet);
+      const table = await reader.read(bytes, fields);
       const dryRun = ['true', '1'].includes(request.query.dryRun);
       return run(parts, request.caller, { table, fields, dryRun, filename: upload.filename || 'a sheet' });
     });
@@ -68,7 +67,8 @@ export function sheetRoutes(api, parts) {
       config: { access: 'hr' },
       schema: { summary: 'The staff sheet’s headings', response: { 200: fileOf('text/csv') } },
     },
-    (request, reply) => sendCsv(reply, 'staff-template', BOM + csvFields(TEMPLATE_HEADINGS) + LINE_END),
+    (request, reply) =>
+      sendCsv(reply, 'staff-template', BOM + csvFields(Object.values(STAFF_HEADINGS)) + LINE_END),
   );
 
   api.post(

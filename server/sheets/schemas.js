@@ -1,24 +1,32 @@
-import { COLUMN_MARKS, DECIMAL_MARKS } from '../../rules/sheetFile.js';
+import { DECIMAL_MARKS, ENCODINGS, PAYROLL_MARKS, STAFF_MARKS } from '../../rules/sheetFile.js';
 import { SLIP_TYPES } from '../../rules/slipForm.js';
 import { arrayOf, boolean, integer, nullable, number, object, oneOf, string } from '../http/schema.js';
 
-export const flag = oneOf('true', 'false');
-export const decimalMark = oneOf(...DECIMAL_MARKS);
-
-const sheetFields = { file: { ...string, format: 'binary' }, worksheet: string };
-export const staffUpload = object(sheetFields, ['file']);
+const flag = oneOf('true', 'false');
+const decimalMark = oneOf(...DECIMAL_MARKS);
 
 const columnList = {
   ...string,
   description: 'Headings, or column letters such as $C, comma-separated or as a JSON array',
 };
+const sheetFields = (marks) => ({
+  file: { ...string, format: 'binary' },
+  worksheet: string,
+  encoding: oneOf(...ENCODINGS),
+  confirm: {
+    ...string,
+    description: 'The preview’s confirmation, once its confirmable errors have been checked',
+  },
+  ...Object.fromEntries(Object.keys(marks).map((field) => [field, columnList])),
+});
+
+export const staffUpload = object(sheetFields(STAFF_MARKS), ['file']);
 export const slipsUpload = object(
   {
-    ...sheetFields,
+    ...sheetFields(PAYROLL_MARKS),
     type: oneOf(...SLIP_TYPES),
     period: string,
     currency: string,
-    ...Object.fromEntries(Object.keys(COLUMN_MARKS).map((field) => [field, columnList])),
     decimalMark,
     replace: flag,
   },
@@ -26,7 +34,13 @@ export const slipsUpload = object(
 );
 
 const findings = arrayOf(
-  object({ row: integer, column: nullable(string), cell: nullable(string), message: string }),
+  object({
+    row: integer,
+    column: nullable(string),
+    cell: nullable(string),
+    message: string,
+    confirmable: boolean,
+  }),
 );
 const sampled = {
   row: integer,
@@ -44,6 +58,19 @@ const report = {
   errorCount: integer,
   warnings: findings,
   warningCount: integer,
+  doubtCount: integer,
+  confirmation: nullable(string),
+  encoding: nullable(string),
+  columns: arrayOf(
+    object({
+      letter: string,
+      name: string,
+      role: nullable(string),
+      isProposal: boolean,
+      example: string,
+      total: nullable(number),
+    }),
+  ),
 };
 
 export const staffReport = object({
@@ -56,15 +83,6 @@ export const slipsReport = object({
   ...report,
   currency: string,
   totals: object({ earnings: number, deductions: number, net: number }),
-  columns: arrayOf(
-    object({
-      letter: string,
-      name: string,
-      role: nullable(oneOf(...Object.values(COLUMN_MARKS))),
-      example: string,
-      total: nullable(number),
-    }),
-  ),
   needsDecimalMark: boolean,
   sample: arrayOf(object({ ...sampled, net: number })),
 });

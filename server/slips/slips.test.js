@@ -213,7 +213,16 @@ test('our PDF is made once, even when asked for twice at once', async () => {
   assert.deepEqual((await fileOf(ana, slip)).bytes, first.bytes);
 });
 
-for (const fullName of ['=1+1 <b>', 'Nguyễn Thị Hồng', 'Łukasz Żółć', 'Дарья Щукина', 'Ελένη Παππά']) {
+for (const fullName of [
+  '=1+1 <b>',
+  'Nguyễn Thị Hồng',
+  'Łukasz Żółć',
+  'Дарья Щукина',
+  'Ελένη Παππά',
+  '陳大文',
+  'สมชาย ใจดี',
+  '김민준',
+]) {
   test(`the PDF prints the name ${fullName}`, async () => {
     const person = await company.hire({ fullName });
     assert.ok((await readPdf((await fileOf(person, await publish(person))).bytes)).includes(fullName));

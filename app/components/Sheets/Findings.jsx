@@ -14,8 +14,8 @@ export function Findings({ tone, title, subtitle, items, count }) {
   return (
     <Panel title={title} subtitle={subtitle}>
       <Stack gap="sm">
-        {shown.map(({ message }, index) => (
-          <Notice key={index} tone={tone} message={message} />
+        {shown.map(({ message, confirmable }, index) => (
+          <Notice key={index} tone={tone} title={confirmable && t('sheets.toCheck')} message={message} />
         ))}
         {shown.length < items.length && (
           <Button

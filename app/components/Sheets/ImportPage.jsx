@@ -31,7 +31,10 @@ export function ImportPage({ job, sheet, onApply, children }) {
         <Notice
           tone="success"
           title={t(`sheets.${job}.done`)}
-          message={t(`sheets.${job}.doneMessage`, applied)}
+          message={t(
+            applied.created + applied.updated ? `sheets.${job}.doneMessage` : 'sheets.doneBefore',
+            applied,
+          )}
         />
       )}
       {children}

@@ -3,10 +3,10 @@ import { formatAmount, formatMoney } from '../../../rules/money.js';
 import { Panel, SwitchRow } from '../common';
 import { AmountLine } from '../Slips/AmountLine';
 import { DecimalMarkChoice } from './DecimalMarkChoice';
-import { PayrollColumns } from './PayrollColumns';
 import { SheetPreview } from './SheetPreview';
 
-export function PayrollPreview({ sheet: { report, choices, choose }, onMark }) {
+export function PayrollPreview({ sheet }) {
+  const { report, choices, choose } = sheet;
   const { t } = useTranslation();
   const { totals, currency } = report;
   const shown = (amount) => formatAmount(amount, currency);
@@ -23,7 +23,7 @@ export function PayrollPreview({ sheet: { report, choices, choose }, onMark }) {
   ];
 
   return (
-    <SheetPreview job="slips" report={report} figures={figures} valueOf={({ net }) => shown(net)}>
+    <SheetPreview job="slips" sheet={sheet} figures={figures} valueOf={({ net }) => shown(net)}>
       {(asksMark || asksReplace) && (
         <Panel>
           {asksMark && (
@@ -43,7 +43,6 @@ export function PayrollPreview({ sheet: { report, choices, choose }, onMark }) {
           )}
         </Panel>
       )}
-      <PayrollColumns report={report} onMark={onMark} />
     </SheetPreview>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Divider, Panel, Row, Stack } from '../common';
+import { AppText, Divider, Panel, Row, Stack, SwitchRow } from '../common';
 import { Findings } from './Findings';
+import { SheetColumns } from './SheetColumns';
 
 const ACTIONS = ['created', 'updated', 'unchanged'];
 
@@ -8,9 +9,10 @@ const ACTIONS = ['created', 'updated', 'unchanged'];
  * What an import would do. `job` is staff or slips. `figures` go under the counts and `children` under the errors.
  * `valueOf(row)` is what a sample row shows at its end.
  */
-export function SheetPreview({ job, report, figures, valueOf, children }) {
+export function SheetPreview({ job, sheet, figures, valueOf, children }) {
   const { t } = useTranslation();
-  const { errors, errorCount, warnings, warningCount, sample } = report;
+  const { report, choices, choose } = sheet;
+  const { errors, errorCount, warnings, warningCount, confirmation, sample } = report;
   return (
     <>
       <Panel
@@ -40,7 +42,18 @@ export function SheetPreview({ job, report, figures, valueOf, children }) {
         items={errors}
         count={errorCount}
       />
+      {confirmation && (
+        <Panel>
+          <SwitchRow
+            label={t('sheets.confirm', { count: report.doubtCount })}
+            hint={t('sheets.confirmHint')}
+            value={choices.confirm === confirmation}
+            onChange={(isOn) => choose({ confirm: isOn && confirmation })}
+          />
+        </Panel>
+      )}
       {children}
+      <SheetColumns job={job} sheet={sheet} />
       <Findings tone="warning" title={t('sheets.warnings')} items={warnings} count={warningCount} />
       {sample.length > 0 && (
         <Panel rows title={t('sheets.sample')}>

@@ -1,36 +1,57 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ENCODINGS } from '../../../rules/sheetFile.js';
 import { messageOf } from '../../utils/errors';
 import { Captioned, ChoiceSheet, FileSlot, Notice, OpenerBox } from '../common';
 
-function WorksheetChoice({ names, chosen, choose }) {
-  const { t } = useTranslation();
+function Choice({ label, icon, options, value, onChoose }) {
   const [open, setOpen] = useState(false);
-  const label = t('sheets.worksheet');
+  const text = options.find((option) => option.value === value)?.label ?? value;
   return (
     <Captioned label={label}>
-      <OpenerBox label={label} icon="layers-outline" text={chosen} onPress={() => setOpen(true)} />
+      <OpenerBox label={label} icon={icon} text={text} onPress={() => setOpen(true)} />
       <ChoiceSheet
         visible={open}
         title={label}
-        options={names.map((name) => ({ value: name, label: name }))}
-        value={chosen}
-        onChoose={choose}
+        options={options}
+        value={value}
+        onChoose={onChoose}
         onClose={() => setOpen(false)}
       />
     </Captioned>
   );
 }
 
-/** The file of a `useSheetImport`, its worksheet when there are several, and why it could not be read. */
+/** The file of a `useSheetImport`, its worksheet or encoding, and why it could not be read. */
 export function SheetSlot({ sheet, prompt }) {
   const { t } = useTranslation();
   const { slot, worksheets, previewError, checkAgain } = sheet;
+  const encoding = sheet.choices.encoding ?? sheet.report?.encoding;
   const retry = previewError?.isTemporary && { action: t('sheets.checkAgain'), onPress: checkAgain };
   return (
     <>
       <FileSlot prompt={prompt} hint={t('sheets.fileHint')} {...slot} />
-      {worksheets && <WorksheetChoice {...worksheets} />}
+      {worksheets && (
+        <Choice
+          label={t('sheets.worksheet')}
+          icon="layers-outline"
+          options={worksheets.names.map((name) => ({ value: name, label: name }))}
+          value={worksheets.chosen}
+          onChoose={worksheets.choose}
+        />
+      )}
+      {(encoding || previewError?.code === 'unreadable_sheet') && (
+        <Choice
+          label={t('sheets.encoding')}
+          icon="language-outline"
+          options={ENCODINGS.map((name) => ({
+            value: name,
+            label: `${t(`sheets.encodings.${name}`)} (${name})`,
+          }))}
+          value={encoding}
+          onChoose={(name) => sheet.choose({ encoding: name })}
+        />
+      )}
       {previewError && <Notice tone="error" message={messageOf(previewError)} {...retry} />}
     </>
   );

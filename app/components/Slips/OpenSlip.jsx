@@ -37,7 +37,7 @@ function Withdrawal({ onWithdraw }) {
 export function OpenSlip({ id }) {
   const { t } = useTranslation();
   const isHr = useIsHr();
-  const { query, saveButton, shareButton, withdraw } = useOpenSlip(id);
+  const { query, saveButton, shareButton, correct, withdraw } = useOpenSlip(id);
 
   const buttons = (
     <Stack row gap="sm">
@@ -67,6 +67,9 @@ export function OpenSlip({ id }) {
               />
             )}
             <SlipFigures slip={slip} />
+            {isHr && (
+              <Button variant="outline" icon="create-outline" title={t('slips.correct')} onPress={correct} />
+            )}
             {isHr && !slip.withdrawn && <Withdrawal onWithdraw={withdraw} />}
           </>
         )}

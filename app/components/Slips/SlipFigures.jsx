@@ -49,7 +49,12 @@ export function SlipFigures({ slip }) {
             </AppText>
           </Stack>
           <AppText variant="detail" color="muted" center>
-            {`${slip.employeeName} · ${slip.employeeNo}\n${t('slips.published', { date: formatDate(slip.publishedAt) })}`}
+            {[
+              [slip.employeeName, slip.employeeNo, slip.position],
+              [slip.companyName, t('slips.published', { date: formatDate(slip.publishedAt) })],
+            ]
+              .map((parts) => parts.filter(Boolean).join(' · '))
+              .join('\n')}
           </AppText>
         </Stack>
       </Panel>

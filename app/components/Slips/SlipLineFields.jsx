@@ -1,10 +1,19 @@
 import { FieldArray } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { MOST_LINES } from '../../../rules/money.js';
+import { amountProblem, formatMoney, isCurrency, MOST_LINES } from '../../../rules/money.js';
+import { readTypedAmount } from '../../../rules/slipForm.js';
 import { SPACE } from '../../constants/theme';
 import { Button, IconButton, Panel, Stack, TextField } from '../common';
 
-function LineFields({ index, name, example, onRemove }) {
+/** A typed amount as it will be published, or nothing while it cannot be. */
+function understood(typed, code) {
+  const currency = code.trim().toUpperCase();
+  const amount = readTypedAmount(typed, currency);
+  const isUsable = isCurrency(currency) && typeof amount === 'number' && !amountProblem(amount, currency);
+  return isUsable ? formatMoney(amount, currency) : undefined;
+}
+
+function LineFields({ index, name, example, hint, onRemove }) {
   const { t } = useTranslation();
   return (
     <Stack row gap="xs" style={{ alignItems: 'flex-start', padding: SPACE.lg, paddingEnd: SPACE.xs }}>
@@ -13,6 +22,7 @@ function LineFields({ index, name, example, onRemove }) {
         <TextField
           name={`lines[${index}].amount`}
           label={t('slips.form.amountOf', { name })}
+          hint={hint}
           inputMode="decimal"
         />
       </Stack>
@@ -38,6 +48,7 @@ export function SlipLineFields({ kind }) {
                 index={index}
                 name={t(`slips.lines.${kind}.one`, { number: place + 1 })}
                 example={t(`slips.lines.${kind}.example`)}
+                hint={understood(values.lines[index].amount, values.currency)}
                 onRemove={() => remove(index)}
               />
             ))}

@@ -55,7 +55,18 @@ export default {
     confirm: 'Withdraw',
     done: 'Slip withdrawn',
   },
+  withdrawAll: {
+    action_pay: 'Withdraw all pay slips for {{period}}',
+    action_holiday_bonus: 'Withdraw all holiday bonus slips for {{period}}',
+    message:
+      'Employees will no longer see them. They stay on record, and you can then publish the period again.',
+    done_zero: 'This period has no slips left to withdraw',
+    done_one: '{{count}} slip withdrawn',
+    done_other: '{{count}} slips withdrawn',
+  },
+  correct: 'Correct this slip',
   form: {
+    replaces: 'Publishing withdraws the slip that you started from. It stays on record.',
     title: 'Publish a slip',
     month: 'Month',
     year: 'Year',

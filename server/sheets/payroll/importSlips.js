@@ -1,117 +1,144 @@
 import { addUp, toMajor } from '../../../rules/money.js';
+import { PAYROLL_MARKS } from '../../../rules/sheetFile.js';
 import { slipPeriodForm } from '../../../rules/slipForm.js';
-import { folded } from '../../employees/directory.js';
 import { checkForm } from '../../http/checkForm.js';
 import { markWithdrawn, storedLines, writeSlips } from '../../slips/publishing.js';
 import { selectCurrentSlips } from '../../slips/queries.js';
 import { indexByNumber, onceOnly } from '../employeeNumbers.js';
-import { countActions, SAMPLE_ROWS, startFindings } from '../findings.js';
+import { giveRole } from '../marks.js';
+import { nameChecker, wordsOf } from '../names.js';
 import { mapInSlices } from '../pacing.js';
 import { quoted, textOf } from '../reader/cells.js';
-import { runImport } from '../runImport.js';
+import { openSheet, runImport, SAMPLE_ROWS } from '../runImport.js';
+import { readAmounts } from './amounts.js';
+import { netLeewayIn } from './arithmetic.js';
 import { readRows } from './readRows.js';
 import { assignRoles, isLine } from './roles.js';
 
-const wordsOf = (name) => folded(name).match(/\p{L}+/gu) ?? [];
-const shareAWord = (one, other) =>
-  one === other || wordsOf(one).some((word) => wordsOf(other).includes(word));
+const HEADINGS = {
+  fullName: /^((full|first|middle|last|sur|employee|staff)?name|nama(lengkap|karyawan|pegawai)?)$/,
+  period: /^((pay|payroll)?(period|month)|year|periode?(gaji)?|bulan|tahun)$/,
+  currency: /^(currency|matauang)$/,
+};
 
-/** Each row that has lines, with its employee, their current slip, and the `action` that it calls for. */
-async function planSlips(db, { rows, employeeNoColumn: column }, { period, replace }, findings) {
-  const employees = await db
+const readEmployees = (db) =>
+  db
     .selectFrom('employees')
     .select(['id', 'employeeNo', 'fullName', 'active', 'position', 'department'])
     .execute();
+
+/** Under a heading that we do not know, the names are in the first column that mostly holds employees' names. */
+async function findNames(db, { columns, rows }) {
+  const known = new Set((await readEmployees(db)).map(({ fullName }) => wordsOf(fullName).join(' ')));
+  const first = rows.slice(0, 50).filter(({ isTotal }) => !isTotal);
+  const holdsNames = ({ index }) =>
+    2 * first.filter(({ cells }) => known.has(wordsOf(textOf(cells[index])).join(' '))).length >=
+    (first.length || 1);
+  const found = columns.find((column) => !column.role && holdsNames(column));
+  giveRole(columns, 'fullName', (column) => column === found);
+}
+
+/** Each row that calls for something, with its employee, their current slip, and that `action`. */
+async function planSlips(db, rows, { columns, numberColumn, findings }, { period, replace }) {
+  const employees = await readEmployees(db);
   const slips = await selectCurrentSlips(db, period).execute();
-  const index = indexByNumber(employees);
+  const [index, checkName] = [indexByNumber(employees), nameChecker(employees)];
   const currentOf = new Map(slips.map((slip) => [slip.employeeId, slip]));
-  const isFirst = onceOnly(column, findings);
+  const isFirst = onceOnly(numberColumn, findings);
+  const nameColumns = columns.filter(({ role }) => role === 'fullName');
 
   return rows.flatMap((row) => {
-    const { number, employeeNo, name } = row;
+    const { number, employeeNo, lines } = row;
+    const say = (level, sentence) => findings[level](number, numberColumn, sentence);
     const { employee, problem = `No employee has the number ${quoted(employeeNo)}` } = index.find(employeeNo);
-    if (!employee) findings.error(number, column, problem);
-    if (!employee || !isFirst(number, employee.id, employeeNo) || !row.lines) return [];
-    if (name && !shareAWord(name, employee.fullName)) {
-      findings.warn(
-        number,
-        column,
-        `This number is ${employee.fullName}’s, but the sheet says ${quoted(name)}`,
-      );
-    }
-    if (!employee.active)
-      findings.warn(number, column, `${employee.fullName} is not active, so cannot open the slip`);
-
+    if (!employee) say('error', problem);
+    if (!employee || !isFirst(number, employee.id, employeeNo) || !lines) return [];
     const current = currentOf.get(employee.id);
+    if (!lines.length && !current) return say('warn', 'Left out, because it has no amounts') ?? [];
+
+    const name = nameColumns
+      .map((column) => textOf(row.cells[column.index]))
+      .join(' ')
+      .trim();
+    const { fits, rival } = name ? checkName(name, employee) : { fits: true };
+    if (rival || !fits) {
+      const whose = rival ? `, which fits ${rival.fullName} (${rival.employeeNo})` : '';
+      say('doubt', `This number is ${employee.fullName}’s, but the sheet says ${quoted(name)}${whose}`);
+    }
+    if (!employee.active) say('warn', `${employee.fullName} is not active, so cannot open the slip`);
+
     const isSame = current?.currency === period.currency && current.lines === row.stored;
     const action = current ? (isSame ? 'unchanged' : 'updated') : 'created';
-    if (action === 'updated' && !replace) {
-      findings.error(
-        number,
-        column,
+    if (action === 'updated' && !replace)
+      say(
+        'error',
         `${employee.fullName} already has a different slip for this period. Withdraw it, or choose to replace slips`,
       );
-    }
+    else if (!lines.length)
+      say(
+        'warn',
+        `This row has no amounts, so ${employee.fullName}’s slip is withdrawn and none takes its place`,
+      );
     return [{ ...row, employee, current, action }];
   });
 }
 
-function describeAmounts(table, columns, rows, currency) {
+/** The sheet's totals. Each line's column gets its own `total` too. */
+function addUpSheet(columns, rows, currency) {
   const lines = rows.flatMap((row) => row.lines ?? []);
-  const sums = new Map(columns.map((column) => [column, 0]));
+  const sums = new Map();
   for (const { column, minor, reversed } of lines)
-    sums.set(column, sums.get(column) + (reversed ? -minor : minor));
-  const exampleIn = ({ index }) => textOf(table.rows.find(({ cells }) => textOf(cells[index]))?.cells[index]);
-  return {
-    totals: Object.fromEntries(
-      Object.entries(addUp(lines)).map(([name, minor]) => [name, toMajor(minor, currency)]),
-    ),
-    columns: columns.map((column) => ({
-      ...column,
-      example: exampleIn(column).slice(0, 60),
-      total: isLine(column) ? toMajor(sums.get(column), currency) : null,
-    })),
-  };
+    sums.set(column, (sums.get(column) ?? 0) + (reversed ? -minor : minor));
+  for (const column of columns.filter(isLine)) column.total = toMajor(sums.get(column) ?? 0, currency);
+  return Object.fromEntries(
+    Object.entries(addUp(lines)).map(([name, minor]) => [name, toMajor(minor, currency)]),
+  );
 }
 
-const sampleOf = (entries, currency) =>
-  entries.slice(0, SAMPLE_ROWS).map(({ number, action, employee, lines }) => ({
-    row: number,
-    action,
-    employeeNo: employee.employeeNo,
-    fullName: employee.fullName,
-    net: toMajor(addUp(lines).net, currency),
-  }));
-
 export async function importSlips(parts, actor, upload) {
-  const { table, fields } = upload;
+  const { fields } = upload;
   const period = checkForm(slipPeriodForm, fields);
   const { currency } = period;
-  const findings = startFindings(table);
-  const columns = await assignRoles(table, fields, findings);
-  const sheet = await readRows(table, columns, { ...period, decimalMark: fields.decimalMark }, findings);
-  // Done here, so that the database is held only for the writing.
-  sheet.rows = await mapInSlices(sheet.rows, (row) => ({
+  const sheet = await openSheet(parts.db, upload, period.type, PAYROLL_MARKS);
+  const { columns } = sheet;
+  for (const [role, heading] of Object.entries(HEADINGS))
+    giveRole(columns, role, ({ key }) => heading.test(key));
+  if (!columns.some(({ role }) => role === 'fullName')) await findNames(parts.db, sheet);
+
+  await readAmounts(sheet, { currency, chosenMark: fields.decimalMark });
+  const leewayIn = ({ amounts }) =>
+    netLeewayIn(amounts.filter(({ minor }, at) => minor && !sheet.rows[at].isTotal));
+  const net = sheet.numberColumn && (await assignRoles(sheet, leewayIn));
+  // Stored here, so that the database is held only for the writing.
+  const rows = await mapInSlices(await readRows(sheet, net, net && leewayIn(net), period), (row) => ({
     ...row,
     stored: row.lines && storedLines(row.lines),
   }));
-  const amounts = describeAmounts(table, columns, sheet.rows, currency);
+  const totals = addUpSheet(columns, rows, currency);
 
   return runImport(parts, actor, upload, {
+    sheet,
     subject: `${period.type} slips for ${period.period}`,
-    plan: (db) => planSlips(db, sheet, { period, replace: fields.replace === 'true' }, findings),
+    plan: (db) => planSlips(db, rows, sheet, { period, replace: fields.replace === 'true' }),
     describe: (entries) => ({
-      ...countActions(entries),
-      ...findings.report(),
-      ...amounts,
+      totals,
       currency,
-      needsDecimalMark: sheet.needsDecimalMark,
-      sample: sampleOf(entries, currency),
+      needsDecimalMark: columns.some(
+        ({ role, amounts }) => role !== 'ignore' && amounts?.some(({ ambiguous }) => ambiguous),
+      ),
+      sample: entries
+        .slice(0, SAMPLE_ROWS)
+        .map(({ number, action, employee: { employeeNo, fullName }, lines }) => ({
+          ...{ row: number, action, employeeNo, fullName },
+          net: toMajor(addUp(lines).net, currency),
+        })),
     }),
     async write(trx, change, entries) {
       const replaced = entries.flatMap(({ current }) => current?.id ?? []);
       await markWithdrawn(trx, { ...change, reason: 'Replaced by a new payroll sheet' }, replaced);
-      const slips = entries.map(({ employee, stored }) => ({ employee, lines: stored }));
+      const slips = entries
+        .filter(({ lines }) => lines.length)
+        .map(({ employee, stored }) => ({ employee, lines: stored }));
       await writeSlips(trx, change, period, slips);
     },
   });

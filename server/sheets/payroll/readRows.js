@@ -1,159 +1,147 @@
 import { addUp, formatAmount, toMajor } from '../../../rules/money.js';
-import { employeeNoReader } from '../employeeNumbers.js';
+import { readEmployeeNo } from '../employeeNumbers.js';
 import { mapInSlices } from '../pacing.js';
 import { isBlank, quoted, textOf } from '../reader/cells.js';
-import { amountReader, markProvenBy } from './amounts.js';
-import { isLine, NAME } from './roles.js';
+import { roundingLeeway } from './arithmetic.js';
+import { isLine, SUMS } from './roles.js';
+import { namesAnotherPeriod } from './statedPeriod.js';
 
 const OPPOSITE = { earning: 'deduction', deduction: 'earning' };
 
-async function findProvenMark(rows, columns) {
-  const marks = new Set();
-  await mapInSlices(rows, ({ cells }) =>
-    columns.forEach(({ index }) => marks.add(markProvenBy(cells[index]))),
-  );
-  marks.delete(null);
-  return marks.size === 1 ? [...marks][0] : null;
-}
-
 /** A cell's line. Among positive amounts a negative one is a correction, and goes on the other side. */
-function lineOf(column, minor) {
-  const reversed = minor < 0 && !(column.role === 'deduction' && column.negative);
+function lineOf(column, amount) {
+  const reversed = amount.minor < 0 && !(column.role === 'deduction' && column.negative);
   const kind = reversed ? OPPOSITE[column.role] : column.role;
-  return { label: column.name, kind, minor: Math.abs(minor), column, reversed };
+  return { label: column.name, kind, minor: Math.abs(amount.minor), unit: amount.unit, column, reversed };
 }
 
-const STATED = { currency: /^[A-Z]{3}$/, period: /^\d{4}-\d\d$/ };
-
-/** A sheet that names its own currency or month must name the one being published. */
-function checkStated({ number, cells }, columns, chosen, findings) {
-  for (const column of columns.filter(({ key, marked }) => Object.hasOwn(STATED, key) && !marked)) {
-    const [stated, wanted] = [textOf(cells[column.index]).toUpperCase(), chosen[column.key]];
-    if (STATED[column.key].test(stated) && !stated.startsWith(wanted)) {
-      findings.error(number, column, `This row is for ${stated}, and the slips are for ${wanted}`);
-    }
-  }
+/** Gives `differing(at)`: the first column whose amount in that row is not the sum of its group, or of the sheet. */
+function totalsChecker(rows, columns) {
+  const [sheet, group] = [[...rows.keys()].filter((at) => !rows[at].isTotal), []];
+  const above = [];
+  const differingOver = (summed, at) =>
+    columns.find(({ amounts, index }) => {
+      if (isBlank(rows[at].cells[index]) || amounts[at].problem) return false;
+      const parts = summed.map((row) => amounts[row]);
+      const sum = parts.reduce((total, { minor = 0 }) => total + minor, 0);
+      return Math.abs(Math.abs(sum) - Math.abs(amounts[at].minor)) > roundingLeeway(parts, amounts[at]);
+    });
+  return {
+    add: (at) => [group, above].forEach((list) => list.push(at)),
+    close: () => (group.length = 0),
+    hasSeveralAbove: () => above.length > 1,
+    differing: (at) => differingOver(group, at) && differingOver(above, at) && differingOver(sheet, at),
+  };
 }
 
-function warnOfNoNet(columns, { headingRow }, findings) {
-  const ignored = columns
-    .filter(({ role, marked }) => role === 'ignore' && !marked)
-    .map(({ name }) => quoted(name));
-  const leftOut = ignored.length ? `. Not on the slips: ${ignored.join(', ')}` : '';
-  findings.warn(
-    headingRow,
-    null,
-    `There is no Net column to check against, so compare the totals with payroll’s own${leftOut}`,
-  );
-}
-
-/** With no Net to check against, a sum under a heading that we do not know would be paid twice. */
-function checkForSums(rows, columns, { headingRow }, findings) {
-  for (const column of columns.filter(({ role, marked }) => role === 'earning' && !marked)) {
-    const sumsTheRest = ({ lines }) => {
-      const earlier = lines.filter((line) => line.column.index < column.index);
-      const { earnings, net } = addUp(earlier);
-      return [earnings, net].includes(lines.find((line) => line.column === column)?.minor);
-    };
-    const hasSeveralParts = ({ lines }) =>
-      lines.filter((line) => line.column.index < column.index).length > 1;
-    if (rows.every(sumsTheRest) && rows.some(hasSeveralParts)) {
-      findings.error(
-        headingRow,
-        column,
-        'This column adds up the ones before it. Mark it as the Net, as ignored, or as an earning',
-      );
-    }
-  }
-}
-
-/** `{rows, needsDecimalMark}`. A row is `{number, employeeNo, name, lines}`, and has no lines when a cell is bad. */
-export async function readRows(table, columns, { period, currency, decimalMark }, findings) {
+/** The employees' rows as `{number, cells, employeeNo, lines}`. `lines` is null when a cell is bad. */
+export async function readRows(sheet, net, leeway, { period, currency }) {
+  const { columns, findings } = sheet;
   const lineColumns = columns.filter(isLine);
-  const net = columns.find(({ role }) => role === 'net');
-  const name = columns.find(({ key }) => NAME.test(key));
-  const provenMark = await findProvenMark(table.rows, net ? [...lineColumns, net] : lineColumns);
-  const readAmount = amountReader({ currency, chosenMark: decimalMark, provenMark });
+  const used = net ? [...lineColumns, net] : lineColumns;
   const shown = (minor) => formatAmount(toMajor(minor, currency), currency);
-  const roundedColumns = new Set();
-  let needsDecimalMark = false;
+  const sums = Object.entries(SUMS).flatMap(([side, heading]) =>
+    columns
+      .filter(({ role, key, amounts }) => amounts && role === 'ignore' && heading.test(key))
+      .map((column) => [side, column]),
+  );
+  const [periods, currencies] = ['period', 'currency'].map((role) =>
+    columns.filter((column) => column.role === role),
+  );
+  let hasRounded = false;
 
-  function amountIn({ number, cells }, column) {
-    const { minor, problem, ambiguous, rounded } = readAmount(cells[column.index]);
-    if (problem) findings.error(number, column, problem);
-    if (rounded && !roundedColumns.has(column)) {
-      roundedColumns.add(column);
-      findings.warn(number, column, `Rounded to ${shown(minor)}, like any other such amount in this column`);
-    }
-    needsDecimalMark ||= Boolean(ambiguous);
-    return minor;
-  }
-
-  function checkNet(row, lines, stated) {
+  /** The lines that make the Net as the sheet shows it: none, or one for its rounding. */
+  function roundingOf({ number, cells }, lines, stated) {
     const computed = addUp(lines).net;
-    if (computed === stated) return;
-    const states = isBlank(row.cells[net.index]) ? 'The Net is empty' : `The sheet states ${shown(stated)}`;
-    const isRounding = roundedColumns.size && Math.abs(computed - stated) <= lines.length;
-    const advice = isRounding
-      ? 'Round each amount in the sheet'
-      : 'Check the amounts, and which columns are deductions';
-    findings.error(
-      row.number,
-      net,
-      `${states}, but earnings less deductions come to ${shown(computed)}. ${advice}`,
-    );
+    if (Math.abs(stated.minor - computed) > Math.max(roundingLeeway(lines, stated), leeway(stated))) {
+      const states = isBlank(cells[net.index])
+        ? 'The Net is empty'
+        : `The sheet states ${shown(stated.minor)}`;
+      const advice = 'Check the amounts, and which columns are deductions';
+      findings.error(
+        number,
+        net,
+        `${states}, but earnings less deductions come to ${shown(computed)}. ${advice}`,
+      );
+      return [];
+    }
+    const gap = stated.shown - computed;
+    if (gap && !hasRounded)
+      findings.warn(
+        number,
+        net,
+        `A “Rounding” line of ${shown(gap)} makes this Net, as in any other such row`,
+      );
+    hasRounded ||= gap !== 0;
+    return gap ? [{ label: 'Rounding', kind: gap > 0 ? 'earning' : 'deduction', minor: Math.abs(gap) }] : [];
   }
 
-  function checkRow(row, lines) {
+  function checkLines({ number, cells }, at, lines) {
     for (const { column, kind, minor } of lines.filter(({ reversed }) => reversed)) {
-      const reading = `${quoted(textOf(row.cells[column.index]))} would be ${kind === 'earning' ? 'an' : 'a'} ${kind} of ${shown(minor)}`;
-      if (net) findings.warn(row.number, column, reading);
+      const reading = `${quoted(textOf(cells[column.index]))} would be ${kind === 'earning' ? 'an' : 'a'} ${kind} of ${shown(minor)}`;
+      if (net) findings.warn(number, column, reading);
       else
-        findings.error(
-          row.number,
+        findings.error(number, column, `${reading}. Add a Net column to confirm that, or remove the minus`);
+    }
+    for (const [side, column] of sums) {
+      const signed = lines.filter((line) => `${line.column.role}s` === side);
+      const sum = Math.abs(addUp(signed).net);
+      const stated = column.amounts[at];
+      if (stated.minor && Math.abs(Math.abs(stated.minor) - sum) > roundingLeeway(signed, stated))
+        (net ? findings.warn : findings.doubt)(
+          number,
           column,
-          `${reading}. Add a Net column to confirm that, or remove the minus`,
+          `The ${side} come to ${shown(sum)}, not ${shown(stated.minor)}`,
         );
     }
-    if (addUp(lines).net < 0) findings.warn(row.number, null, 'Deductions exceed earnings');
-    checkStated(row, columns, { period, currency }, findings);
+    if (addUp(lines).net < 0) findings.warn(number, null, 'Deductions exceed earnings');
   }
 
-  function linesOf(row) {
-    const amounts = lineColumns.map((column) => amountIn(row, column));
-    const stated = net ? amountIn(row, net) : 0;
-    if (stated == null || amounts.includes(undefined)) return null;
+  function checkStated({ number, cells }) {
+    const says = ({ index }, wanted) =>
+      `This row is for ${textOf(cells[index])}, and the slips are for ${wanted}`;
+    const otherPeriod = periods.find(({ index }) => namesAnotherPeriod(cells[index], period));
+    if (otherPeriod) findings.doubt(number, otherPeriod, says(otherPeriod, period));
+    for (const column of currencies) {
+      const stated = textOf(cells[column.index]).toUpperCase();
+      if (/^[A-Z]{3}$/.test(stated) && stated !== currency)
+        findings.error(number, column, says(column, currency));
+    }
+  }
+
+  function linesOf(row, at) {
+    checkStated(row);
+    const bad = used.filter(({ amounts }) => amounts[at].problem);
+    for (const column of bad) findings.error(row.number, column, column.amounts[at].problem);
+    if (bad.length) return null;
     const lines = lineColumns
-      .map((column, index) => lineOf(column, amounts[index]))
+      .map((column) => lineOf(column, column.amounts[at]))
       .filter(({ minor }) => minor);
-    checkRow(row, lines);
-    if (net) checkNet(row, lines, stated);
-    if (!lines.length) findings.warn(row.number, null, 'Left out, because it has no amounts');
-    return lines.length ? lines : null;
+    checkLines(row, at, lines);
+    return net ? [...lines, ...roundingOf(row, lines, net.amounts[at])] : lines;
   }
 
-  const employeeNos = employeeNoReader(table, findings);
-  const rows = await mapInSlices(table.rows, (row) => {
-    const employeeNo = employeeNos.read(row);
-    return {
-      number: row.number,
-      employeeNo,
-      name: name && textOf(row.cells[name.index]),
-      lines: employeeNo && linesOf(row),
-    };
+  const totals = totalsChecker(sheet.rows, used);
+  // A total is told by its sums too, in any language.
+  const addsUpOthers = ({ employeeNo }, at) =>
+    !/\d/.test(employeeNo) &&
+    totals.hasSeveralAbove() &&
+    used.some(({ amounts }) => amounts[at].minor) &&
+    !totals.differing(at);
+
+  const rows = await mapInSlices([...sheet.rows.entries()], ([at, row]) => {
+    const differing = row.isTotal && totals.differing(at);
+    if (differing)
+      findings.doubt(
+        row.number,
+        differing,
+        'This total is not the sum of its rows. A row may be missing, or in it twice',
+      );
+    if (!row.isTotal && (row.isTotal = addsUpOthers(row, at)))
+      findings.warn(row.number, null, 'Left out, because it is a total');
+    if (row.isTotal) return void totals.close();
+    totals.add(at);
+    return readEmployeeNo(row, sheet) && { ...row, lines: linesOf(row, at) };
   });
-  if (!net) {
-    checkForSums(
-      rows.filter(({ lines }) => lines),
-      lineColumns,
-      table,
-      findings,
-    );
-    warnOfNoNet(columns, table, findings);
-  }
-  return {
-    rows: rows.filter(({ employeeNo }) => employeeNo),
-    employeeNoColumn: employeeNos.column,
-    needsDecimalMark,
-  };
+  return rows.filter(Boolean);
 }

@@ -1,110 +1,143 @@
 import { MOST_LINES } from '../../../rules/money.js';
-import { COLUMN_MARKS } from '../../../rules/sheetFile.js';
 import { LONGEST_LABEL } from '../../../rules/slipForm.js';
-import { readWrittenNumber } from '../../../rules/writtenNumber.js';
-import { refusedField } from '../../http/refusal.js';
 import { checkDistinct } from '../findings.js';
+import { giveRole } from '../marks.js';
 import { mapInSlices } from '../pacing.js';
-import { keyOf, quoted, textOf } from '../reader/cells.js';
-import { holdsNothing } from './amounts.js';
+import { keyOf, quoted } from '../reader/cells.js';
+import { findSigns, roundingLeeway } from './arithmetic.js';
 
-const anyOf = (words) => words.trim().split(/\s+/).join('|');
-const whole = (words) => new RegExp(`^(${anyOf(words)})$`);
+const whole = (words) => new RegExp(`^(${words.trim().split(/\s+/).join('|')})$`);
 
-// Headings in English and Indonesian. They only give the preview its first state: HR's marks come first.
-const NET = whole(
-  'nett? nett?(pay|salary|total|amount|bonus) totalnet takehome(pay)? thp (gaji|total)bersih',
-);
-export const NAME = whole('(full|employee|staff)?name nama(lengkap|karyawan)?');
-const DESCRIPTIVE =
-  whole(`(no|nr|number|row|index)? id nik nip npwp ktp iban bank (no)?rek(ening)? account acct email phone mobile
-  department dept position jabatan grade level age status location period month year currency notes? remarks? harikerja`);
-// A figure in the heading, as in "Pension 2%" or "Leave pay (14 days)", describes an amount.
-const NOT_MONEY =
-  /^(no|nomor|days|hours|ytd)\b|^\D*(%|\b(no|number|id|code|account|acct|date|days|hours|hrs|rate|ytd))\W*$/i;
-const SUM_OF = {
-  earning: whole(
-    '(sub|grand)?total jumlah (total)?gross(pay|salary|total)? total(earnings?|income|pay|pendapatan) (gaji)?bruto',
-  ),
-  deduction: whole('totaldeductions? (total|jumlah)potongan'),
+// Headings in English and Indonesian. Apart from the Net's, they only choose among readings that add up.
+const NET = whole(`nett? nett?(pay|salary|total|amount|bonus) totalnet takehome(pay)? thp
+  (gaji|total|jumlah|thr)(bersih|diterima)`);
+export const SUMS = {
+  earnings: whole('(total)?gross(pay|salary|total)? total(earnings?|income|pendapatan) (gaji)?bruto'),
+  deductions: whole('totaldeductions? (total|jumlah)potongan'),
 };
-const DEDUCTION = /\b(tax|deductions?|loan|pph ?\d*|bpjs|potongan|pinjaman|kasbon|pajak)\b/i;
-const STILL_EARNING = /\b(allowance|refund|tunjangan)\b/i;
-const DATE = /^\d{1,4}([-/.])\d{1,2}\1\d{1,4}\b/;
+const NOT_PAY =
+  /^((sub|grand)?total|jumlah|ytd.*)$|(%|\b(no|number|id|code|account|days|hours|rate|ytd|year))\W*$/i;
+const DEDUCTION = /\b(tax|deductions?|loan|pph ?\d*|bpjs|pot(ongan)?|pinjaman|kasbon|pajak)\b/i;
+const STILL_EARNING = /\b(allowances?|refund|earnings?|tunjangan|pendapatan)\b/i;
 
-const valueOf = (cell) => cell.number ?? Object.values(readWrittenNumber(textOf(cell))?.readings ?? {})[0];
-
-function couldBeAmount(cell) {
-  if (cell.problem || valueOf(cell) != null) return true;
-  return !cell.isDate && !DATE.test(textOf(cell)) && /^(\W*|rp\W*)\d|^[#=]/i.test(textOf(cell));
-}
-
-/** Account and tax numbers start with a zero, or are longer than anyone's pay. */
-const looksLikeCode = (cell) => /^(0\d{3,}|\d{10,})$/.test(textOf(cell));
-
-function proposeRole({ name, key, filled, negative }, guessDeductions) {
-  if (NET.test(key)) return 'net';
-  if (NAME.test(key) || DESCRIPTIVE.test(key) || NOT_MONEY.test(name.replace(/([a-z])([A-Z])|_/g, '$1 $2')))
-    return 'ignore';
-  if (filled.length && !filled.some(couldBeAmount)) return 'ignore';
-  if (filled.some(looksLikeCode)) return null;
-  const named = guessDeductions && DEDUCTION.test(name) && !STILL_EARNING.test(name);
-  return negative || named || SUM_OF.deduction.test(key) ? 'deduction' : 'earning';
-}
-
-/** The columns that a form field names: a JSON array or a comma-separated list, of headings or letters such as $C. */
-function columnsNamed(columns, field, text) {
-  const named = (name) => {
-    const byLetter = columns.filter(({ letter }) => `$${letter}` === name);
-    return byLetter.length ? byLetter : columns.filter((column) => keyOf(column.name) === keyOf(name));
-  };
-  let names;
-  try {
-    names = [...JSON.parse(text).values()].map(String);
-  } catch {
-    names = named(text).length ? [text] : text.split(',');
-  }
-  return names
-    .map((name) => name.trim())
-    .filter(Boolean)
-    .flatMap((name) => {
-      const found = named(name);
-      if (!found.length)
-        throw refusedField(field, 'unknown_column', `The sheet has no column ${quoted(name)}.`);
-      return found;
-    });
-}
-
-function applyMarks(columns, fields) {
-  for (const [field, role] of Object.entries(COLUMN_MARKS)) {
-    for (const column of fields[field] ? columnsNamed(columns, field, fields[field]) : []) {
-      if (column.marked && column.role !== role) {
-        throw refusedField(field, 'marked_twice', `The column ${quoted(column.name)} is marked in two ways.`);
-      }
-      Object.assign(column, { role, marked: true });
-    }
-  }
-}
-
-/** Gross and Total are lines only when the sheet does not list what they add up. */
-function ignoreSums(columns) {
-  for (const [role, heading] of Object.entries(SUM_OF)) {
-    const own = columns.filter((column) => column.role === role);
-    const sums = own.filter(({ key, marked }) => !marked && heading.test(key));
-    for (const column of sums.slice(sums.length === own.length ? 1 : 0)) column.role = 'ignore';
-  }
-}
+const SAMPLED_ROWS = 30;
+const MOST_TERMS = 60;
+const MOST_DAYS = 31;
+/** What it costs to read a column as added (1), taken off (-1) or left out (0), by what it looks like. */
+const COSTS = {
+  earning: { 1: 0, 0: 1, [-1]: 1 },
+  deduction: { [-1]: 0, 0: 1, 1: 3 },
+  ignore: { 0: 0, 1: 3, [-1]: 4 },
+  subtotal: { 0: 0, 1: 100, [-1]: 100 },
+};
 
 export const isLine = ({ role }) => role === 'earning' || role === 'deduction';
 
-function checkRoles(columns, table, findings) {
-  const error = (column, sentence) => findings.error(table.headingRow, column, sentence);
-  const lines = columns.filter(isLine);
-  for (const column of columns.filter(({ role }) => !role)) {
-    error(
-      column,
-      'This looks like an account or reference number. Mark the column as an earning, a deduction or ignored',
+/** How a column's values enter the net in a role. A column of minuses is taken off by adding it. */
+const signOf = ({ negative }, role) => ({ earning: 1, deduction: negative ? 1 : -1 })[role] ?? 0;
+const roleOf = ({ negative }, sign) => (sign ? (sign > 0 && !negative ? 'earning' : 'deduction') : 'ignore');
+
+function roleByLooks({ name, key, group, negative, parts, varies, amounts }) {
+  if (NOT_PAY.test(name) || NET.test(key) || Object.values(SUMS).some((sum) => sum.test(key)))
+    return 'ignore';
+  const words = `${group} ${name}`;
+  if (negative || DEDUCTION.test(group) || (DEDUCTION.test(name) && !STILL_EARNING.test(words)))
+    return 'deduction';
+  const isCount = amounts.every(({ minor, major }) => minor == null || Math.abs(minor) <= MOST_DAYS * major);
+  return isCount || (parts && varies) ? 'ignore' : 'earning';
+}
+
+function costsOf(column, net) {
+  const { marked, remembered, negative, parts, varies, role } = column;
+  if (marked) return { [signOf(column, marked)]: 0 };
+  const costs = remembered
+    ? { 0: 5, 1: 5, [-1]: 5, [signOf(column, role)]: 0 }
+    : COSTS[role === 'ignore' && parts && varies ? 'subtotal' : role];
+  // What follows the Net is more often how it is paid than what it is made of.
+  const late = Number(column.index > net.index);
+  if (negative) return { 0: costs[0], 1: costs[remembered ? 1 : -1] + late };
+  return { 0: costs[0], 1: costs[1] + late, [-1]: costs[-1] + late };
+}
+
+/** The first rows, and enough further ones to show each column at work. Totals and bad cells would mislead. */
+function sampleRows(rows, columns) {
+  const readable = [...rows.keys()].filter(
+    (row) => !rows[row].isTotal && columns.every(({ amounts }) => !amounts[row].problem),
+  );
+  const numbered = readable.filter((row) => /\d/.test(rows[row].employeeNo));
+  const usable = numbered.length ? numbered : readable;
+  const atWork = columns.flatMap(({ amounts }) => usable.filter((row) => amounts[row].minor).slice(0, 2));
+  return [...new Set([...usable.slice(0, SAMPLED_ROWS), ...atWork])];
+}
+
+/** The signs with which `columns` add up to `sum` in the sampled `rows`, or null. */
+function explain(sum, columns, rows, { costs = () => ({ 0: 0, 1: 1, [-1]: 1 }), leeway = () => 0 } = {}) {
+  const valuesOf = ({ amounts }) => rows.map((row) => amounts[row].minor);
+  const leewayIn = (row) =>
+    Math.max(
+      leeway(sum.amounts[row]),
+      roundingLeeway(
+        columns.map(({ amounts }) => amounts[row]),
+        sum.amounts[row],
+      ),
     );
+  if (!valuesOf(sum).some(Boolean)) return null;
+  const terms = columns.map((column) => ({ values: valuesOf(column), costs: costs(column, sum) }));
+  return findSigns(terms, valuesOf(sum), rows.map(leewayIn));
+}
+
+/** `[column, sign]` for the two or more earlier columns that add up to this one, or null. */
+function partsOf(sum, columns, rows) {
+  const earlier = columns.filter(({ index }) => index < sum.index);
+  const parts = explain(sum, earlier, rows)?.flatMap((sign, at) => (sign ? [[earlier[at], sign]] : []));
+  return parts?.length > 1 ? parts : null;
+}
+
+/** Reads `columns` so that they give the Net. One wrong row must not hide the reading that suits the others. */
+function followNet(net, columns, rows, leeway) {
+  const asTheyLook = (column) => ({ [signOf(column, column.role)]: 0 });
+  const halves = [0, 1].map((half) => rows.filter((row, at) => at % 2 === half));
+  const attempts = [
+    [rows, { costs: costsOf }],
+    ...[asTheyLook, costsOf].map((costs) => [rows, { costs, leeway }]),
+    ...[asTheyLook, costsOf].flatMap((costs) => halves.map((half) => [half, { costs, leeway }])),
+  ];
+  const signs = attempts.reduce((found, attempt) => found ?? explain(net, columns, ...attempt), null);
+  signs?.forEach((sign, at) => (columns[at].role = columns[at].marked ?? roleOf(columns[at], sign)));
+}
+
+/** Without a Net, a subtotal is all that can show a wrong mark. */
+function checkSubtotal(sum, { headingRow, findings }) {
+  const ways = new Set(sum.parts.map(([part, sign]) => sign * signOf(part, part.role)));
+  const names = sum.parts.map(([{ name }]) => quoted(name)).join(', ');
+  if (isLine(sum) && sum.parts.some(([part]) => isLine(part)))
+    findings.doubt(headingRow, sum, `This column adds up ${names}, which would be counted twice`);
+  else if (ways.size > 1 && !ways.has(0))
+    findings.doubt(headingRow, sum, `This column adds up ${names}, but not as they are marked`);
+}
+
+function checkRoles(sheet, net) {
+  const { columns, headingRow, findings } = sheet;
+  const error = (column, sentence) => findings.error(headingRow, column, sentence);
+  const namesOf = (some) => some.map(({ name }) => quoted(name)).join(', ');
+  const [lines, proposed] = [columns.filter(isLine), columns.filter(({ isProposal }) => isProposal)];
+  const leftOut = columns.filter(
+    ({ role, marked, hasNumbers }) => role === 'ignore' && hasNumbers && !marked,
+  );
+
+  if (proposed.length)
+    error(
+      null,
+      `No column is known to be the Net, so mark it, or mark each of these as an earning, a deduction or ignored: ${namesOf(proposed)}`,
+    );
+  else if (leftOut.length) findings.warn(headingRow, null, `Not on the slips: ${namesOf(leftOut)}`);
+  if (!net && !proposed.length) {
+    findings.warn(
+      headingRow,
+      null,
+      'There is no Net column to check against, so compare the totals with payroll’s own',
+    );
+    for (const sum of columns.filter(({ parts, varies }) => parts && varies)) checkSubtotal(sum, sheet);
   }
   for (const column of lines.filter(({ name }) => name.length > LONGEST_LABEL)) {
     error(column, `A line’s name can have at most ${LONGEST_LABEL} characters`);
@@ -113,26 +146,55 @@ function checkRoles(columns, table, findings) {
     error(column, 'Only one column can be the Net. Ignore the other');
   }
   // "BPJS" can stand on both sides of a slip, but not twice on one.
-  checkDistinct(lines, ({ role, name }) => `${role} ${keyOf(name)}`, table, findings);
-  if (!lines.some(({ role }) => role === 'earning'))
-    error(null, 'No column is an earning. Mark at least one');
+  checkDistinct(lines, ({ role, name }) => `${role} ${keyOf(name)}`, sheet);
   if (lines.length > MOST_LINES) error(null, `A slip has at most ${MOST_LINES} lines. Ignore some columns`);
 }
 
 /**
- * The columns beside the employee number, each with its `role`, or null where HR must choose.
- * `negative` says that a column writes all its amounts with a minus or in brackets.
+ * Gives each column that has `amounts` its role, and returns the Net's column, if any.
+ * Arithmetic cannot tell Net = Pay - Tax from Pay = Net + Tax, so only HR or a heading can name the Net. Until
+ * one does, every number column that HR has not marked `isProposal`, and stops the import.
  */
-export async function assignRoles(table, fields, findings) {
-  const others = table.columns.filter(({ index }) => index !== table.employeeNoIndex);
-  const columns = await mapInSlices(others, (column) => {
-    const filled = table.rows.map(({ cells }) => cells[column.index]).filter((cell) => !holdsNothing(cell));
-    const negative = !filled.some((cell) => valueOf(cell) > 0) && filled.some((cell) => valueOf(cell) < 0);
-    const role = proposeRole({ ...column, filled, negative }, fields.deductions == null);
-    return { ...column, role, negative };
+export async function assignRoles(sheet, leewayIn) {
+  const columns = sheet.columns.filter(({ amounts }) => amounts);
+  const named = giveRole(columns, 'net', ({ key }) => NET.test(key));
+  for (const spare of named.slice(0, -1).filter(({ marked }) => !marked)) delete spare.role;
+  let net = named.at(-1);
+  const others = columns.filter(({ role }) => !role);
+  const terms = others.filter(({ hasNumbers, isReadable }) => hasNumbers && isReadable).slice(0, MOST_TERMS);
+  const rows = sampleRows(sheet.rows, net ? [...terms, net] : terms);
+
+  await mapInSlices(terms, (column) => {
+    column.parts = partsOf(column, terms, rows);
+    // One value can be a sum by chance.
+    column.varies = new Set(rows.map((row) => column.amounts[row].minor).filter(Boolean)).size > 1;
   });
-  applyMarks(columns, fields);
-  ignoreSums(columns);
-  checkRoles(columns, table, findings);
-  return columns;
+  for (const column of others) {
+    const remembered = column.remembered?.match(/^(earning|deduction|ignore)$/)?.[0];
+    column.role = column.marked ?? remembered ?? (column.hasNumbers ? roleByLooks(column) : 'ignore');
+    column.remembered = remembered;
+  }
+
+  const last = terms.findLast((column) => column.parts || isLine(column));
+  if (!net && last?.parts && !last.marked && !last.remembered) net = Object.assign(last, { role: 'net' });
+  if (net)
+    followNet(
+      net,
+      terms.filter((column) => column !== net),
+      rows,
+      leewayIn(net),
+    );
+
+  // "Net salary" less a loan may be what is really paid.
+  const unused = terms.filter(({ role }) => role === 'ignore');
+  const goesOn = () =>
+    unused.some((later) => partsOf(later, [net, ...unused], rows)?.some(([part]) => part === net));
+  const isKnown =
+    named.length > 0 && Boolean(net.marked || (named.length === 1 && (net.remembered || !goesOn())));
+  for (const column of columns) {
+    column.isProposal =
+      !isKnown && (column === net ? !net.marked : column.hasNumbers && !column.marked && !column.remembered);
+  }
+  checkRoles(sheet, net);
+  return net;
 }

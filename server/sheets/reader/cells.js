@@ -1,11 +1,20 @@
+import { isCurrency } from '../../../rules/money.js';
+import { readWrittenNumber } from '../../../rules/writtenNumber.js';
 import { LONGEST_CELL, tooLongCell } from './limits.js';
 
 // A cell is its text. A workbook's cell that is more than text is an object:
-// `{text, number, shownRounded}`, `{text, isDate}` or `{text, problem}`.
+// `{text, number, decimals, formula}` with the decimals that its format shows, `{text, date}` or `{text, problem}`.
+// One that a cell above it covers has that cell's value, and is `merged`.
 
 export const textOf = (cell = '') => (typeof cell === 'string' ? cell : cell.text);
 
 export const isBlank = (cell) => textOf(cell) === '';
+
+/** Whether a cell is a number, bare or beside a currency. "TK/0" and "PPh 21" are not. */
+export function isFigure(cell) {
+  const { unit = '$' } = readWrittenNumber(textOf(cell)) ?? { unit: '' };
+  return cell?.number != null || /\p{Sc}|^rp\.?$/iu.test(unit) || isCurrency(unit);
+}
 
 /** How a spreadsheet shortens a long number, and then saves it: 4.75E+06. */
 export const SCIENTIFIC = /^\d([.,]\d+)?e\+\d+$/i;

@@ -16,9 +16,9 @@ export function createSheetReader() {
   });
   return {
     /** The table in a CSV or Excel file, as `findTable` gives it. */
-    async read(bytes, worksheet) {
+    async read(bytes, { worksheet, encoding } = {}) {
       const { table, refusal } = await pool
-        .run({ bytes, worksheet }, { signal: AbortSignal.timeout(LONGEST_READ_MS) })
+        .run({ bytes, worksheet, encoding }, { signal: AbortSignal.timeout(LONGEST_READ_MS) })
         .catch((error) => {
           throw error.name === 'AbortError' || error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooHeavy() : error;
         });

@@ -34,16 +34,24 @@ async function assertUnpacksSafely(bytes) {
   }
 }
 
-function numberCell({ v: number, z: format = 'General', f: formula }) {
-  if (format === 'General') return { text: String(number), number, shownRounded: Boolean(formula) };
-  const shown = () => SSF.format(format, number).trim();
-  if (SSF.is_date(format)) return { text: shown(), isDate: true };
+function numberCell({ v: number, z: format = 'General', f: formula }, date1904) {
+  const shown = (as = format) => SSF.format(as, number, { date1904 }).trim();
+  if (format === 'General') return { text: String(number), number, formula };
+  if (SSF.is_date(format)) return { text: shown(), date: shown('yyyy-mm-dd') };
   if (format.includes('%')) return shown();
   const isCode = Number.isInteger(number) && CODE_FORMAT.test(format);
-  return { text: isCode ? shown() : String(number), number, shownRounded: true };
+  const digits = /[0#](?:\.([0#?]*))?[^0#]*$/.exec(
+    format.replace(/"[^"]*"|\\.|\[[^\]]*\]/g, '').split(';')[0],
+  );
+  return {
+    text: isCode ? shown() : String(number),
+    number,
+    formula,
+    decimals: digits ? (digits[1] ?? '').length : undefined,
+  };
 }
 
-function toCell(cell) {
+function toCell(cell, date1904) {
   if (!cell) return '';
   if (cell.t === 'e') return { text: '#ERROR', problem: 'This cell’s formula gives an error. Mend it' };
   if (cell.f && (cell.t === 'z' || cell.v == null || Number.isNaN(cell.v))) {
@@ -51,19 +59,34 @@ function toCell(cell) {
     return { text: `=${cell.f}`, problem };
   }
   if (cell.t === 'z' || cell.v == null) return '';
-  return cell.t === 'n' ? numberCell(cell) : textCell(String(cell.v));
+  return cell.t === 'n' ? numberCell(cell, date1904) : textCell(String(cell.v));
 }
 
 /** Visits only the cells that exist, whatever range the worksheet claims. */
-function rowsOf(worksheet) {
-  return Object.entries(worksheet?.['!data'] ?? {}).flatMap(([index, stored = []]) => {
+function rowsOf(worksheet = {}, date1904) {
+  const rows = new Map();
+  for (const [index, stored = []] of Object.entries(worksheet['!data'] ?? {})) {
     const cells = [];
     for (const column of Object.keys(stored)) {
-      const cell = toCell(stored[column]);
+      const cell = toCell(stored[column], date1904);
       if (!isBlank(cell)) cells[column] = cell;
     }
-    return cells.length ? [{ number: Number(index) + 1, cells }] : [];
-  });
+    if (cells.length)
+      rows.set(Number(index), {
+        number: Number(index) + 1,
+        cells,
+        hidden: worksheet['!rows']?.[index]?.hidden,
+      });
+  }
+  const merges = worksheet['!merges'] ?? [];
+  if (merges.reduce((sum, { s, e }) => sum + Math.abs(e.r - s.r), 0) > MOST_CELLS) throw tooHeavy();
+  for (const { s: first, e: last } of merges) {
+    const top = rows.get(first.r)?.cells[first.c];
+    for (let row = first.r + 1; top && row <= last.r; row += 1) {
+      if (rows.has(row)) rows.get(row).cells[first.c] = { ...(top.text ? top : { text: top }), merged: true };
+    }
+  }
+  return [...rows.values()];
 }
 
 /** The visible worksheets of an .xlsx (`zipped`) or .xls file. */
@@ -74,12 +97,14 @@ export async function readWorkbook(bytes, { zipped }) {
       dense: true,
       sheetStubs: true,
       cellNF: true,
+      // Without styles, the reader does not say which rows are hidden.
+      cellStyles: true,
       cellText: false,
       cellHTML: false,
     });
     return book.SheetNames.filter((name, index) => !book.Workbook?.Sheets?.[index]?.Hidden).map((name) => ({
       name,
-      rows: rowsOf(book.Sheets[name]),
+      rows: rowsOf(book.Sheets[name], book.Workbook?.WBProps?.date1904),
     }));
   } catch (error) {
     if (error instanceof Refusal) throw error;

@@ -1,20 +1,21 @@
+import { STAFF_HEADINGS, STAFF_MARKS } from '../../../rules/sheetFile.js';
 import { writeEmployees } from '../../employees/writeEmployees.js';
-import { countActions, SAMPLE_ROWS, startFindings } from '../findings.js';
-import { runImport } from '../runImport.js';
-import { headingOf, matchColumns } from './columns.js';
+import { cancelRequestsOfLeavers } from '../../requests/leavers.js';
+import { openSheet, runImport, SAMPLE_ROWS } from '../runImport.js';
+import { matchColumns } from './columns.js';
 import { planStaff } from './planStaff.js';
 import { readRows } from './readRows.js';
 
 const SHEET_FIELDS = { supervisorId: 'supervisorNo', locationId: 'location' };
 
-/** How many existing employees each column would change. An old sheet shows here as hundreds of balances. */
+/** How many existing employees each column would change. */
 function countChanges(entries) {
   const counts = {};
   for (const field of entries.flatMap(({ changed }) => Object.keys(changed ?? {}))) {
     counts[field] = (counts[field] ?? 0) + 1;
   }
   return Object.entries(counts).map(([field, count]) => ({
-    column: headingOf(SHEET_FIELDS[field] ?? field),
+    column: STAFF_HEADINGS[SHEET_FIELDS[field] ?? field],
     count,
   }));
 }
@@ -29,18 +30,16 @@ const sampleOf = (entries) =>
     });
 
 export async function importStaff(parts, actor, upload) {
-  const findings = startFindings(upload.table);
-  const columns = matchColumns(upload.table, findings);
-  const rows = await readRows(upload.table, columns, findings);
+  const sheet = await openSheet(parts.db, upload, 'staff', STAFF_MARKS);
+  const columnsOf = matchColumns(sheet);
+  const rows = await readRows(sheet, columnsOf);
+  const columns = Object.fromEntries(Object.entries(columnsOf).map(([field, [column]]) => [field, column]));
   return runImport(parts, actor, upload, {
+    sheet,
     subject: 'staff',
-    plan: (db) => planStaff(db, actor, rows, { columns, findings }),
-    describe: (entries) => ({
-      ...countActions(entries),
-      ...findings.report(),
-      changes: countChanges(entries),
-      sample: sampleOf(entries),
-    }),
-    write: writeEmployees,
+    plan: (db) => planStaff(db, actor, rows, { columns, findings: sheet.findings }),
+    describe: (entries) => ({ changes: countChanges(entries), sample: sampleOf(entries) }),
+    write: (trx, change, entries) =>
+      writeEmployees(trx, { ...change, onLeaving: cancelRequestsOfLeavers }, entries),
   });
 }

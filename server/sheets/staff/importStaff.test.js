@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { utils } from '@e965/xlsx';
 import iconv from 'iconv-lite';
 import { formWithFile } from '../../testing/apiClient.js';
 import { readPdf } from '../../testing/readPdf.js';
+import { leave, decide, submit } from '../../testing/requests.js';
 import { csv, errorsOf, sendStaff, workbook } from '../../testing/sheets.js';
 import { companyFor } from '../../testing/testCompany.js';
 
@@ -131,7 +133,11 @@ test('each error names its cell and cause, and nothing is imported', async (t) =
     [withColumn('Location', 'Moon'), 'E3', /No location is called “Moon”/],
     [withColumn('Leave Balance', '1.234'), 'E3', /could be 1.234 or 1234/],
     [withColumn('Active', 'maybe'), 'E3', /Yes or No/],
-    [withColumn('Name', 'Ana'), 'E1', /Column B has this heading too/],
+    [withColumn('Name', 'Ana'), 'E1', /Column B holds this too/],
+    [withColumn('Joined On', '01/02/2024'), 'E3', /could be 2024-02-01 or 2024-01-02/],
+    [withColumn('Joined On', '31/02/2024'), 'E3', /not a date/],
+    [withColumn('Left On', '2024-02-01'), 'E3', /joined too/],
+    [withColumn('Left On,Joined On', '2024-02-01,2025-01-01'), 'E3', /before the first/],
   ]) {
     const [preview, applied] = [await sendStaff(hr, file, { dryRun: true }), await sendStaff(hr, file)];
     assert.deepEqual(
@@ -143,6 +149,109 @@ test('each error names its cell and cause, and nothing is imported', async (t) =
     assert.deepEqual(applied.body.errors, preview.body.errors);
   }
   assert.equal(await find(hr, 'G1'), undefined);
+});
+
+test('HR matches unknown columns once, and two can make the name', async (t) => {
+  const { hr } = await companyFor(t);
+  const sheet = (number) =>
+    `Kennung;Vorname;Nachname;Post;Work Mode\n${number};Sari;Wulandari;s${number}@company.example;Operational`;
+  assert.match(errorsOf(await sendStaff(hr, sheet(71)))[1], /holds the employee number/);
+  await sendStaff(hr, sheet(71), { employeeNo: '$A', fullName: 'Vorname,Nachname', email: 'Post' });
+  await sendStaff(hr, sheet(72));
+  await sendStaff(
+    hr,
+    'Employee ID,Last Name,First Name,Email,Work Mode\n73,Wulandari,Sari,s@company.example,Operational',
+  );
+  for (const number of ['71', '72', '73']) assert.equal((await find(hr, number)).fullName, 'Sari Wulandari');
+});
+
+test('two rows of headings, a merged department and dates in their usual forms', async (t) => {
+  const { hr } = await companyFor(t);
+  const joined = [
+    { t: 'n', v: 45_323, z: 'mm/dd/yyyy' },
+    '01/02/2024',
+    '1 Februari 2024',
+    'Feb 1, 2024',
+    '25.12.2023',
+  ];
+  const rows = [
+    ['NIK', 'Nama', 'Contact', '', 'Job'],
+    ['', '', 'Email', 'No HP', 'Departemen', 'Work Mode', 'Joined On'],
+    ...joined.map((day, n) => [
+      `K${n}`,
+      `Person ${n}`,
+      `k${n}@company.example`,
+      '0812',
+      n ? '' : 'Keuangan',
+      'Operational',
+      day,
+    ]),
+  ];
+  const merges = ['A1:A2', 'B1:B2', 'C1:D1', 'E1:G1', 'E3:E6'].map(utils.decode_range);
+  await sendStaff(hr, workbook({ Staff: rows }, { edit: (book) => (book.Sheets.Staff['!merges'] = merges) }));
+  for (const number of ['K0', 'K1', 'K2', 'K3']) {
+    const { department, phone, joinedOn } = await find(hr, number);
+    assert.deepEqual([department, phone, joinedOn], ['Keuangan', '0812', '2024-02-01']);
+  }
+});
+
+test('another person under an old number, an old balance and a phone without its zero wait for HR’s word', async (t) => {
+  const { hr, hire } = await companyFor(t);
+  const ana = await hire({ employeeNo: 'E1', fullName: 'Ana Lestari' });
+  await hire({ employeeNo: 'E2', fullName: 'Budi Santoso' });
+  const balance = (days) => `Employee No,Leave Balance\nE1,${days}`;
+  assert.equal((await sendStaff(hr, balance(14))).status, 200);
+  assert.match(errorsOf(await sendStaff(hr, balance(12))).B2, /moved to 14, and would be set to 12/);
+  await decide(hr, await submit(ana, leave(2, 3)), 'approved');
+  assert.equal((await sendStaff(hr, 'Employee No,Name\nE1,Ana Wijaya')).status, 200);
+
+  for (const [file, cell, cause] of [
+    [balance(15), 'B2', /moved to 12/],
+    [
+      workbook({
+        Staff: [
+          ['Employee No', 'Phone'],
+          ['E1', 81234567801],
+        ],
+      }),
+      'B2',
+      /leading 0 or \+ may be lost/,
+    ],
+    ['Employee No,Name\nE1,Budi Santoso', 'A2', /fits Budi Santoso \(E2\)/],
+    [
+      'Employee No,Name,Email\nE2,Rina Putri,rina@company.example',
+      'A2',
+      /Budi Santoso’s, and would become “Rina Putri”/,
+    ],
+  ]) {
+    const stopped = await sendStaff(hr, file);
+    assert.match(errorsOf(stopped)[cell], cause);
+    assert.equal((await sendStaff(hr, file, { confirm: stopped.body.confirmation })).body.updated, 1);
+  }
+});
+
+test('a sheet meets the form’s rules and warnings', async (t) => {
+  const { hr, hire } = await companyFor(t);
+  const boss = await hire({ employeeNo: 'E1', role: 'supervisor' });
+  await hire({ employeeNo: 'E2', supervisorId: boss.id });
+  assert.match(
+    errorsOf(await sendStaff(hr, 'Employee No,Supervisor No\nE1,E2')).B2,
+    /already reports to them/,
+  );
+
+  const request = await submit(boss, leave(2, 3));
+  const { body } = await sendStaff(hr, `${NEW},Active\nE1,,,,No\n9,Rina,rina@company.example,Head Office,`);
+  assert.match(
+    body.warnings.map(({ message }) => message).join('\n'),
+    /1 person reports to them.*\n.*Rina. With no location/,
+  );
+  assert.equal((await hr.get(`/requests/${request.id}`)).body.status, 'cancelled');
+});
+
+test('headings alone and more than 50,000 rows are refused', async (t) => {
+  const { hr } = await companyFor(t);
+  assert.equal((await sendStaff(hr, NEW)).body.code, 'empty_sheet');
+  assert.equal((await sendStaff(hr, `Employee No,Pay\n${'1,2\n'.repeat(50_001)}`)).status, 413);
 });
 
 test('a sheet cannot do to administrators what the form cannot', async (t) => {

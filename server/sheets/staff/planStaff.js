@@ -1,13 +1,15 @@
 import { isHr } from '../../../rules/access.js';
 import { employeeForm } from '../../../rules/employeeForm.js';
+import { identityKey } from '../../../rules/recordRules.js';
+import { STAFF_HEADINGS } from '../../../rules/sheetFile.js';
 import { differences } from '../../audit/audit.js';
 import { newId } from '../../db/values.js';
 import { presentEmployee } from '../../employees/queries.js';
 import { assertMayChange, lastAdministrator } from '../../employees/writeEmployees.js';
 import { Refusal } from '../../http/refusal.js';
 import { indexByNumber, onceOnly } from '../employeeNumbers.js';
-import { quoted, tidy } from '../reader/cells.js';
-import { headingOf } from './columns.js';
+import { quoted } from '../reader/cells.js';
+import { checkAsTheFormDoes, checkBalances, checkSamePeople } from './checkChanges.js';
 
 const NEEDED_WHEN_NEW = ['fullName', 'email', 'workMode'];
 
@@ -20,14 +22,14 @@ function matchRows(rows, employees, { columns, findings }) {
     const { employeeNo, supervisorNo, location, ...fields } = given;
     const { employee: before = null, problem } = index.find(employeeNo);
     if (problem) findings.error(number, columns.employeeNo, problem);
-    if (problem || !isFirst(number, before?.id ?? employeeNo.toLowerCase(), employeeNo)) return [];
+    if (problem || !isFirst(number, before?.id ?? identityKey(employeeNo), employeeNo)) return [];
 
     for (const field of before ? [] : NEEDED_WHEN_NEW) {
       if (field in fields || refused.includes(field)) continue;
       findings.error(
         number,
         columns[field],
-        `${quoted(employeeNo)} is a new employee, so needs a value under “${headingOf(field)}”`,
+        `${quoted(employeeNo)} is a new employee, so needs a value under “${STAFF_HEADINGS[field]}”`,
       );
     }
     const values = before ? fields : { ...defaults, employeeNo, ...fields };
@@ -51,11 +53,11 @@ function linkSupervisors(entries, employees, { columns, findings }) {
 function linkLocations(entries, locations, { columns, findings }) {
   const byName = new Map();
   for (const location of locations) {
-    const name = tidy(location.name).toLowerCase();
+    const name = identityKey(location.name);
     byName.set(name, [...(byName.get(name) ?? []), location]);
   }
   for (const { number, values, location } of entries.filter((entry) => entry.location)) {
-    const named = byName.get(location.toLowerCase()) ?? [];
+    const named = byName.get(identityKey(location)) ?? [];
     const matches = named.length > 1 ? named.filter(({ active }) => active) : named;
     const problem = named.length
       ? `Several locations are called ${quoted(location)}. Rename one under Locations`
@@ -81,7 +83,7 @@ function checkEmails(entries, employees, { columns, findings }) {
 }
 
 /** What writing would refuse, found beforehand so that the preview can name the row. */
-async function checkAdministrators(db, actor, entries, employees, findings) {
+async function checkAdministrators(db, actor, entries, afterwards, findings) {
   const edited = entries.filter(({ before, action }) => action === 'updated' && isHr(before));
   for (const { number, before, changed } of edited) {
     await assertMayChange(db, actor, before, changed).catch((error) => {
@@ -90,8 +92,6 @@ async function checkAdministrators(db, actor, entries, employees, findings) {
     });
   }
   if (!edited.length) return;
-  const afterwards = new Map(employees.map((employee) => [employee.id, employee]));
-  for (const { id, before, values } of entries) afterwards.set(id, { ...before, ...values });
   if (![...afterwards.values()].some((employee) => isHr(employee) && employee.active)) {
     findings.error(edited[0].number, null, lastAdministrator().message);
   }
@@ -109,6 +109,11 @@ export async function planStaff(db, actor, rows, sheet) {
     entry.changed = entry.before && differences(entry.before, entry.values)?.after;
     entry.action = entry.before ? (entry.changed ? 'updated' : 'unchanged') : 'created';
   }
-  await checkAdministrators(db, actor, entries, employees, sheet.findings);
+  const afterwards = new Map(employees.map((employee) => [employee.id, employee]));
+  for (const { id, before, values } of entries) afterwards.set(id, { ...before, ...values });
+  await checkAdministrators(db, actor, entries, afterwards, sheet.findings);
+  checkSamePeople(entries, employees, sheet);
+  await checkBalances(db, entries, sheet);
+  checkAsTheFormDoes(entries, afterwards, sheet);
   return entries;
 }

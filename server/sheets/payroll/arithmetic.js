@@ -1,0 +1,77 @@
+const MOST_STEPS = 50_000;
+
+const dot = (one, other) => one.reduce((sum, value, row) => sum + value * other[row], 0);
+
+/** R of the vectors' QR decomposition, by modified Gram-Schmidt. It consumes the vectors. */
+function triangulate(vectors) {
+  return vectors.map((vector, index) => {
+    const length = Math.sqrt(dot(vector, vector));
+    const unit = vector.map((value) => value / (length || 1));
+    return vectors.map((later, at) => {
+      if (at <= index) return at < index ? 0 : length;
+      const along = dot(unit, later);
+      unit.forEach((value, row) => (later[row] -= along * value));
+      return along;
+    });
+  });
+}
+
+/**
+ * The cheapest signs, each 1, -1 or 0, with which `terms` add up to `target` within `leeway` in every row; or null.
+ * A term is `{values, costs}`: a number for each row, and what each sign that it may take costs.
+ *
+ * Triangular form settles the signs one by one from the last, so the search branches only where the rows leave a
+ * choice: at a subtotal, a fixed allowance or a percentage. After MOST_STEPS it gives the best so far.
+ */
+export function findSigns(terms, target, leeway) {
+  const scaled = (values) => values.map((value, row) => value / leeway[row]);
+  const triangle = triangulate([...terms.map(({ values }) => scaled(values)), scaled(target)]);
+  const choices = terms.map(({ costs }) => Object.entries(costs).sort((a, b) => a[1] - b[1]));
+  const signs = [...terms.map(() => 0), -1];
+  const addsUp = () =>
+    target.every(
+      (sum, row) =>
+        Math.abs(
+          dot(
+            terms.map(({ values }) => values[row]),
+            signs,
+          ) - sum,
+        ) <= leeway[row],
+    );
+  let [best, lowest, steps] = [null, Infinity, 0];
+
+  function search(index, missed, spent) {
+    if (missed > target.length + 1 || spent >= lowest || ++steps > MOST_STEPS) return;
+    if (index < 0) return void (addsUp() && ([best, lowest] = [signs.slice(0, -1), spent]));
+    for (const [sign, cost] of choices[index]) {
+      signs[index] = Number(sign);
+      search(index - 1, missed + dot(triangle[index], signs) ** 2, spent + cost);
+    }
+  }
+  search(terms.length - 1, triangle.at(-1).at(-1) ** 2, 0);
+  return best;
+}
+
+/**
+ * How far, in minor units, amounts can be from their stated sum because each was rounded to what it shows.
+ * Most whole amounts were never rounded, so they excuse no more than a ten-thousandth of the sum.
+ */
+export function roundingLeeway(amounts, sum) {
+  const units = [sum, ...amounts.filter(({ minor }) => minor)].map(({ unit }) => unit);
+  const most = units.reduce((total, unit) => total + unit / 2, 0);
+  return Math.min(most, Math.max(units.length / 2, Math.abs(sum.minor) / 10_000));
+}
+
+/**
+ * Gives a Net's leeway in a sheet that rounds every Net to a whole amount, a hundred or a thousand.
+ * A formula must say so, or three rows show it.
+ */
+export function netLeewayIn(nets) {
+  const isShown = nets.length > 2 || nets.every(({ isRounded }) => isRounded);
+  const steps = [1000, 100, 1].filter(
+    (step) =>
+      isShown && nets.every(({ minor, unit, major }) => unit === major && minor % (step * major) === 0),
+  );
+  return ({ minor, major }) =>
+    (steps.find((step) => step === 1 || step * major * 1000 <= Math.abs(minor)) ?? 0) * major - 1;
+}
