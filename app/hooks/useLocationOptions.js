@@ -1,0 +1,1 @@
+export { useLocationOptions } from '../queries/places';
