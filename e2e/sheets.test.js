@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
 import { test } from 'node:test';
 import { expectSuccess } from '../server/testing/apiClient.js';
 import { readPdf } from '../server/testing/readPdf.js';
@@ -91,5 +94,30 @@ test(
     await phone.shot('export');
     assert.equal(name, 'Attendance 2027-03.csv');
     assert.match(bytes.toString(), /"=""00417""",Sari Wulandari,Finance,2027-03-02,,,,,sick/);
+  },
+);
+
+test(
+  'a file that is saved again after it was chosen is asked for again',
+  { skip: skipWithoutBrowser },
+  async (t) => {
+    const company = await companyInBrowser(t);
+    const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'hris-sheet-'));
+    t.after(() => fs.rm(folder, { recursive: true }));
+    const file = path.join(folder, 'staff.csv');
+    await fs.writeFile(file, STAFF);
+    const phone = await company.phoneOf(company.hr);
+    await phone.press('Import staff');
+    const [chooser] = await Promise.all([
+      phone.page.waitForEvent('filechooser'),
+      phone.press(/^Choose the staff list/),
+    ]);
+    await chooser.setFiles(file);
+    await phone.find('button', 'Import 3 employees').waitFor();
+
+    await fs.writeFile(file, STAFF.replace('Finance', 'Accounts'));
+    await fs.utimes(file, 1, 1);
+    await phone.press('Import 3 employees');
+    await phone.see(/^This file has changed or moved since you chose it/);
   },
 );

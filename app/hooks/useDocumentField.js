@@ -2,10 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_TYPES, documentProblem } from '../../rules/documents.js';
 import { discardPicked, chooseFile } from '../services/device/chooseFile';
-import { choosePhoto, takePhoto } from '../services/device/pickPhoto';
+import { choosePhoto, shrinkIfJpeg, takePhoto } from '../services/device/pickPhoto';
 import { useFormField } from './useFormField';
 
-const PICKERS = { camera: takePhoto, library: choosePhoto, file: () => chooseFile(DOCUMENT_TYPES) };
+const PICKERS = {
+  camera: takePhoto,
+  library: choosePhoto,
+  file: () => chooseFile(DOCUMENT_TYPES).then(shrinkIfJpeg),
+};
 
 /** A Form's field that holds a PDF or a picture. A choice that will not do leaves the earlier one in place. */
 export function useDocumentField(name) {

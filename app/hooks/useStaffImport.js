@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { STAFF_MARKS } from '../../rules/sheetFile.js';
+import { refreshEmployees } from '../queries/employees';
+import { refreshRequests } from '../queries/requests';
 import { sendStaffSheet, SHEET_TIMEOUT_MS } from '../services/api/sheets';
-import { queryClient } from '../services/queryClient';
 import { useFileAction } from './useFileAction';
 import { useSheetImport } from './useSheetImport';
 
@@ -22,7 +23,7 @@ export function useStaffImport() {
     sheet: useSheetImport({
       send: sendStaffSheet,
       roleFields: STAFF_MARKS,
-      onApplied: () => queryClient.invalidateQueries({ queryKey: ['employees'] }),
+      onApplied: () => Promise.all([refreshEmployees(), refreshRequests()]),
     }),
     templateButton: {
       busy: template.busy,

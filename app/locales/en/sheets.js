@@ -109,13 +109,5 @@ export default {
   },
   export: {
     title: 'Export hours',
-    panel: 'Attendance for payroll',
-    about:
-      'One row for each employee and day: in, out, hours and status, with approved leave, sickness and overtime. Hours that await review have a column of their own.',
-    decimalMark: 'How your spreadsheet writes numbers',
-    keepZeros: 'Keep leading zeros in Excel',
-    keepZerosHint: 'Shows 00417, not 417. Turn this off if a payroll program will read the file.',
-    action: 'Export CSV',
-    file: 'Attendance {{month}}',
   },
 };
