@@ -7,6 +7,10 @@ export const STATUS_TONES = {
   rejected: 'error',
   waiting: 'neutral',
   refused: 'error',
+  pending: 'warning',
+  absent: 'error',
+  leave: 'accent',
+  sick: 'accent',
 };
 
 export const KIND_LOOKS = {

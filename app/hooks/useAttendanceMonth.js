@@ -1,25 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
-import { fetchMonth } from '../services/api/attendance';
-import { mergeWaiting, totalsOf } from '../utils/attendanceMonth';
-import { usePagedQuery } from './usePagedQuery';
+import { useState } from 'react';
+import { useMonth } from '../queries/attendance';
+import { daysOfMonth, totalsOf } from '../utils/attendanceMonth';
 import { useToday } from './useToday';
-import { useWaitingPunches } from './useWaitingPunches';
 
-/** One month of the signed-in employee's attendance, or of `employeeId`'s. */
-export function useAttendanceMonth(employeeId) {
+/** One month of the signed-in employee's attendance, or of `employeeId`'s. It starts on `month`, if given. */
+export function useAttendanceMonth({ employeeId, month: firstShown = null }) {
   const navigation = useNavigation();
-  const thisMonth = useToday().date.slice(0, 7);
-  const [chosen, setMonth] = useState(null);
+  const today = useToday();
+  const thisMonth = today.date.slice(0, 7);
+  const [chosen, setMonth] = useState(firstShown);
   const month = chosen ?? thisMonth;
-  const waiting = useWaitingPunches();
-  const query = usePagedQuery(['attendance', 'month', month, employeeId], () =>
-    fetchMonth({ month, employeeId }),
-  );
-  const days = useMemo(
-    () => mergeWaiting(query.items, employeeId ? [] : waiting, month),
-    [query.items, employeeId, waiting, month],
-  );
+  const query = useMonth(month, employeeId);
+  const reply = query.data?.pages[0] ?? {};
+  const days = daysOfMonth(reply, employeeId ? [] : today.unsent, month);
 
   return {
     month,
@@ -27,7 +21,9 @@ export function useAttendanceMonth(employeeId) {
     setMonth,
     query,
     days,
-    totals: query.items.length > 0 ? totalsOf(query.items) : null,
+    corrections: reply.corrections ?? [],
+    totals: query.data && days.length > 0 ? totalsOf(days) : null,
     openPunch: (id) => navigation.navigate('PunchDetail', { id }),
+    propose: employeeId ? null : (date = today.date) => navigation.navigate('ProposeTime', { date }),
   };
 }

@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { useLiveToday, useStoredToday } from '../queries/attendance';
 import { describeToday } from '../services/offline/describeToday';
 import { punchQueue } from '../services/offline/punchQueue';
 import { timekeeper } from '../services/offline/timekeeper';
-import { fetchTodaySnapshot, loadTodaySnapshot } from '../services/offline/todaySnapshot';
 import { useQueueState } from './useQueueState';
 
 const TICK_MS = 15_000;
@@ -11,19 +10,8 @@ const TICK_MS = 15_000;
 /** Today's attendance from the server, the phone's copy and the queue together. See describeToday. */
 export function useToday() {
   const { employeeId, entries, loaded } = useQueueState();
-  const enabled = Boolean(employeeId);
-  const stored = useQuery({
-    queryKey: ['stored-today', employeeId],
-    queryFn: () => loadTodaySnapshot(employeeId),
-    networkMode: 'always',
-    enabled,
-  });
-  const live = useQuery({
-    queryKey: ['attendance', 'today', employeeId],
-    queryFn: ({ signal }) => fetchTodaySnapshot(employeeId, signal),
-    networkMode: 'always',
-    enabled,
-  });
+  const stored = useStoredToday(employeeId);
+  const live = useLiveToday(employeeId);
   const snapshot = live.data ?? stored.data;
   const { refetch } = live;
 
@@ -34,7 +22,8 @@ export function useToday() {
     return () => clearInterval(timer);
   }, []);
 
-  const today = describeToday({ snapshot, entries, now: timekeeper.now() });
+  const own = entries.filter((entry) => entry.employeeId === employeeId);
+  const today = describeToday({ snapshot, entries: own, now: timekeeper.now() });
   const isOutdated = Boolean(live.data) && live.data.date !== today.date;
   useEffect(() => {
     if (isOutdated) refetch({ cancelRefetch: false });

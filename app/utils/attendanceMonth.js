@@ -1,23 +1,33 @@
-/** A month's days, newest first, with the punches that are still on the phone set among the server's. */
-export function mergeWaiting(days, waiting, month) {
-  const byDate = new Map(days.map((day) => [day.date, day]));
-  const known = new Set(days.flatMap(({ records }) => records.map(({ id }) => id)));
+import { sumOf } from '../../rules/workDay.js';
 
-  for (const { id, kind, date, localTime, state, message } of waiting) {
-    if (!date.startsWith(month) || known.has(id)) continue;
-    const day = byDate.get(date) ?? { date, records: [] };
-    const unsent = { id, kind, localTime, status: state, message, unsent: true };
-    const missingClockOut = day.missingClockOut && !(kind === 'out' && state === 'waiting');
-    byDate.set(date, { ...day, missingClockOut, records: [...day.records, unsent] });
+const NOTHING = { records: [], shifts: [] };
+
+/** A month's days, newest first: those with punches, days away, proposals, and punches still on the phone. */
+export function daysOfMonth({ items = [], absences = [], corrections = [] }, unsent, month) {
+  const byDate = new Map(items.map((day) => [day.date, day]));
+  const known = new Set(items.flatMap(({ records }) => records.map(({ id }) => id)));
+  const dayOf = (date) => byDate.get(date) ?? { date, ...NOTHING };
+
+  for (const { date, status } of absences) byDate.set(date, { ...dayOf(date), status });
+  for (const { date } of corrections) byDate.set(date, dayOf(date));
+  for (const punch of unsent) {
+    if (!punch.shiftDate.startsWith(month) || known.has(punch.id)) continue;
+    const day = dayOf(punch.shiftDate);
+    const isWaiting = punch.status === 'waiting';
+    byDate.set(day.date, {
+      ...day,
+      status: isWaiting && day.status === 'absent' ? null : day.status,
+      missingClockOut: day.missingClockOut && !(isWaiting && punch.kind === 'out'),
+      records: [...day.records, punch],
+    });
   }
   return [...byDate.values()].sort((a, b) => b.date.localeCompare(a.date));
 }
 
-export function totalsOf(days) {
-  const sum = (field) => days.reduce((total, day) => total + (day[field] ?? 0), 0);
-  return {
-    days: days.filter((day) => day.in || day.out).length,
-    hours: sum('hours'),
-    hoursAwaitingReview: sum('hoursAwaitingReview'),
-  };
-}
+export const totalsOf = (days) => ({
+  days: days.filter((day) => day.in || day.out).length,
+  absent: days.filter((day) => day.status === 'absent').length,
+  minutes: sumOf(days, 'minutes') ?? 0,
+  minutesAwaitingReview: sumOf(days, 'minutesAwaitingReview') ?? 0,
+  lateMinutes: sumOf(days, 'lateMinutes') ?? 0,
+});

@@ -4,10 +4,10 @@ import { i18n } from '../locales';
 const mark = (tone, key, values) => ({ tone, label: i18n.t(`requests.team.marks.${key}`, values) });
 
 function presenceOf({ day, openYesterday }) {
+  if (openYesterday) return mark('success', 'sinceYesterday', openYesterday);
   if (day?.in && day.out) return mark('info', 'completed', day);
   if (day?.in) return mark('success', 'in', day);
   if (day?.out) return mark('info', 'out', day);
-  if (openYesterday) return mark('success', 'sinceYesterday', openYesterday);
   return day && mark('error', 'rejected');
 }
 

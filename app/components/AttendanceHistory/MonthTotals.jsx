@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { formatHours } from '../../utils/measures';
 import { AppText, Panel, Stack } from '../common';
 
-export function MonthTotals({ totals: { days, hours, hoursAwaitingReview } }) {
+export function MonthTotals({ totals: { days, absent, minutes, minutesAwaitingReview, lateMinutes } }) {
   const { t } = useTranslation();
   const figures = [
     { name: 'days', value: days },
-    { name: 'hours', value: formatHours(hours) },
-    hoursAwaitingReview > 0 && { name: 'review', value: formatHours(hoursAwaitingReview), color: 'warning' },
+    { name: 'hours', value: formatHours(minutes / 60) },
+    minutesAwaitingReview > 0 && { name: 'review', value: formatHours(minutesAwaitingReview / 60), color: 'warning' },
+    lateMinutes > 0 && { name: 'late', value: lateMinutes, color: 'warning' },
+    absent > 0 && { name: 'absent', value: absent, color: 'error' },
   ].filter(Boolean);
 
   return (

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CORNER, SPACE } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
-import { AppText, IconTile, Panel, Tappable } from '../common';
+import { SPACE } from '../../constants/theme';
+import { AppText, CountBadge, IconTile, Panel, Tappable } from '../common';
 
 /** Narrower than this, after the person's text size, four labels no longer fit side by side. */
 const FOUR_COLUMNS_FROM = 300;
 
 function Tile({ screen, icon, count, tone, width, onPress }) {
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
   const label = t(`home.tiles.${screen}`);
   return (
     <Tappable
@@ -20,13 +18,7 @@ function Tile({ screen, icon, count, tone, width, onPress }) {
     >
       <View>
         <IconTile icon={icon} tone={tone} size={48} />
-        {count > 0 && (
-          <View style={[styles.badge, { backgroundColor: tones.error.text, borderColor: colors.card }]}>
-            <AppText variant="micro" color="onAccent" allowFontScaling={false} style={styles.count}>
-              {count > 99 ? '99+' : count}
-            </AppText>
-          </View>
-        )}
+        <CountBadge count={count} />
       </View>
       <AppText variant="caption" color="secondary" center>
         {label}
@@ -59,17 +51,4 @@ export function TilePanel({ title, icon, tone, tiles, open }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACE.sm, paddingVertical: SPACE.sm },
   tile: { alignItems: 'center', gap: 6, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xs },
-  badge: {
-    position: 'absolute',
-    top: -6,
-    end: -8,
-    minWidth: 22,
-    height: 22,
-    paddingHorizontal: 4,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: CORNER.round,
-    borderWidth: 2,
-  },
-  count: { fontWeight: '700' },
 });

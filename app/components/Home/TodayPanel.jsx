@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { minutesBetween } from '../../../rules/workDay.js';
 import { formatShortDay } from '../../../rules/writtenDate.js';
 import { KIND_LOOKS } from '../../constants/attendance';
 import { timekeeper } from '../../services/offline/timekeeper';
@@ -7,8 +8,7 @@ import { wallClockAt } from '../../services/offline/wallClock';
 import { formatHours } from '../../utils/measures';
 import { AppText, Bone, Chip, IconTile, Panel, Stack } from '../common';
 
-const HOUR_MS = 3_600_000;
-const TONES = { not_clocked_in: 'neutral', clocked_in: 'success', completed: 'info', unknown: 'neutral' };
+const TONES = { not_clocked_in: 'neutral', clocked_in: 'success', completed: 'info', clocked_out: 'warning', unknown: 'neutral' };
 
 function PunchTime({ kind, punch }) {
   const { t } = useTranslation();
@@ -37,7 +37,14 @@ function PunchTime({ kind, punch }) {
 function headline(today) {
   const now = timekeeper.now();
   if (!today.in) return wallClockAt(now, today.utcOffsetMinutes).localTime;
-  return formatHours(((today.out?.at ?? now) - today.in.at) / HOUR_MS);
+  return formatHours(minutesBetween(today.in.at, today.out?.at ?? now) / 60);
+}
+
+function captionOf({ status, since, lastNight }, t) {
+  if (since) return t('home.caption.since', { date: formatShortDay(since) });
+  if (!lastNight) return t(`home.caption.${status}`);
+  const words = lastNight.out.waiting ? 'home.caption.lastNightWaiting' : 'home.caption.lastNight';
+  return t(words, { in: lastNight.in.localTime, out: lastNight.out.localTime });
 }
 
 /** Today's status from `useToday()`, above the actions given as children. */
@@ -59,7 +66,7 @@ export function TodayPanel({ today, children }) {
   return (
     <Panel>
       <Stack row wrap gap="sm" style={styles.apart}>
-        <Chip dot tone={TONES[status]} label={t(`home.status.${status}`, { time: today.in?.localTime })} />
+        <Chip dot tone={TONES[status]} label={t(`home.status.${status}`, { time: (today.in ?? today.out)?.localTime })} />
         <AppText variant="detail" color="muted">
           {formatShortDay(today.date)}
         </AppText>
@@ -69,10 +76,10 @@ export function TodayPanel({ today, children }) {
           {headline(today)}
         </AppText>
         <AppText variant="detail" color="muted">
-          {t(`home.caption.${today.status}`)}
+          {captionOf(today, t)}
         </AppText>
       </Stack>
-      {today.in && (
+      {(today.in || today.out) && (
         <Stack row style={styles.top}>
           <PunchTime kind="in" punch={today.in} />
           <PunchTime kind="out" punch={today.out} />

@@ -2,6 +2,7 @@ import { AttendanceHistory } from '../../screens/AttendanceHistory';
 import { HeadOfficeClock } from '../../screens/HeadOfficeClock';
 import { Home } from '../../screens/Home';
 import { OperationalClock } from '../../screens/OperationalClock';
+import { ProposeTime } from '../../screens/ProposeTime';
 
 export default [
   { name: 'Home', component: Home, title: 'common.tabs.Home', ownHeader: true },
@@ -18,5 +19,6 @@ export default [
     title: 'sites.scan.heading',
     ownHeader: true,
   },
+  { name: 'ProposeTime', component: ProposeTime, title: 'attendance.propose.title' },
   { name: 'EmployeeAttendance', component: AttendanceHistory, title: ({ name }) => name },
 ];

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '../../../rules/localTime.js';
-import { canClose, instantOfEnd, placePunch, standingAt, withPunch } from '../../../rules/shift.js';
+import { canClose, END_OF, instantOfEnd, placePunch, standingAt, withPunch } from '../../../rules/shift.js';
 import { wallClockAt } from './wallClock.js';
 
 const startOfDay = (date, utcOffsetMinutes) => Date.parse(date) - utcOffsetMinutes * MINUTE_MS;
@@ -15,7 +15,7 @@ function asPunch({ id, kind, at, date, localTime, state, message }) {
  * The server's last word (`snapshot`, perhaps days old or missing) with the queue's `entries` placed as the server
  * would place them. Gives the `shifts`, and the `punches` known, each with its `shiftDate`.
  */
-export function applyQueue(snapshot, entries) {
+function applyQueue(snapshot, entries) {
   const records = snapshot?.day?.records ?? [];
   const reflected = new Set([...(snapshot?.covers ?? []), ...records.map(({ id }) => id)]);
   const queued = entries
@@ -46,12 +46,6 @@ const present = (end) =>
       }
     : null;
 
-const presentShift = ({ date, clockIn, clockOut }) => ({
-  date,
-  in: present(clockIn),
-  out: present(clockOut),
-});
-
 /** Today as the person should see it, from the last reply of GET /attendance/today and the queue's `entries`. */
 export function describeToday({ snapshot, entries, now: phoneNow }) {
   const { shifts, punches } = applyQueue(snapshot, entries);
@@ -61,13 +55,15 @@ export function describeToday({ snapshot, entries, now: phoneNow }) {
   const isOpen = Boolean(latest) && canClose(latest, now);
   const { utcOffsetMinutes } =
     (isOpen && latest.clockIn.status === 'waiting' ? latest.clockIn : snapshot) ?? {};
-  const { date, state, shift, unfinished, ...offers } = standingAt(
+  const { date, state, shift, ...offers } = standingAt(
     shifts,
     now,
     wallClockAt(now, utcOffsetMinutes).date,
   );
   const endedToday =
     latest?.clockOut && wallClockAt(instantOfEnd(latest.clockOut), utcOffsetMinutes).date === date;
+  const isUnansweredRejection = ({ rejectedByHr, shiftDate, kind }) =>
+    rejectedByHr && shiftDate === (shift?.date ?? date) && !shift?.[END_OF[kind]];
 
   return {
     ...offers,
@@ -77,11 +73,12 @@ export function describeToday({ snapshot, entries, now: phoneNow }) {
     out: present(shift?.clockOut),
     /** The date on which the shift that is shown began, when that is not today. */
     since: shift && shift.date !== date ? shift.date : null,
-    lastNight: !shift && endedToday ? presentShift(latest) : null,
+    /** A night shift that ended today. */
+    lastNight: !shift && endedToday && latest.clockIn ? { in: present(latest.clockIn), out: present(latest.clockOut) } : null,
     /** Where nights are worked, a very long shift can still be closed with proof. */
     mayStillClockOut: isOpen && !shift && latest.overnight,
-    unfinished: unfinished.map(presentShift),
-    rejectedByHr: punches.findLast((punch) => punch.rejectedByHr && punch.shiftDate === date) ?? null,
+    unsent: punches.filter(({ unsent }) => unsent),
+    rejectedByHr: punches.findLast(isUnansweredRejection) ?? null,
     corrections: snapshot?.corrections ?? [],
     blocked: Boolean(snapshot?.blocked) && snapshot.date === date,
     location: snapshot?.location ?? null,
