@@ -23,7 +23,7 @@ export const REASON_MESSAGES = {
   face_uncertain: 'The face match is uncertain',
   face_not_approved: 'The enrolled face is still pending approval',
   after_midnight: 'Clocked out after midnight',
-  still_clocked_in: 'Clocked in during the night, while the last shift was still open',
+  long_shift: 'The shift is longer than 16 hours',
   zones_differ: 'The two ends of this shift were recorded in different time zones. Check both times',
   server_clock: 'The server’s clock disagreed with several phones, so this time may be wrong',
   clock_drift: 'The phone’s clock was more than 5 minutes off',

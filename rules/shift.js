@@ -34,6 +34,8 @@ export const LONGEST_SHIFT_MS = DAY_MS;
 
 /** Two clock-ins further apart than this are not two tries at one arrival. */
 const SAME_ARRIVAL_MS = 12 * HOUR_MS;
+/** A longer day usually began with a clock-in that was meant as last night's clock-out. */
+const LONGEST_ORDINARY_MS = 16 * HOUR_MS;
 const SMALL_HOURS_MS = 4 * HOUR_MS;
 const LIKELY_SHIFT_MS = { ordinary: 13 * HOUR_MS, overnight: 16 * HOUR_MS, intoSmallHours: 20 * HOUR_MS };
 
@@ -45,14 +47,12 @@ const midnightOf = (shift) => Date.parse(shift.dayEndsAt);
 export const inTimeOrder = (shifts) =>
   [...shifts].sort((a, b) => startOf(a) - startOf(b) || finishOf(a) - finishOf(b));
 
-const smallHoursEnd = (shift) =>
-  Math.min(midnightOf(shift) + SMALL_HOURS_MS, startOf(shift) + LIKELY_SHIFT_MS.intoSmallHours);
-
 /** Until then, someone who has not clocked out is probably still at work. After it, they probably forgot. */
 function likelyEndOf(shift) {
   if (!shift.clockIn) return midnightOf(shift);
   const longest = shift.overnight ? LIKELY_SHIFT_MS.overnight : LIKELY_SHIFT_MS.ordinary;
-  return Math.max(midnightOf(shift), smallHoursEnd(shift), startOf(shift) + longest);
+  const smallHoursEnd = Math.min(midnightOf(shift) + SMALL_HOURS_MS, startOf(shift) + LIKELY_SHIFT_MS.intoSmallHours);
+  return Math.max(midnightOf(shift), smallHoursEnd, startOf(shift) + longest);
 }
 
 /** Whether a clock-out at `at` would still close this shift. */
@@ -75,10 +75,15 @@ function placeClockIn({ date, overnight }, at, shifts) {
 
   let reason = null;
   if (rival || shifts.some((shift) => shift.clockIn && shift.date === date)) reason = 'already_clocked_in';
-  else if (before && !before.clockOut && at < smallHoursEnd(before)) reason = 'still_clocked_in';
   else if (joins && !overnight && wallClock(startOf(joins), joins.clockOut.utcOffsetMinutes).date > date)
     reason = 'after_midnight';
   return { date, reason, rival, joins };
+}
+
+function doubtOnClosing(shift, at) {
+  if (shift.overnight) return null;
+  if (at >= midnightOf(shift)) return 'after_midnight';
+  return at - startOf(shift) > LONGEST_ORDINARY_MS ? 'long_shift' : null;
 }
 
 function placeClockOut({ date }, at, shifts) {
@@ -86,10 +91,7 @@ function placeClockOut({ date }, at, shifts) {
   const beganBefore = (shift) =>
     startOf(shift) < at || (startOf(shift) === at && !(shift.clockOut && finishOf(shift) > at));
   const before = shifts.findLast(beganBefore);
-  if (before && canClose(before, at)) {
-    const reason = at >= midnightOf(before) && !before.overnight ? 'after_midnight' : null;
-    return { date: before.date, reason, joins: before };
-  }
+  if (before && canClose(before, at)) return { date: before.date, reason: doubtOnClosing(before, at), joins: before };
   if (before?.clockOut && (at <= finishOf(before) || at < likelyEndOf(before)))
     return { date: before.date, reason: 'already_clocked_out', rival: before };
   return { date, reason: 'not_clocked_in' };

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { mergeWaiting } from '../utils/attendanceMonth';
+import { daysOfMonth } from '../utils/attendanceMonth';
 import { shiftMonth } from '../utils/dates';
 import { formatScore } from '../utils/measures';
 import { press, renderScreen, server } from './support';
@@ -10,7 +10,9 @@ const DAY = {
   in: '08:02',
   out: '17:11',
   hours: 9.15,
+  minutes: 549,
   status: 'completed',
+  shifts: [],
   records: [
     punchRecord({ id: 'try', status: 'rejected', localTime: '08:01', message: 'Face not recognised' }),
     punchRecord(),
@@ -74,9 +76,9 @@ test.each([
 });
 
 test('waiting punches join their own month once, newest day first', () => {
-  const waiting = (id, date) => ({ id, date, kind: 'in', localTime: '07:55', state: 'waiting' });
-  const days = mergeWaiting(
-    [DAY],
+  const waiting = (id, date) => ({ id, shiftDate: date, kind: 'in', localTime: '07:55', status: 'waiting' });
+  const days = daysOfMonth(
+    { items: [DAY] },
     [waiting('out', '2027-03-01'), waiting('new', '2027-03-02'), waiting('old', '2027-02-28')],
     '2027-03',
   );

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { STACK_SCREENS, TAB_SCREENS } from '../navigation/screens';
 import home from '../locales/en/home';
 import { press, renderScreen, server } from './support';
-import { punchRecord, scriptToday } from './support/attendance';
+import { punchRecord, scriptToday, todayInJakarta } from './support/attendance';
 
 async function openHome(employee, today) {
   scriptToday(today);
@@ -11,6 +11,8 @@ async function openHome(employee, today) {
   server.on('GET /attendance/review/counts', { review: 4, blocked: 1, faceApprovals: 0 });
   return renderScreen('Home', { employee });
 }
+
+const recordAt = (time, fields) => punchRecord({ timestamp: `${todayInJakarta()}T${time}:00+07:00`, ...fields });
 
 const hasButton = (name) => screen.queryByRole('button', { name }) !== null;
 
@@ -25,16 +27,14 @@ test.each([
 });
 
 test('after clocking in it shows the time and offers Clock out', async () => {
-  await openHome({}, { records: [punchRecord()] });
+  await openHome({}, { records: [recordAt('08:02')] });
   await screen.findByText('Clocked in at 08:02');
   expect([hasButton('Clock in'), hasButton('Clock out')]).toEqual([false, true]);
 });
 
 test('a completed day offers no punch', async () => {
-  await openHome(
-    {},
-    { records: [punchRecord(), punchRecord({ id: 'punch-2', kind: 'out', localTime: '17:11' })] },
-  );
+  const clockOut = recordAt('17:11', { id: 'punch-2', kind: 'out' });
+  await openHome({}, { records: [recordAt('08:02'), clockOut] });
   await screen.findByText('Completed');
   expect(screen.getByText('17:11')).toBeOnTheScreen();
   expect(hasButton(/^Clock/)).toBe(false);

@@ -16,7 +16,11 @@ export function useProposeTime({ kind = '', date = '', after }) {
   return useScreenForm({
     initialValues: { kind, date, time: '', reason: '' },
     schema: punchEntryForm.shape({
-      time: punchEntryForm.fields.time.test('after', t('attendance.propose.beforeClockIn', after), followsClockIn),
+      time: punchEntryForm.fields.time.test(
+        'after',
+        t('attendance.propose.beforeClockIn', after),
+        followsClockIn,
+      ),
     }),
     async onSubmit(proposal) {
       await proposeTime(proposal);

@@ -17,7 +17,9 @@ export function AttendanceHistory({ route }) {
         query={query}
         items={days}
         keyOf={(day) => day.date}
-        renderItem={(day) => <DayPanel day={day} corrections={corrections} onOpen={openPunch} onPropose={propose} />}
+        renderItem={(day) => (
+          <DayPanel day={day} corrections={corrections} onOpen={openPunch} onPropose={propose} />
+        )}
         header={
           <>
             <MonthStepper month={month} max={thisMonth} onChange={setMonth} />
@@ -26,7 +28,14 @@ export function AttendanceHistory({ route }) {
         }
         footer={
           propose &&
-          query.data && <Button variant="plain" icon="create-outline" title={t('attendance.propose.title')} onPress={() => propose()} />
+          query.data && (
+            <Button
+              variant="plain"
+              icon="create-outline"
+              title={t('attendance.propose.title')}
+              onPress={() => propose()}
+            />
+          )
         }
         empty={{ icon: 'calendar-outline', title: t('attendance.empty'), message: t(advice) }}
       />

@@ -11,7 +11,12 @@ export function ProposeTime({ route }) {
     <FormPage form={form} action={t('attendance.propose.send')}>
       <Notice tone="accent" message={t('attendance.propose.how')} />
       <Panel>
-        <ChoiceField name="kind" icon="swap-horizontal-outline" label={t('attendance.propose.kind')} options={kinds} />
+        <ChoiceField
+          name="kind"
+          icon="swap-horizontal-outline"
+          label={t('attendance.propose.kind')}
+          options={kinds}
+        />
         <DateField name="date" label={t('attendance.propose.date')} />
         <TimeField name="time" label={t('attendance.propose.time')} hint={t('attendance.propose.timeHint')} />
         <TextField name="reason" label={t('common.reason')} multiline />

@@ -12,7 +12,12 @@ async function addColleague({ hire, enrol, clock }, fields) {
   const person = await hire(fields);
   await enrol(person);
   const punch = async (more) =>
-    expectSuccess(await person.post('/attendance', honestPunch(clock.now(), { ...(await uploadCapture(person)), ...more })));
+    expectSuccess(
+      await person.post(
+        '/attendance',
+        honestPunch(clock.now(), { ...(await uploadCapture(person)), ...more }),
+      ),
+    );
   return { ...person, punch };
 }
 
@@ -21,7 +26,14 @@ test('the first accepted punch sets the phone; any other, or none, is flagged', 
   const verdicts = [];
   for (const [day, fields] of [{}, { ...NEW, mocked: true }, MINE, NEW, {}, MINE].entries())
     verdicts.push(verdictOf(await punchAt(`2027-03-0${day + 1} 08:00`, 'in', fields)));
-  assert.deepEqual(verdicts, ['accepted', 'flagged: mock_location', 'accepted', 'flagged: other_phone', 'flagged: other_phone', 'accepted']);
+  assert.deepEqual(verdicts, [
+    'accepted',
+    'flagged: mock_location',
+    'accepted',
+    'flagged: other_phone',
+    'flagged: other_phone',
+    'accepted',
+  ]);
 });
 
 test('a colleague’s phone never becomes one’s own by itself, and only HR learns whose it is', async (t) => {
@@ -30,7 +42,10 @@ test('a colleague’s phone never becomes one’s own by itself, and only HR lea
   await (await addColleague(company, { fullName: 'Budi Santoso' })).punch(THEIRS);
   const record = await punch(THEIRS);
   assert.equal(verdictOf(record), 'flagged: other_phone');
-  const [forHr, forWorker] = [await hr.get(`/attendance/${record.id}`), await worker.get(`/attendance/${record.id}`)];
+  const [forHr, forWorker] = [
+    await hr.get(`/attendance/${record.id}`),
+    await worker.get(`/attendance/${record.id}`),
+  ];
   assert.deepEqual([forHr.body.phoneOwnerName, forWorker.body.phoneOwnerName], ['Budi Santoso', undefined]);
   assert.doesNotMatch(forHr.bytes.toString(), /their phone|[0-9a-f]{64}/);
 
@@ -46,7 +61,10 @@ test('trusting a new phone clears its other waiting punches, and ends the old on
   await punchAt('2027-03-02 17:00', 'out', { ...NEW, mocked: true });
   await punchAt('2027-03-03 08:00', 'in', THEIRS);
   await hr.patch(`/attendance/${id}`, { status: 'accepted', reason, trustPhone: true });
-  assert.deepEqual((await review()).map(({ record }) => verdictOf(record)), ['flagged: other_phone', 'flagged: mock_location']);
+  assert.deepEqual(
+    (await review()).map(({ record }) => verdictOf(record)),
+    ['flagged: other_phone', 'flagged: mock_location'],
+  );
   assert.equal(verdictOf(await punchAt('2027-03-03 17:00', 'out', NEW)), 'accepted');
   assert.equal(verdictOf(await punchAt('2027-03-04 08:00', 'in', MINE)), 'flagged: other_phone');
 });
@@ -78,8 +96,12 @@ test('a punch dated before one that the same phone has sent is flagged', async (
 test('a time that could not be verified puts no later punch out of order', async (t) => {
   const { punch, punchAt, clock } = await headOfficeFor(t);
   clock.set(inJakarta('2027-03-02 18:00'));
-  await punch({ ...MINE, clock: null, timestamp: inJakarta('2027-03-05 08:00') });
-  const honest = await punchAt('2027-03-01 08:00', 'in', { ...MINE, offlineQueued: true, sentAfterMs: 34 * HOUR_MS });
+  await punch({ ...MINE, clock: null, timestamp: inJakarta('2027-03-05 08:00:00') });
+  const honest = await punchAt('2027-03-01 08:00', 'in', {
+    ...MINE,
+    offlineQueued: true,
+    sentAfterMs: 34 * HOUR_MS,
+  });
   assert.equal(verdictOf(honest), 'accepted');
 });
 
@@ -92,9 +114,19 @@ test('when three phones disagree with the server alike, all three punches are fl
   const warning = async () => (await hr.get('/attendance/server-clock')).body.phonesAheadMinutes;
 
   const verdicts = [];
-  for (const [index, hours] of [-1, 3, -1, -1, -1].entries()) verdicts.push(verdictOf(await people[index].punch(phoneAhead(hours))));
-  assert.deepEqual(verdicts, ['accepted', 'accepted', 'accepted', 'flagged: server_clock', 'flagged: server_clock']);
-  assert.deepEqual((await review()).map(({ record }) => verdictOf(record)), Array(4).fill('flagged: server_clock'));
+  for (const [index, hours] of [-1, 3, -1, -1, -1].entries())
+    verdicts.push(verdictOf(await people[index].punch(phoneAhead(hours))));
+  assert.deepEqual(verdicts, [
+    'accepted',
+    'accepted',
+    'accepted',
+    'flagged: server_clock',
+    'flagged: server_clock',
+  ]);
+  assert.deepEqual(
+    (await review()).map(({ record }) => verdictOf(record)),
+    Array(4).fill('flagged: server_clock'),
+  );
   const warnings = (await hr.get('/inbox')).body.items.filter(({ title }) => /clock seems/.test(title));
   assert.deepEqual([await warning(), warnings.length], [-60, 1]);
 

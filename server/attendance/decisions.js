@@ -129,7 +129,10 @@ export async function decidePunch(trx, change, id, decision) {
   const timestamp = isMoved ? timestampIn(before.timeZone, decision) : before.timestamp;
   if (isMoved) assertPast({ timestamp }, change.now);
   const sheet = await Timesheet.open(trx, employeeId, before.date, roughDateOf({ timestamp }));
-  const needsRoom = status !== 'rejected' && (!stands(before) || timestamp !== before.timestamp);
+  // A clock-out that stands alone never joins another date's shift unless HR names its time.
+  const { joins } = sheet.locate(before);
+  const findsItsClockIn = before.kind === 'out' && joins?.date === before.date;
+  const needsRoom = status !== 'rejected' && (!stands(before) || isMoved || findsItsClockIn);
   const values = {
     ...(needsRoom && (await makeRoom(trx, sheet, change, before, { ...decision, timestamp, isMoved }))),
     status,

@@ -53,16 +53,32 @@ const ACTIONS = {
   follow: (company, seen, { mocked }) => sendPunch(company, { kind: seen.phone.nextKind ?? 'out', mocked }),
   punch: (company, seen, { kind, agoMs }) => sendPunch(company, { kind, agoMs }),
   enter: (company, seen, { kind, agoMs }) =>
-    company.hr.post('/attendance/manual', { employeeId: company.worker.id, kind, reason, ...wallClockAgo(company, seen.home, agoMs) }),
-  decide: ({ hr }, seen, { pick, status }) => hr.patch(`/attendance/${anyOf(seen, pick)}`, { status, reason }),
+    company.hr.post('/attendance/manual', {
+      employeeId: company.worker.id,
+      kind,
+      reason,
+      ...wallClockAgo(company, seen.home, agoMs),
+    }),
+  decide: ({ hr }, seen, { pick, status }) =>
+    hr.patch(`/attendance/${anyOf(seen, pick)}`, { status, reason }),
   move: (company, seen, { pick, agoMs }) =>
-    company.hr.patch(`/attendance/${anyOf(seen, pick)}`, { status: 'accepted', reason, ...wallClockAgo(company, seen.home, agoMs) }),
-  place: ({ hr, office }, seen, { timeZone, overnight }) => hr.patch(`/locations/${office.id}`, { timeZone, overnight, startsAt: '08:00' }),
+    company.hr.patch(`/attendance/${anyOf(seen, pick)}`, {
+      status: 'accepted',
+      reason,
+      ...wallClockAgo(company, seen.home, agoMs),
+    }),
+  place: ({ hr, office }, seen, { timeZone, overnight }) =>
+    hr.patch(`/locations/${office.id}`, { timeZone, overnight, startsAt: '08:00' }),
   week: ({ hr }, seen, { workWeek }) => hr.patch('/calendar', { workWeek }),
-  holiday: ({ hr }, { home }, { days }) => hr.post('/holidays', { date: shiftDate(home.date, days), name: 'Feast' }),
+  holiday: ({ hr }, { home }, { days }) =>
+    hr.post('/holidays', { date: shiftDate(home.date, days), name: 'Feast' }),
   async leave({ hr, worker }, { home }, { days }) {
     const startDate = shiftDate(home.date, days);
-    const { body } = await worker.post('/requests', { type: 'leave', startDate, endDate: shiftDate(startDate, 1) });
+    const { body } = await worker.post('/requests', {
+      type: 'leave',
+      startDate,
+      endDate: shiftDate(startDate, 1),
+    });
     return hr.patch(`/requests/${body.id}`, { status: 'approved' });
   },
 };
@@ -86,14 +102,17 @@ async function look({ hr, worker, clock, month }) {
 function assertCountedOnce({ days, records }) {
   const shifts = days.flatMap((day) => day.shifts);
   const ends = shifts.flatMap(({ clockIn, clockOut }) => [clockIn, clockOut]).filter(Boolean);
-  const brief = ({ id, timestamp, status, utcOffsetMinutes }) => [id, timestamp, status, utcOffsetMinutes].join(' ');
+  const brief = ({ id, timestamp, status, utcOffsetMinutes }) =>
+    [id, timestamp, status, utcOffsetMinutes].join(' ');
   const standing = records.filter(({ status }) => status !== 'rejected');
   assert.deepEqual(ends.map(brief).sort(), standing.map(brief).sort(), 'each standing punch is in one shift');
 
   for (const { clockIn, clockOut } of shifts.filter((shift) => shift.clockIn && shift.clockOut)) {
     const length = Date.parse(clockOut.timestamp) - Date.parse(clockIn.timestamp);
     assert.ok(length >= 0 && length <= 24 * HOUR_MS, 'a shift lasts 0 to 24 hours');
-    const inside = ends.filter(({ timestamp }) => clockIn.timestamp < timestamp && timestamp < clockOut.timestamp);
+    const inside = ends.filter(
+      ({ timestamp }) => clockIn.timestamp < timestamp && timestamp < clockOut.timestamp,
+    );
     const twins = shifts.filter((other) => other.clockOut && other.clockIn?.timestamp === clockIn.timestamp);
     assert.deepEqual([inside, twins.length], [[], 1], 'shifts never overlap');
   }
@@ -101,14 +120,25 @@ function assertCountedOnce({ days, records }) {
 
 function assertScreensAgree({ days, home, team, phone, rows }) {
   const figures = (day) => day && [day.in, day.out, day.hours, day.status];
-  assert.deepEqual([team.date, team.state, figures(team.day)], [home.date, home.state, figures(home.day)], 'Team');
+  assert.deepEqual(
+    [team.date, team.state, figures(team.day)],
+    [home.date, home.state, figures(home.day)],
+    'Team',
+  );
   assert.deepEqual([phone.date, phone.status], [home.date, home.state], 'the phone');
-  assert.deepEqual(figures(days.find(({ date }) => date === home.date) ?? null), figures(home.day), 'History');
+  assert.deepEqual(
+    figures(days.find(({ date }) => date === home.date) ?? null),
+    figures(home.day),
+    'History',
+  );
   for (const { date, shifts, records, minutes } of days) {
     const timeOfEnd = (end) => (end ? records.find(({ id }) => id === end.id).localTime : '');
     const lines = rows.filter((row) => row.Date === date && (row.In || row.Out));
     assert.deepEqual(
-      [lines.map((row) => [row.In, row.Out]), lines.reduce((sum, row) => sum + Math.round(row.Hours * 60), 0)],
+      [
+        lines.map((row) => [row.In, row.Out]),
+        lines.reduce((sum, row) => sum + Math.round(row.Hours * 60), 0),
+      ],
       [shifts.map(({ clockIn, clockOut }) => [timeOfEnd(clockIn), timeOfEnd(clockOut)]), minutes ?? 0],
       'the export',
     );
@@ -128,7 +158,10 @@ test('shifts never overlap, count a minute twice, differ between screens or chan
   const met = new Set();
   const schedule = fc.asyncProperty(fc.constantFrom(...STARTS), steps, async (start, chosen) => {
     let stop;
-    const company = await headOfficeFor({ after: (cleanUp) => (stop = cleanUp) }, { rateLimits: NO_RATE_LIMITS });
+    const company = await headOfficeFor(
+      { after: (cleanUp) => (stop = cleanUp) },
+      { rateLimits: NO_RATE_LIMITS },
+    );
     try {
       company.clock.set(start);
       let seen = await look(company);
@@ -149,6 +182,16 @@ test('shifts never overlap, count a minute twice, differ between screens or chan
     }
   });
   await fc.assert(schedule, { seed: 11, numRuns: RUNS, endOnFailure: true });
-  const hardCases = ['after_midnight', 'already_clocked_in', 'already_clocked_out', 'replaced', 'corrected', 'received'];
-  assert.deepEqual(hardCases.filter((name) => !met.has(name)), []);
+  const hardCases = [
+    'after_midnight',
+    'already_clocked_in',
+    'already_clocked_out',
+    'replaced',
+    'corrected',
+    'received',
+  ];
+  assert.deepEqual(
+    hardCases.filter((name) => !met.has(name)),
+    [],
+  );
 });

@@ -60,7 +60,7 @@ export class Timesheet {
     if (action) await this.audit(change, action, null, punch);
   }
 
-  /** Changes a stored punch. The server's own verdict and time stay on the record. */
+  /** Changes a stored punch; with columns from `locate`, also its shift. The server's own verdict and time stay on the record. */
   async revise(before, values, change, action) {
     const columns = {
       ...values,
@@ -72,7 +72,7 @@ export class Timesheet {
     await this.#trx.updateTable('attendance').set(columns).where('id', '=', before.id).execute();
     this.changedDates.add(before.date).add(after.date);
 
-    if (stands(before) && stands(after) && before.timestamp === after.timestamp) {
+    if (stands(before) && stands(after) && !values.timestamp) {
       this.#changeEnd(after, { status: after.status });
     } else {
       this.shifts = withoutPunch(this.shifts, before.id);

@@ -6,12 +6,16 @@ import { headOfficeFor, inJakarta, LATE, verdictOf } from '../testing/punching.j
 const note = 'On floor 18';
 const propose = (worker, kind, date, time) =>
   worker.post('/attendance/corrections', { kind, date, time, reason: 'Flat battery' });
-const settle = (hr, { body }, status, reason) => hr.patch(`/attendance/corrections/${body.id}`, { status, reason });
+const settle = (hr, { body }, status, reason) =>
+  hr.patch(`/attendance/corrections/${body.id}`, { status, reason });
 const latestMessage = async (person) => (await person.get('/inbox')).body.items[0];
 
 test('a note sends a weak or distant position to HR, and excuses nothing else', async (t) => {
   const { punchAt, faceCheck } = await headOfficeFor(t);
-  assert.equal(verdictOf(await punchAt('2027-03-01 08:00', 'in', { lat: -6.3, note: ' ' })), 'rejected: outside_geofence');
+  assert.equal(
+    verdictOf(await punchAt('2027-03-01 08:00', 'in', { lat: -6.3, note: ' ' })),
+    'rejected: outside_geofence',
+  );
   const weak = await punchAt('2027-03-01 08:01', 'in', { accuracyM: 140, note });
   assert.deepEqual([verdictOf(weak), weak.note], ['flagged: accuracy_too_low', note]);
 
@@ -27,13 +31,18 @@ test('a passing retry replaces the third failure, and the morning’s failures s
   for (const minute of [0, 1, 2, 3]) tries.push(await punchAt(`2027-03-01 08:0${minute}`, 'in'));
   assert.deepEqual(
     tries.map((record) => `${verdictOf(record)} ${record.mayRetry}`),
-    [0, 1, 2, 3].map((index) => (index === 2 ? 'flagged: liveness_failed true' : 'rejected: liveness_failed false')),
+    [0, 1, 2, 3].map((index) =>
+      index === 2 ? 'flagged: liveness_failed true' : 'rejected: liveness_failed false',
+    ),
   );
 
   faceCheck.answer();
   assert.equal(verdictOf(await punchAt('2027-03-01 08:04', 'in')), 'accepted');
   const { day } = await today();
-  assert.deepEqual([day.in, day.records[2].message, await review()], ['08:04', 'Replaced by a later try', []]);
+  assert.deepEqual(
+    [day.in, day.records[2].message, await review()],
+    ['08:04', 'Replaced by a later try', []],
+  );
 
   faceCheck.answer({ livenessPassed: false });
   assert.equal(verdictOf(await punchAt('2027-03-01 17:00', 'out')), 'rejected: liveness_failed');
@@ -72,10 +81,19 @@ test('a proposed clock-out becomes hours in one step, as an audited entry', asyn
   assert.equal((await month())[0].hours, null);
 
   const { punchId } = expectSuccess(await settle(hr, proposal, 'approved'));
-  assert.deepEqual([(await month())[0].hours, await review(), (await today()).corrections[0].status], [9, [], 'approved']);
+  assert.deepEqual(
+    [(await month())[0].hours, await review(), (await today()).corrections[0].status],
+    [9, [], 'approved'],
+  );
   const [entry] = (await hr.get(`/audit?entityId=${punchId}`)).body.items;
-  assert.deepEqual([entry.action, entry.actorId, entry.reason], ['entered', hr.id, 'At the employee’s request: Flat battery']);
-  assert.equal((await latestMessage(worker)).title, 'Your clock-out at 17:00 on 1 Mar 2027 was entered by HR');
+  assert.deepEqual(
+    [entry.action, entry.actorId, entry.reason],
+    ['entered', hr.id, 'At the employee’s request: Flat battery'],
+  );
+  assert.equal(
+    (await latestMessage(worker)).title,
+    'Your clock-out at 17:00 on 1 Mar 2027 was entered by HR',
+  );
   assert.equal(refusalOf(await settle(hr, proposal, 'rejected')), '409 already_decided');
 });
 
@@ -84,7 +102,10 @@ test('a proposal for a wrong time moves that punch, and a rejected one changes n
   const { id } = await punchAt('2027-03-01 11:00', 'in');
   await punchAt('2027-03-01 17:00', 'out');
   await settle(hr, await propose(worker, 'in', '2027-03-01', '06:00'), 'rejected', 'The doors open at 07:00');
-  assert.deepEqual([(await month())[0].hours, (await latestMessage(worker)).text], [6, 'The doors open at 07:00']);
+  assert.deepEqual(
+    [(await month())[0].hours, (await latestMessage(worker)).text],
+    [6, 'The doors open at 07:00'],
+  );
 
   const proposal = await propose(worker, 'in', '2027-03-01', '08:00');
   const { punchId, replacesTime } = expectSuccess(await settle(hr, proposal, 'approved'));
@@ -94,8 +115,12 @@ test('a proposal for a wrong time moves that punch, and a rejected one changes n
 test('nobody approves their own proposal, sees a colleague’s, or has more than 20 waiting', async (t) => {
   const { hr, hire, worker } = await headOfficeFor(t);
   await hire({ role: 'hr_admin' });
-  assert.equal(refusalOf(await settle(hr, await propose(hr, 'in', '2027-03-01', '07:00'), 'approved')), '403 own_case');
+  assert.equal(
+    refusalOf(await settle(hr, await propose(hr, 'in', '2027-03-01', '07:00'), 'approved')),
+    '403 own_case',
+  );
   assert.deepEqual((await worker.get('/attendance/corrections')).body.items, []);
-  for (let day = 1; day <= 20; day += 1) expectSuccess(await propose(worker, 'in', `2027-01-${day + 10}`, '08:00'));
+  for (let day = 1; day <= 20; day += 1)
+    expectSuccess(await propose(worker, 'in', `2027-01-${day + 10}`, '08:00'));
   assert.equal(refusalOf(await propose(worker, 'in', '2027-02-01', '08:00')), '422 too_many_pending');
 });

@@ -66,18 +66,38 @@ test('with no network the day and its block end at the workplace’s midnight', 
   expect(today([TUESDAY, '00:00'], monday)).toMatchObject({ date: TUESDAY, nextKind: 'in', blocked: false });
 });
 
-test('yesterday’s open clock-in is offered for under 16 hours, until it is closed', () => {
+test.each([
+  ['08:00', '00:20', 'out'],
+  ['08:00', '04:00', 'in'],
+  ['22:00', '02:00', 'out'],
+  ['22:00', '10:59', 'out'],
+  ['17:00', '08:00', 'in'],
+])('in at %s on Monday, at %s on Tuesday the next punch is %s', (clockIn, time, nextKind) => {
+  const shown = today([TUESDAY, time], { records: [record('a', 'in', MONDAY, clockIn)] });
+  expect([shown.nextKind, shown.unfinished.length, shown.mayStillClockOut]).toEqual([nextKind, nextKind === 'in' ? 1 : 0, false]);
+});
+
+test('a clock-out that waits after midnight is dated that day, in the shift of the day before', () => {
   const records = [record('a', 'in', MONDAY, '20:00')];
-  expect(today([TUESDAY, '11:59'], { records }).openYesterday).toEqual({ date: MONDAY, in: '20:00' });
-  expect(today([TUESDAY, '12:00'], { records }).openYesterday).toBeNull();
-  expect(today([TUESDAY, '05:00'], { records, entries: [waiting('out', TUESDAY, '04:00')] })).toMatchObject({
-    openYesterday: null,
+  expect(today([TUESDAY, '05:00'], { records, entries: [waiting('out', TUESDAY, '01:30')] })).toMatchObject({
     status: 'not_clocked_in',
-    out: null,
+    lastNight: { out: { localTime: '01:30', waiting: true } },
+    unsent: [{ date: TUESDAY, shiftDate: MONDAY }],
+    unfinished: [],
+  });
+});
+
+test('a clock-in that waits at a site in another zone sets the clock that Home shows', () => {
+  const inMakassar = { ...waiting('in', MONDAY, '23:30'), date: TUESDAY, localTime: '00:30' };
+  expect(today([MONDAY, '23:45'], { entries: [inMakassar] })).toMatchObject({
+    date: TUESDAY,
+    status: 'clocked_in',
+    in: { localTime: '00:30' },
+    utcOffsetMinutes: 480,
   });
 });
 
 test('a shift that HR has closed is not reopened by the verdict still on the phone', () => {
   const entries = [answered(record('a', 'in', MONDAY, '20:00'))];
-  expect(today([TUESDAY, '05:00'], { date: TUESDAY, entries, covers: ['a'] }).openYesterday).toBeNull();
+  expect(today([TUESDAY, '05:00'], { date: TUESDAY, entries, covers: ['a'] }).nextKind).toBe('in');
 });

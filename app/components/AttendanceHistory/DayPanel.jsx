@@ -24,7 +24,12 @@ function PunchRow({ record, shiftDate, onOpen }) {
       subtitle={[otherDay, dismissed && message].filter(Boolean).join(' · ')}
       label={[title, otherDay, localTime, t(`attendance.status.${status}`)].filter(Boolean).join(', ')}
       right={
-        <AppText variant="heading" tabular color={dismissed ? 'muted' : 'text'} style={unsent && { marginEnd: 28 }}>
+        <AppText
+          variant="heading"
+          tabular
+          color={dismissed ? 'muted' : 'text'}
+          style={unsent && { marginEnd: 28 }}
+        >
           {localTime}
         </AppText>
       }
@@ -96,9 +101,14 @@ export function DayPanel({ day, corrections, onOpen, onPropose }) {
           <MissingEndNotice shift={shift} corrections={corrections} />
         </View>
       ))}
-      {!unfinished.length && proposals.map((correction) => <ProposalRow key={correction.id} correction={correction} />)}
+      {!unfinished.length &&
+        proposals.map((correction) => <ProposalRow key={correction.id} correction={correction} />)}
       {folded > 0 && (
-        <Button variant="plain" title={t('attendance.showAttempts', { count: folded })} onPress={() => setUnfolded(true)} />
+        <Button
+          variant="plain"
+          title={t('attendance.showAttempts', { count: folded })}
+          onPress={() => setUnfolded(true)}
+        />
       )}
     </Panel>
   );

@@ -10,12 +10,20 @@ export function MissingEndNotice({ shift, corrections, note }) {
   const navigation = useNavigation();
   const missing = missingEndOf(shift);
   const proposal = proposalFor(shift, corrections);
-  const title = t(`attendance.missing.${missing.kind}`, { date: shortDayOf(shift.date), time: knownTimeOf(shift) });
+  const title = t(`attendance.missing.${missing.kind}`, {
+    date: shortDayOf(shift.date),
+    time: knownTimeOf(shift),
+  });
 
   if (proposal?.status === 'pending') {
-    return <Notice icon="hourglass-outline" title={title} message={t('attendance.missing.pending', proposal)} />;
+    return (
+      <Notice icon="hourglass-outline" title={title} message={t('attendance.missing.pending', proposal)} />
+    );
   }
-  const refusal = proposal?.status === 'rejected' && [t('attendance.missing.rejected', proposal), proposal.decisionReason];
+  const refusal = proposal?.status === 'rejected' && [
+    t('attendance.missing.rejected', proposal),
+    proposal.decisionReason,
+  ];
   return (
     <Notice
       tone="warning"

@@ -7,7 +7,11 @@ export function MonthTotals({ totals: { days, absent, minutes, minutesAwaitingRe
   const figures = [
     { name: 'days', value: days },
     { name: 'hours', value: formatHours(minutes / 60) },
-    minutesAwaitingReview > 0 && { name: 'review', value: formatHours(minutesAwaitingReview / 60), color: 'warning' },
+    minutesAwaitingReview > 0 && {
+      name: 'review',
+      value: formatHours(minutesAwaitingReview / 60),
+      color: 'warning',
+    },
     lateMinutes > 0 && { name: 'late', value: lateMinutes, color: 'warning' },
     absent > 0 && { name: 'absent', value: absent, color: 'error' },
   ].filter(Boolean);

@@ -25,7 +25,13 @@ export function ClockActions({ home }) {
         ) : (
           <Notice tone="accent" message={t('home.enrolFirst')} />
         )}
-        <Button large variant="accent" icon="scan-outline" title={t('home.enrol')} onPress={() => open('FaceEnrolment')} />
+        <Button
+          large
+          variant="accent"
+          icon="scan-outline"
+          title={t('home.enrol')}
+          onPress={() => open('FaceEnrolment')}
+        />
       </>
     );
   }
@@ -48,7 +54,9 @@ export function ClockActions({ home }) {
           onPress={() => clock(nextKind)}
         />
       )}
-      {other && <Button variant="plain" title={t(other[1])} disabled={barred} onPress={() => clock(other[0])} />}
+      {other && (
+        <Button variant="plain" title={t(other[1])} disabled={barred} onPress={() => clock(other[0])} />
+      )}
     </>
   );
 }

@@ -9,7 +9,10 @@ function RejectionNotice({ punch, proposal, open }) {
   const { t } = useTranslation();
   const { kind, date, localTime: time, decisionReason: reason } = punch;
   const title = t(`home.rejected.${kind}`, { time });
-  if (proposal) return <Notice icon="hourglass-outline" title={title} message={t('attendance.missing.pending', proposal)} />;
+  if (proposal)
+    return (
+      <Notice icon="hourglass-outline" title={title} message={t('attendance.missing.pending', proposal)} />
+    );
   return (
     <Notice
       tone="error"
@@ -25,7 +28,8 @@ function RejectionNotice({ punch, proposal, open }) {
 export function TodayNotices({ today, barred, open }) {
   const { t } = useTranslation();
   const { error, unfinished, corrections, rejectedByHr: rejected } = today;
-  const isHalfOfShift = (shift) => rejected?.kind === 'in' && !shift.clockIn && shift.date === rejected.shiftDate;
+  const isHalfOfShift = (shift) =>
+    rejected?.kind === 'in' && !shift.clockIn && shift.date === rejected.shiftDate;
   const proposal = corrections.find(
     ({ status, kind, date }) => status === 'pending' && kind === rejected?.kind && date === rejected.date,
   );
@@ -42,13 +46,18 @@ export function TodayNotices({ today, barred, open }) {
         />
       )}
       {barred && <Notice tone="error" title={t('home.blocked.title')} message={t('home.blocked.message')} />}
-      {rejected && !unfinished.some(isHalfOfShift) && <RejectionNotice punch={rejected} proposal={proposal} open={open} />}
+      {rejected && !unfinished.some(isHalfOfShift) && (
+        <RejectionNotice punch={rejected} proposal={proposal} open={open} />
+      )}
       {unfinished.slice(-SHIFTS_NAMED).map((shift) => (
         <MissingEndNotice
           key={(shift.clockIn ?? shift.clockOut).id}
           shift={shift}
           corrections={corrections}
-          note={isHalfOfShift(shift) && t('home.rejected.because', { time: rejected.localTime, reason: rejected.decisionReason })}
+          note={
+            isHalfOfShift(shift) &&
+            t('home.rejected.because', { time: rejected.localTime, reason: rejected.decisionReason })
+          }
         />
       ))}
     </>

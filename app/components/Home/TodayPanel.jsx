@@ -8,7 +8,13 @@ import { wallClockAt } from '../../services/offline/wallClock';
 import { formatHours } from '../../utils/measures';
 import { AppText, Bone, Chip, IconTile, Panel, Stack } from '../common';
 
-const TONES = { not_clocked_in: 'neutral', clocked_in: 'success', completed: 'info', clocked_out: 'warning', unknown: 'neutral' };
+const TONES = {
+  not_clocked_in: 'neutral',
+  clocked_in: 'success',
+  completed: 'info',
+  clocked_out: 'warning',
+  unknown: 'neutral',
+};
 
 function PunchTime({ kind, punch }) {
   const { t } = useTranslation();
@@ -66,7 +72,11 @@ export function TodayPanel({ today, children }) {
   return (
     <Panel>
       <Stack row wrap gap="sm" style={styles.apart}>
-        <Chip dot tone={TONES[status]} label={t(`home.status.${status}`, { time: (today.in ?? today.out)?.localTime })} />
+        <Chip
+          dot
+          tone={TONES[status]}
+          label={t(`home.status.${status}`, { time: (today.in ?? today.out)?.localTime })}
+        />
         <AppText variant="detail" color="muted">
           {formatShortDay(today.date)}
         </AppText>

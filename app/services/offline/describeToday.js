@@ -55,11 +55,7 @@ export function describeToday({ snapshot, entries, now: phoneNow }) {
   const isOpen = Boolean(latest) && canClose(latest, now);
   const { utcOffsetMinutes } =
     (isOpen && latest.clockIn.status === 'waiting' ? latest.clockIn : snapshot) ?? {};
-  const { date, state, shift, ...offers } = standingAt(
-    shifts,
-    now,
-    wallClockAt(now, utcOffsetMinutes).date,
-  );
+  const { date, state, shift, ...offers } = standingAt(shifts, now, wallClockAt(now, utcOffsetMinutes).date);
   const endedToday =
     latest?.clockOut && wallClockAt(instantOfEnd(latest.clockOut), utcOffsetMinutes).date === date;
   const isUnansweredRejection = ({ rejectedByHr, shiftDate, kind }) =>
@@ -74,7 +70,10 @@ export function describeToday({ snapshot, entries, now: phoneNow }) {
     /** The date on which the shift that is shown began, when that is not today. */
     since: shift && shift.date !== date ? shift.date : null,
     /** A night shift that ended today. */
-    lastNight: !shift && endedToday && latest.clockIn ? { in: present(latest.clockIn), out: present(latest.clockOut) } : null,
+    lastNight:
+      !shift && endedToday && latest.clockIn
+        ? { in: present(latest.clockIn), out: present(latest.clockOut) }
+        : null,
     /** Where nights are worked, a very long shift can still be closed with proof. */
     mayStillClockOut: isOpen && !shift && latest.overnight,
     unsent: punches.filter(({ unsent }) => unsent),

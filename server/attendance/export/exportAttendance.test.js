@@ -125,7 +125,12 @@ test('nobody is lost or repeated in a company of several hundred', async (t) => 
     ].join('\n'),
   );
   const rows = await exportOf(hr, 'month=2027-03&by=employee');
-  assert.deepEqual(columns(rows, 'Employee No').flat().filter((no) => no.startsWith('N')), numbers);
+  assert.deepEqual(
+    columns(rows, 'Employee No')
+      .flat()
+      .filter((no) => no.startsWith('N')),
+    numbers,
+  );
 });
 
 test('the 21st to the 20th, with absences, lateness and totals worked by hand', async (t) => {
@@ -147,7 +152,8 @@ test('the 21st to the 20th, with absences, lateness and totals worked by hand', 
   }
 
   const range = 'from=2027-02-21&to=2027-03-20';
-  const theirs = async (query) => (await exportOf(hr, query)).filter((row) => row['Employee No'].length === 1);
+  const theirs = async (query) =>
+    (await exportOf(hr, query)).filter((row) => row['Employee No'].length === 1);
   const days = await theirs(range);
   assert.equal(Object.keys(days[0]).at(-1), 'Late Minutes');
   assert.deepEqual(columns(days, 'Employee No', 'Date', 'Status', 'Hours', 'Late Minutes'), [
@@ -173,7 +179,8 @@ test('the 21st to the 20th, with absences, lateness and totals worked by hand', 
 
 test('sickness or work on a day of leave is marked as a clash', async (t) => {
   const { hr, report, supervisor, clock } = await teamFor(t);
-  for (const request of [leave(2, 4), sick(3)]) await decide(supervisor, await submit(report, request), 'approved');
+  for (const request of [leave(2, 4), sick(3)])
+    await decide(supervisor, await submit(report, request), 'approved');
   clock.set('2027-03-05T09:00+07:00');
   await enter(hr, report, 'in', '2027-03-04 08:00');
   assert.deepEqual(columns(await exported(hr, 'month=2027-03'), 'Date', 'Clash'), [
@@ -185,7 +192,17 @@ test('sickness or work on a day of leave is marked as a clash', async (t) => {
 
 test('a range must be whole, in order, and no longer than a year', async (t) => {
   const { hr } = await teamFor(t);
-  const queries = ['', 'from=2027-03-01', 'month=2027-03&to=2027-03-02', 'from=2027-03-02&to=2027-03-01', 'from=2026-01-01&to=2027-01-02'];
+  const queries = [
+    '',
+    'from=2027-03-01',
+    'month=2027-03&to=2027-03-02',
+    'from=2027-03-02&to=2027-03-01',
+    'from=2026-01-01&to=2027-01-02',
+  ];
   const replies = await Promise.all(queries.map((query) => hr.get(`/attendance/export?${query}`)));
-  assert.deepEqual(replies.map(refusalOf), [...Array(3).fill('400 malformed'), '422 end_before_start', '422 range_too_long']);
+  assert.deepEqual(replies.map(refusalOf), [
+    ...Array(3).fill('400 malformed'),
+    '422 end_before_start',
+    '422 range_too_long',
+  ]);
 });
