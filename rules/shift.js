@@ -51,7 +51,10 @@ export const inTimeOrder = (shifts) =>
 function likelyEndOf(shift) {
   if (!shift.clockIn) return midnightOf(shift);
   const longest = shift.overnight ? LIKELY_SHIFT_MS.overnight : LIKELY_SHIFT_MS.ordinary;
-  const smallHoursEnd = Math.min(midnightOf(shift) + SMALL_HOURS_MS, startOf(shift) + LIKELY_SHIFT_MS.intoSmallHours);
+  const smallHoursEnd = Math.min(
+    midnightOf(shift) + SMALL_HOURS_MS,
+    startOf(shift) + LIKELY_SHIFT_MS.intoSmallHours,
+  );
   return Math.max(midnightOf(shift), smallHoursEnd, startOf(shift) + longest);
 }
 
@@ -91,7 +94,8 @@ function placeClockOut({ date }, at, shifts) {
   const beganBefore = (shift) =>
     startOf(shift) < at || (startOf(shift) === at && !(shift.clockOut && finishOf(shift) > at));
   const before = shifts.findLast(beganBefore);
-  if (before && canClose(before, at)) return { date: before.date, reason: doubtOnClosing(before, at), joins: before };
+  if (before && canClose(before, at))
+    return { date: before.date, reason: doubtOnClosing(before, at), joins: before };
   if (before?.clockOut && (at <= finishOf(before) || at < likelyEndOf(before)))
     return { date: before.date, reason: 'already_clocked_out', rival: before };
   return { date, reason: 'not_clocked_in' };

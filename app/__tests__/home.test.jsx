@@ -12,7 +12,8 @@ async function openHome(employee, today) {
   return renderScreen('Home', { employee });
 }
 
-const recordAt = (time, fields) => punchRecord({ timestamp: `${todayInJakarta()}T${time}:00+07:00`, ...fields });
+const recordAt = (time, fields) =>
+  punchRecord({ timestamp: `${todayInJakarta()}T${time}:00+07:00`, ...fields });
 
 const hasButton = (name) => screen.queryByRole('button', { name }) !== null;
 

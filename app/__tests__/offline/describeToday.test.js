@@ -74,7 +74,11 @@ test.each([
   ['17:00', '08:00', 'in'],
 ])('in at %s on Monday, at %s on Tuesday the next punch is %s', (clockIn, time, nextKind) => {
   const shown = today([TUESDAY, time], { records: [record('a', 'in', MONDAY, clockIn)] });
-  expect([shown.nextKind, shown.unfinished.length, shown.mayStillClockOut]).toEqual([nextKind, nextKind === 'in' ? 1 : 0, false]);
+  expect([shown.nextKind, shown.unfinished.length, shown.mayStillClockOut]).toEqual([
+    nextKind,
+    nextKind === 'in' ? 1 : 0,
+    false,
+  ]);
 });
 
 test('a clock-out that waits after midnight is dated that day, in the shift of the day before', () => {
