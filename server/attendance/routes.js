@@ -4,12 +4,15 @@ import { correctionRoutes } from './correctionRoutes.js';
 import { decisionRoutes } from './decisionRoutes.js';
 import { exportRoutes } from './export/routes.js';
 import { describeToday, listMonth, viewPunch } from './history.js';
+import { assertNothingLost } from './lostPunches.js';
+import { lostPunchRoutes } from './lostPunchRoutes.js';
+import { sealReceipt } from './receipts.js';
 import { correction, day, daySummary, punch, record, shift, standing } from './schemas.js';
 import { readServerClockError } from './serverClock.js';
 import { takePunch } from './takePunch.js';
 import { listTeamToday } from './teamToday.js';
 
-const verdict = s.object({ ...record.properties, blocked: s.boolean });
+const verdict = s.object({ ...record.properties, blocked: s.boolean, seal: s.string });
 
 const month = s.object({
   ...s.pageOf(day).properties,
@@ -50,7 +53,8 @@ const detail = s.object({
 });
 
 export function attendanceRoutes(api, parts) {
-  for (const addRoutes of [correctionRoutes, decisionRoutes, exportRoutes]) addRoutes(api, parts);
+  for (const addRoutes of [correctionRoutes, decisionRoutes, exportRoutes, lostPunchRoutes])
+    addRoutes(api, parts);
 
   api.post(
     '/attendance',
@@ -63,8 +67,10 @@ export function attendanceRoutes(api, parts) {
       },
     },
     async ({ caller, body, arrivedAt }, reply) => {
+      await assertNothingLost(parts.db, body);
       const taken = await takePunch(parts, caller, body, arrivedAt);
-      return reply.code(taken.created ? 201 : 200).send(taken.record);
+      const seal = await sealReceipt(parts.db, taken.row);
+      return reply.code(taken.created ? 201 : 200).send({ ...taken.record, seal });
     },
   );
 

@@ -44,6 +44,8 @@ export const punch = s.object(
     clock: s.nullable(s.object({ captured: reading, sent: reading, scanned: reading, synced })),
     qrPayload: s.nullable(s.text),
     deviceId: s.nullable(s.id),
+    previousPunchId: s.nullable(s.id),
+    canUploadAgain: s.boolean,
     ...evidence,
   },
   ['id', 'kind', 'timestamp', 'platform'],
