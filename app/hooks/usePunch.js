@@ -12,7 +12,7 @@ function phaseOf({ state, offlineQueued }) {
 /**
  * Saves a punch and follows it. `phase` goes idle → saving → sending → answered (see `record`), or to queued
  * ("Will send when online"; the verdict may still follow), refused or failed (see `message`).
- * A draft is `{ kind, position, note?, photoUri, liveness?: { steps, frameUris }, site?, moment? }`.
+ * A draft is `{ kind, position, note?, photoUri, liveness?: { steps, frameUris }, site?, moment?, utcOffsetMinutes? }`.
  */
 export function usePunch() {
   const { t } = useTranslation();
@@ -34,7 +34,10 @@ export function usePunch() {
   const submit = useCallback(
     async (draft) => {
       if (saving.current) return;
-      const attempt = punchQueue.save({ ...draft, utcOffsetMinutes });
+      const attempt = punchQueue.save({
+        ...draft,
+        utcOffsetMinutes: draft.utcOffsetMinutes ?? utcOffsetMinutes,
+      });
       saving.current = attempt;
       setProgress({ phase: 'saving' });
       const saved = await attempt.catch(() => null);

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, PagedList, Panel, Row, Screen } from '../components/common';
-import { useLocations } from '../hooks/useLocations';
+import { useLocationPages } from '../queries/places';
 import { formatMetres } from '../utils/measures';
 
-export function Locations() {
+export function Locations({ navigation }) {
   const { t } = useTranslation();
-  const { query, edit } = useLocations();
+  const query = useLocationPages();
+  const edit = (id) => navigation.navigate('EditLocation', { id });
 
   return (
     <Screen
