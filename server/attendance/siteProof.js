@@ -1,5 +1,19 @@
+import { judgeSelfie } from '../../rules/selfie.js';
 import { isSelfieInTime } from '../../rules/siteCode.js';
+import { busy } from '../http/refusal.js';
 import { checkSiteCode } from '../places/siteCodes.js';
+
+/** Needs no enrolled faces, so it does not wait for them after a model upgrade. */
+async function checkSelfie({ files, faceCheck, log }, photo) {
+  if (photo && faceCheck.isBusy()) throw busy();
+  const bytes = photo && (await files.read(photo.key));
+  const survey =
+    bytes &&
+    (await faceCheck
+      .surveySelfie(bytes)
+      .catch((error) => log.error({ err: error }, 'The selfie check failed')));
+  return survey ? judgeSelfie(survey) : { reason: 'not_checked' };
+}
 
 /** The scanned code and the selfie after it, and the site's location. No face is matched. */
 export async function checkSiteProof(parts, { punch, pictures, time }) {
@@ -9,15 +23,17 @@ export async function checkSiteProof(parts, { punch, pictures, time }) {
   const scannedAt = timed ? time - (captured.elapsedMs - scanned.elapsedMs) : time;
   const contradictsCode =
     (punch.siteId ?? site?.id) !== site?.id || (punch.qrVersion ?? qrVersion) !== qrVersion;
+  const selfie = await checkSelfie(parts, pictures.photo);
 
   return {
     site,
     reasons: [
       contradictsCode ? 'qr_invalid' : problem,
       timed && !isSelfieInTime(scanned, captured) && 'selfie_too_late',
-      !(timed && pictures.photo) && 'not_checked',
+      !timed && 'not_checked',
+      selfie.reason,
     ],
     scannedBeforeRotation: scannedAt < retiredAt,
-    columns: { siteId: site?.id, qrVersion },
+    columns: { siteId: site?.id, qrVersion, faceProblem: selfie.problem },
   };
 }
