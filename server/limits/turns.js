@@ -5,7 +5,7 @@ import { assertAllowanceLeft } from './allowances.js';
 /**
  * A line for each account, so that however much one sends at once, the others wait for one piece of it at most.
  * `join(accountId, work, places)` holds that many of the line's `length` while `work(inTurn)` runs.
- * `inTurn(task, restMs)` runs one task at a time, and the next only after the rest.
+ * `inTurn(task)` runs one task at a time. A costly one calls its argument, `restAfter(ms)`, to delay the next.
  */
 export function createAccountLines(length = 48) {
   const lines = new Map();
@@ -14,9 +14,10 @@ export function createAccountLines(length = 48) {
     if (line.taken + places > length) throw tooFast('Too many requests at once. Try again in a moment.', 3);
     lines.set(accountId, line);
     line.taken += places;
-    function inTurn(task, restMs) {
-      const outcome = line.last.then(task);
-      line.last = outcome.catch(() => {}).then(() => restMs && pause(restMs));
+    function inTurn(task) {
+      let restMs = 0;
+      const outcome = line.last.then(() => task((ms) => (restMs = ms)));
+      line.last = outcome.catch(() => {}).then(() => restMs >= 1 && pause(restMs));
       return outcome;
     }
     try {

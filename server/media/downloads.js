@@ -19,8 +19,10 @@ export function createDownloader(parts) {
   const joinLine = createAccountLines(FOR_EACH_ACCOUNT.unsentBytes);
   return function download(viewer, media, reply) {
     async function send(inTurn) {
-      const restMs = Math.floor(media.size / FOR_EACH_ACCOUNT.bytesPerMs);
-      const bytes = await inTurn(() => readWhole(parts, media), restMs);
+      const bytes = await inTurn((restAfter) => {
+        restAfter(media.size / FOR_EACH_ACCOUNT.bytesPerMs);
+        return readWhole(parts, media);
+      });
       reply.type(media.contentType).send(bytes);
       // A viewer who hangs up has finished too.
       await finished(reply.raw).catch(() => {});

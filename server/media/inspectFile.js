@@ -7,10 +7,11 @@ const PDF_MARKER_BYTES = 1024;
 
 const damaged = () => refused('damaged_file', 'This file is cut short or damaged. Take or save it again.');
 
-async function countPixelsOfWhole(bytes) {
+async function countPixelsOfWhole(bytes, beforeDecoding) {
   try {
     const picture = sharp(bytes, { failOn: 'error', limitInputPixels: MOST_MEGAPIXELS * 1e6 });
     const { width, height } = await picture.metadata();
+    beforeDecoding(width * height);
     // Decoding at an eighth of the size reads every byte for a fraction of the work.
     await picture.resize(8, 8, { fit: 'fill', kernel: 'nearest' }).raw().toBuffer();
     return width * height;
@@ -20,10 +21,13 @@ async function countPixelsOfWhole(bytes) {
   }
 }
 
-/** A file's `{contentType, pixels}`, told from its content. Anything but a whole JPEG or PDF is refused. */
-export async function inspectFile(bytes) {
+/**
+ * A file's `{contentType, pixels}`, told from its content. Anything but a whole JPEG or PDF is refused.
+ * `beforeDecoding(pixels)` hears what a picture will cost, whether or not it proves whole.
+ */
+export async function inspectFile(bytes, beforeDecoding) {
   if (bytes.toString('hex', 0, 3) === 'ffd8ff') {
-    return { contentType: JPEG, pixels: await countPixelsOfWhole(bytes) };
+    return { contentType: JPEG, pixels: await countPixelsOfWhole(bytes, beforeDecoding) };
   }
   if (bytes.subarray(0, PDF_MARKER_BYTES).includes('%PDF-')) {
     if (!bytes.includes('%%EOF')) throw damaged();

@@ -11,17 +11,23 @@ const LONGEST_BACKLOG = 48;
 // Far longer than a phone waits between sending a frame and sending its punch.
 const UNATTACHED_LIFE_MS = 60 * DAY_MS;
 
+// Several times what a large picture takes to decode. The app's frames and selfies earn no rest.
+const restMsFor = (pixels) => 50 * (pixels / 1e6 - 2);
+
 const assertMayUpload = (parts, uploader) => assertAllowanceLeft(parts, uploader, 'files', 'bytes');
 
 /** Checks and records a file that has reached the disk. A refused one counts too, as it cost the same work. */
-async function admitFile(parts, uploader, { key, size, sha256 }) {
+async function admitFile(parts, uploader, { key, size, sha256 }, restAfter) {
   const { db, files, clock } = parts;
   await assertMayUpload(parts, uploader);
   const count = (trx) => countUse(trx, uploader.id, allowanceDate(parts), { files: 1, bytes: size });
-  const content = await inspectFile((await files.read(key)) ?? Buffer.alloc(0)).catch(async (refusal) => {
-    await count(db);
-    throw refusal;
-  });
+  const bytes = (await files.read(key)) ?? Buffer.alloc(0);
+  const content = await inspectFile(bytes, (pixels) => restAfter(restMsFor(pixels))).catch(
+    async (refusal) => {
+      await count(db);
+      throw refusal;
+    },
+  );
   await db.transaction().execute(async (trx) => {
     await count(trx);
     await addMedia(trx, {
@@ -46,9 +52,9 @@ export function createUploader(parts) {
   const joinLine = createAccountLines();
   let backlog = 0;
 
-  function admitInBacklog(uploader, file) {
+  function admitInBacklog(uploader, file, restAfter) {
     backlog += 1;
-    return admitFile(parts, uploader, file).finally(() => (backlog -= 1));
+    return admitFile(parts, uploader, file, restAfter).finally(() => (backlog -= 1));
   }
 
   return (uploader, stream) =>
@@ -58,7 +64,7 @@ export function createUploader(parts) {
       const key = newFileKey();
       try {
         const measured = await files.write(key, stream);
-        return await inTurn(() => admitInBacklog(uploader, { key, ...measured }));
+        return await inTurn((restAfter) => admitInBacklog(uploader, { key, ...measured }, restAfter));
       } catch (error) {
         await files.remove(key);
         throw error;
