@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { fetchLatestSlip, fetchRequestCounts, fetchReviewCounts } from '../services/api/overview';
+import { refreshAttendance, useServerClock } from '../queries/attendance';
+import { useFreshProfile } from '../queries/employees';
+import { useRequestCounts } from '../queries/requests';
+import { reviewCountsQuery } from '../queries/review';
+import { useLatestSlip } from '../queries/slips';
 import { useEmployee, useIsHr } from './useEmployee';
-import { useFreshProfile } from './useFreshProfile';
 import { useRefetchOnReturn } from './useRefetchOnReturn';
 import { useToday } from './useToday';
 
@@ -15,16 +18,13 @@ export function useHome() {
   const isHr = useIsHr();
   const profile = useFreshProfile();
   const today = useToday();
-  const requests = useQuery({ queryKey: ['requests', 'counts'], queryFn: fetchRequestCounts });
-  const slip = useQuery({ queryKey: ['slips', 'latest'], queryFn: fetchLatestSlip });
-  const review = useQuery({
-    queryKey: ['attendance', 'review-counts'],
-    queryFn: fetchReviewCounts,
-    enabled: isHr,
-    refetchInterval: REVIEW_POLL_MS,
-  });
+  const requests = useRequestCounts();
+  const slip = useLatestSlip();
+  const polledByHr = { enabled: isHr, refetchInterval: REVIEW_POLL_MS };
+  const review = useQuery({ ...reviewCountsQuery, ...polledByHr });
+  const serverClock = useServerClock(polledByHr);
 
-  const summaries = [today, requests, slip, ...(isHr ? [review] : [])];
+  const summaries = [today, requests, slip, ...(isHr ? [review, serverClock] : [])];
   const refetchAll = (queries) =>
     Promise.all(queries.map((query) => query.refetch({ cancelRefetch: false })));
   useRefetchOnReturn(() => refetchAll(summaries));
@@ -40,7 +40,8 @@ export function useHome() {
     requestCounts: requests.data,
     latestSlip: slip.data,
     reviewCounts: review.data,
-    refresh: () => refetchAll([profile, ...summaries]),
+    phonesAheadMinutes: serverClock.data?.phonesAheadMinutes,
+    refresh: () => Promise.all([refreshAttendance(), refetchAll([profile, ...summaries])]),
     open: (screen, params) => navigation.navigate(screen, params),
     clock: (kind) => navigation.navigate(byFace ? 'HeadOfficeClock' : 'OperationalClock', { kind }),
   };

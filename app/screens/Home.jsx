@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Notice, Screen } from '../components/common';
+import { Screen } from '../components/common';
+import { CompanyDayPanel } from '../components/CompanyDay/CompanyDayPanel';
 import { ClockActions } from '../components/Home/ClockActions';
 import { GreetingPanel } from '../components/Home/GreetingPanel';
+import { HrNotices } from '../components/Home/HrNotices';
 import { SummaryPanel } from '../components/Home/SummaryPanel';
 import { TilePanel } from '../components/Home/TilePanel';
 import { TodayPanel } from '../components/Home/TodayPanel';
@@ -16,8 +18,13 @@ const workplaceTiles = ({ leadsTeam, byFace }) =>
   ].filter(Boolean);
 
 const hrTiles = ({ reviewCounts }) => [
-  { screen: 'FlagReview', icon: 'flag-outline', count: reviewCounts?.review },
+  {
+    screen: 'FlagReview',
+    icon: 'flag-outline',
+    count: reviewCounts && reviewCounts.review + (reviewCounts.corrections ?? 0),
+  },
   { screen: 'FaceApproval', icon: 'happy-outline', count: reviewCounts?.faceApprovals },
+  { screen: 'SpotChecks', icon: 'images-outline' },
   { screen: 'EditEmployee', icon: 'person-add-outline' },
   { screen: 'StaffImport', icon: 'cloud-upload-outline' },
   { screen: 'Locations', icon: 'location-outline' },
@@ -30,22 +37,16 @@ const hrTiles = ({ reviewCounts }) => [
 export function Home() {
   const { t } = useTranslation();
   const home = useHome();
-  const blocked = home.isHr ? home.reviewCounts?.blocked : 0;
 
   return (
     <Screen headerless onRefresh={home.refresh}>
       <GreetingPanel employee={home.employee} />
-      {blocked > 0 && (
-        <Notice
-          tone="error"
-          icon="lock-closed"
-          title={t('home.blockedPeople', { count: blocked })}
-          onPress={() => home.open('FlagReview')}
-        />
-      )}
+      {home.isHr && <HrNotices home={home} />}
+      {home.isHr && <CompanyDayPanel />}
       <TodayPanel today={home.today}>
         <ClockActions home={home} />
       </TodayPanel>
+      {home.leadsTeam && !home.isHr && <CompanyDayPanel />}
       {home.isHr && (
         <TilePanel
           title={t('home.hrTools')}

@@ -61,6 +61,7 @@ export default {
     FaceEnrolment: 'My face',
     FlagReview: 'Flag review',
     FaceApproval: 'Face approval',
+    SpotChecks: 'Spot checks',
     EditEmployee: 'Add employee',
     StaffImport: 'Import staff',
     Locations: 'Locations',
