@@ -29,6 +29,7 @@ test('after consent, three photos are sent; one that is refused is retaken alone
   expect(server.calls('POST /face-references').at(-1).body).toEqual({
     photoKeys: ['key-4', 'key-2', 'key-3'],
     consent: true,
+    deviceId: expect.any(String),
   });
 
   await press('Done');

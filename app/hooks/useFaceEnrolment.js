@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { refreshProfile, useFreshProfile } from '../queries/employees';
 import { profileUpdated } from '../redux/sessionSlice';
 import { enrolFace, uploadFacePhoto } from '../services/api/faces';
 import { discardPhoto } from '../services/device/photo';
 import { useEmployee } from './useEmployee';
-import { useFreshProfile } from './useFreshProfile';
 
 export const ENROLMENT_POSES = ['front', 'left', 'right'];
 const NO_PHOTOS = ENROLMENT_POSES.map(() => null);
@@ -15,7 +15,6 @@ const NO_PHOTOS = ENROLMENT_POSES.map(() => null);
 export function useFaceEnrolment() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const queryClient = useQueryClient();
   const employee = useEmployee();
   useFreshProfile();
   const [agreed, setAgreed] = useState(false);
@@ -25,13 +24,15 @@ export function useFaceEnrolment() {
   useEffect(() => () => keys.forEach((_, uri) => discardPhoto(uri)), [keys]);
 
   const sending = useMutation({
+    // A second press waits for the first, and so sends the same keys, which the server takes as one enrolment.
+    scope: { id: 'enrolment' },
     async mutationFn() {
       for (const uri of photos) keys.set(uri, keys.get(uri) ?? (await uploadFacePhoto(uri)));
       await enrolFace(photos.map((uri) => keys.get(uri)));
     },
     onSuccess() {
       dispatch(profileUpdated({ id: employee.id, facePending: true }));
-      queryClient.invalidateQueries({ queryKey: ['me'] });
+      refreshProfile();
     },
   });
 

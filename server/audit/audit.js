@@ -1,6 +1,5 @@
 import { insertAll } from '../db/batches.js';
-import { mapPage, readPage } from '../db/paging.js';
-import { fromJson, iso, newId, toJson } from '../db/values.js';
+import { iso, newId, toJson } from '../db/values.js';
 
 /**
  * Records changes, each `{entity, entityId, action, before?, after?}`, in the transaction that makes them.
@@ -26,18 +25,4 @@ export function differences(before, after) {
   const changed = Object.keys(after).filter((field) => after[field] !== before[field]);
   const pick = (values) => Object.fromEntries(changed.map((field) => [field, values[field]]));
   return changed.length ? { before: pick(before), after: pick(after) } : null;
-}
-
-export async function listAudit({ db }, { entityId, ...page }) {
-  const entries = db
-    .selectFrom('auditEntries')
-    .leftJoin('employees as actor', 'actor.id', 'auditEntries.actorId')
-    .selectAll('auditEntries')
-    .select('actor.fullName as actorName')
-    .$if(entityId != null, (query) => query.where('entityId', '=', entityId));
-  return mapPage(await readPage(entries, page, { by: ['auditEntries.id'], descending: true }), (entry) => ({
-    ...entry,
-    before: fromJson(entry.before),
-    after: fromJson(entry.after),
-  }));
 }

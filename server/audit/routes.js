@@ -1,5 +1,5 @@
 import { id, nullable, object, pageOf, pageQuery, string } from '../http/schema.js';
-import { listAudit } from './audit.js';
+import { listAudit } from './listAudit.js';
 
 const values = nullable({ type: 'object', additionalProperties: true });
 
@@ -12,6 +12,11 @@ const entry = object({
   action: string,
   before: values,
   after: values,
+  names: {
+    type: 'object',
+    additionalProperties: string,
+    description: 'By id, of the supervisors and locations in `before` and `after`',
+  },
   reason: nullable(string),
   at: string,
 });
@@ -23,7 +28,10 @@ export function auditRoutes(api, parts) {
       config: { access: 'hr' },
       schema: {
         summary: 'Edits and decisions, newest first',
-        querystring: pageQuery({ entityId: id }),
+        querystring: pageQuery({
+          entityId: id,
+          facesOf: { ...id, description: 'An employee, for all their enrolments’ entries' },
+        }),
         response: { 200: pageOf(entry) },
       },
     },

@@ -1,111 +1,91 @@
-import { JPEG } from '../../rules/documents.js';
+import { JPEG, MOST_FRAME_MEGAPIXELS } from '../../rules/documents.js';
 import { FACE_PROBLEM_MESSAGES } from '../../rules/faceQuality.js';
 import { recordAudit } from '../audit/audit.js';
-import { assertNotOwnCase } from '../auth/access.js';
-import { lockCompany, lockEmployee } from '../db/locks.js';
-import { iso, newId, toFlag, toJson } from '../db/values.js';
-import { conflict, found, Refusal, refused } from '../http/refusal.js';
-import { tell } from '../inbox/tell.js';
-import { attachMedia, getAttachable } from '../media/attachments.js';
-import { noteGalleryChanges } from './gallerySync.js';
+import { lockEmployee } from '../db/locks.js';
+import { iso, newId, toJson } from '../db/values.js';
+import { found, Refusal, refused } from '../http/refusal.js';
+import { allowanceDate, countUse } from '../limits/allowances.js';
+import { inFaceCheckTurn } from '../limits/turns.js';
+import { attachMedia, getAttachable, isFrameSized } from '../media/attachments.js';
+import { hashDeviceId } from '../phones/phones.js';
 import { readyFaceCheck } from './readyFaceCheck.js';
-import { getReference } from './references.js';
+import { findReferenceOfPhotos, getReference } from './references.js';
 
 async function readPhoto({ db, files }, employee, key) {
   const use = { field: 'photoKeys', purpose: 'face', ownerId: employee.id };
-  const { contentType } = await getAttachable(db, employee, key, use);
-  if (contentType !== JPEG) throw new Refusal(415, 'wrong_file_type', 'Enrolment needs JPG pictures.');
+  const file = await getAttachable(db, employee, key, use);
+  if (file.contentType !== JPEG) throw new Refusal(415, 'wrong_file_type', 'Enrolment needs JPG pictures.');
+  if (!isFrameSized(file)) {
+    const limit = `An enrolment photo can have at most ${MOST_FRAME_MEGAPIXELS} megapixels.`;
+    throw new Refusal(413, 'too_large', limit);
+  }
   return found(await files.read(key), 'file');
 }
 
-/** Checks three photos and hands them to HR. An approved face stays in force meanwhile. */
-export async function enrolFace(parts, employee, { photoKeys, consent }) {
-  if (!consent) throw refused('consent_required', 'Enrolment needs your consent.');
+async function measurePhotos(parts, employee, photoKeys) {
   const photos = await Promise.all(photoKeys.map((key) => readPhoto(parts, employee, key)));
   const faceCheck = await readyFaceCheck(parts);
   const { template, problem, photo } = await faceCheck.enrol(photos);
   if (problem) throw refused(problem, FACE_PROBLEM_MESSAGES[problem], { photo });
-
-  return parts.db.transaction().execute(async (trx) => {
-    await lockEmployee(trx, employee.id);
-    await trx
-      .updateTable('faceReferences')
-      .set({ status: 'rejected', reason: 'Replaced by a newer enrolment' })
-      .where('employeeId', '=', employee.id)
-      .where('status', '=', 'pending')
-      .execute();
-    const id = newId();
-    const now = iso(parts.clock.now());
-    await trx
-      .insertInto('faceReferences')
-      .values({
-        id,
-        employeeId: employee.id,
-        photoKeys: toJson(photoKeys),
-        status: 'pending',
-        inForce: 0,
-        template,
-        modelVersion: faceCheck.modelVersion,
-        consentAt: now,
-        createdAt: now,
-      })
-      .execute();
-    await attachMedia(trx, photoKeys, { purpose: 'face', ownerId: employee.id });
-    return getReference(trx, id);
-  });
+  return { template, modelVersion: faceCheck.modelVersion };
 }
 
-const NEWS = {
-  approved: { tone: 'success', title: 'Your face is approved' },
-  rejected: { tone: 'error', title: 'Your face photos were not approved' },
-  withdrawn: { tone: 'warning', title: 'Your face’s approval was withdrawn' },
-};
+/** Stores an enrolment in place of any that still waits, under the employee's lock. */
+async function storePending(trx, change, { photoKeys, ...columns }) {
+  const [id, employeeId, createdAt] = [newId(), change.actor.id, iso(change.now)];
+  const replaced = await trx
+    .updateTable('faceReferences')
+    .set({ status: 'rejected', reason: 'Replaced by a newer enrolment' })
+    .where('employeeId', '=', employeeId)
+    .where('status', '=', 'pending')
+    .returning('id')
+    .execute();
+  await trx
+    .insertInto('faceReferences')
+    .values({
+      ...columns,
+      id,
+      employeeId,
+      photoKeys: toJson(photoKeys),
+      status: 'pending',
+      inForce: 0,
+      consentAt: createdAt,
+      createdAt,
+    })
+    .execute();
+  await attachMedia(trx, photoKeys, { purpose: 'face', ownerId: employeeId });
+  await recordAudit(
+    trx,
+    change,
+    replaced.map((older) => ({ entity: 'faceReference', entityId: older.id, action: 'replaced' })),
+    { entity: 'faceReference', entityId: id, action: 'enrolled' },
+  );
+  return getReference(trx, id);
+}
 
-/** Approves or rejects a pending enrolment, or withdraws an approval that was a mistake. */
-export function decideEnrolment({ db, clock }, actor, id, { status, reason }) {
-  return db.transaction().execute(async (trx) => {
-    const { employeeId } = await getReference(trx, id);
-    await assertNotOwnCase(trx, actor, employeeId);
-    await lockCompany(trx);
-    await lockEmployee(trx, employeeId);
-    const before = await getReference(trx, id);
-    if (before.status !== 'pending' && !(before.inForce && status === 'rejected')) {
-      throw conflict('already_decided', `This enrolment is already ${before.status}.`);
-    }
+/**
+ * Checks three photos and hands them to HR. An approved face stays in force meanwhile. Photos that are sent again
+ * give the enrolment that they already made.
+ */
+export async function enrolFace(parts, employee, { photoKeys, consent, deviceId }) {
+  if (!consent) throw refused('consent_required', 'Enrolment needs your consent.');
+  return inFaceCheckTurn(parts, employee, 'enrolments', async () => {
+    const known = await findReferenceOfPhotos(parts.db, employee.id, photoKeys);
+    if (known) return known;
+    const measured = await measurePhotos(parts, employee, photoKeys);
+    const [now, today] = [parts.clock.now(), allowanceDate(parts)];
 
-    const approved = status === 'approved';
-    if (approved) {
-      await trx
-        .updateTable('faceReferences')
-        .set({ inForce: 0 })
-        .where('employeeId', '=', employeeId)
-        .execute();
-    }
-    await trx
-      .updateTable('faceReferences')
-      .set({ status, inForce: toFlag(approved), reviewedBy: actor.id, reason: reason || null })
-      .where('id', '=', id)
-      .execute();
-    await noteGalleryChanges(trx, [employeeId]);
-    await recordAudit(
-      trx,
-      { actor, now: clock.now(), reason },
-      {
-        entity: 'faceReference',
-        entityId: id,
-        action: status,
-        before: { status: before.status },
-        after: { status },
-      },
-    );
-    const news = NEWS[before.inForce ? 'withdrawn' : status];
-    await tell(trx, clock.now(), {
-      to: employeeId,
-      about: 'faceReference',
-      aboutId: id,
-      ...news,
-      text: reason,
+    return parts.db.transaction().execute(async (trx) => {
+      await lockEmployee(trx, employee.id);
+      // Another server may have taken the same photos during the check.
+      const twin = await findReferenceOfPhotos(trx, employee.id, photoKeys);
+      if (twin) return twin;
+      await countUse(trx, employee.id, today, { enrolments: 1 });
+      return storePending(
+        trx,
+        { actor: employee, now },
+        { photoKeys, deviceHash: hashDeviceId(deviceId), ...measured },
+      );
     });
-    return getReference(trx, id);
   });
 }

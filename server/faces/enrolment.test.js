@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { findPhoneOf, hashDeviceId } from '../phones/phones.js';
 import { refusalOf } from '../testing/apiClient.js';
 import { createScriptedFaceCheck } from '../testing/doubles.js';
 import { headOfficeFor, verdictOf } from '../testing/punching.js';
@@ -33,6 +34,49 @@ test('the approved face stays in force while a newer one waits, and only the new
   assert.deepEqual(
     (await hr.get('/face-references?status=pending')).body.items.map(({ id }) => id),
     [newest.id],
+  );
+});
+
+test('the same photos sent twice at once make one enrolment', async (t) => {
+  const { worker, hr } = await headOfficeFor(t, { enrolment: null });
+  const photoKeys = await Promise.all([1, 2, 3].map(() => worker.upload(freshPicture())));
+  const send = () => worker.post('/face-references', { photoKeys, consent: true });
+  const replies = await Promise.all([send(), send()]);
+  const { items } = (await hr.get(`/face-references?employeeId=${worker.id}`)).body;
+  assert.deepEqual(
+    replies.map(({ status, body }) => [status, [body.id]]),
+    Array(2).fill([201, items.map(({ id }) => id)]),
+  );
+});
+
+test('each decision about a face is told to its owner, and kept with who made it and why', async (t) => {
+  const { worker, enrol, hr } = await headOfficeFor(t, { enrolment: null });
+  const reject = ({ id }, reason) => hr.patch(`/face-references/${id}`, { status: 'rejected', reason });
+  await enrol(worker, { approve: false });
+  await reject(await enrol(worker, { approve: false }), 'Too dark');
+  await reject(await enrol(worker), 'This is someone else');
+
+  const oldestFirst = async (reply, line) => (await reply).body.items.map(line).reverse();
+  assert.deepEqual(await oldestFirst(worker.get('/inbox'), ({ title, text }) => [title, text]), [
+    ['Your face photos were not approved', 'Too dark'],
+    ['Your face is approved', ''],
+    ['Your face’s approval was withdrawn', 'This is someone else'],
+  ]);
+  assert.deepEqual(
+    await oldestFirst(hr.get(`/audit?facesOf=${worker.id}`), (entry) => [
+      entry.actorName,
+      entry.action,
+      entry.reason,
+    ]),
+    [
+      [worker.fullName, 'enrolled', null],
+      [worker.fullName, 'replaced', null],
+      [worker.fullName, 'enrolled', null],
+      [hr.fullName, 'rejected', 'Too dark'],
+      [worker.fullName, 'enrolled', null],
+      [hr.fullName, 'approved', null],
+      [hr.fullName, 'rejected', 'This is someone else'],
+    ],
   );
 });
 
@@ -71,6 +115,25 @@ test('HR is warned of a face that matches a colleague', async (t) => {
   faceCheck.findLookAlike = () => worker.id;
   const [{ lookAlike }] = (await hr.get('/face-references?status=pending')).body.items;
   assert.deepEqual(lookAlike, { id: worker.id, fullName: worker.fullName });
+});
+
+test('an enrolment’s phone is kept as a hash, shown to HR in words, and trusted with the approval', async (t) => {
+  const { hr, hire, worker, parts } = await headOfficeFor(t, { enrolment: null });
+  const colleague = await hire();
+  async function enrolFrom(deviceId, person) {
+    const photoKeys = await Promise.all([1, 2, 3].map(() => person.upload(freshPicture())));
+    const sent = await person.post('/face-references', { photoKeys, consent: true, deviceId });
+    const listed = await hr.get('/face-references?status=pending');
+    const decided = await hr.patch(`/face-references/${sent.body.id}`, { status: 'approved' });
+    for (const { bytes } of [sent, listed, decided])
+      assert.ok(!bytes.includes(deviceId) && !bytes.includes(hashDeviceId(deviceId)));
+    const [{ newPhone, phoneOwner }] = listed.body.items;
+    return [newPhone, phoneOwner];
+  }
+  assert.deepEqual(await enrolFrom('first-phone', worker), [false, null]);
+  assert.equal(await findPhoneOf(parts.db, worker.id), hashDeviceId('first-phone'));
+  assert.deepEqual(await enrolFrom('first-phone', colleague), [false, worker.fullName]);
+  assert.deepEqual(await enrolFrom('second-phone', worker), [true, null]);
 });
 
 test('colleagues in the face check are the active, approved ones', async (t) => {

@@ -1,6 +1,7 @@
 import { mapPage, readPage } from '../db/paging.js';
-import { fromJson } from '../db/values.js';
+import { fromJson, toJson } from '../db/values.js';
 import { found } from '../http/refusal.js';
+import { findOtherOwner, findPhoneOf } from '../phones/phones.js';
 
 const selectReferences = (db) =>
   db
@@ -22,6 +23,15 @@ export const getReference = async (db, id) =>
 
 /** The references that a punch can be compared with. */
 export const inForceOrPending = ({ or, eb }) => or([eb('inForce', '=', 1), eb('status', '=', 'pending')]);
+
+export async function findReferenceOfPhotos(db, employeeId, photoKeys) {
+  const row = await selectReferences(db)
+    .where('employeeId', '=', employeeId)
+    .where('photoKeys', '=', toJson(photoKeys))
+    .where(inForceOrPending)
+    .executeTakeFirst();
+  return row && presentReference(row);
+}
 
 /** What a punch is compared with: the approved reference in force, else one that awaits HR. */
 export const findReferenceToMatch = (db, employeeId) =>
@@ -56,13 +66,25 @@ async function findLookAlike({ db, faceCheck }, { employeeId, template, status }
     : null;
 }
 
+/** What HR should know before approving, which also makes the enrolment's phone the person's own. */
+async function describePhone(db, { employeeId, deviceHash, status }) {
+  if (status !== 'pending' || !deviceHash) return { newPhone: false, phoneOwner: null };
+  const own = await findPhoneOf(db, employeeId);
+  const phoneOwner = await findOtherOwner(db, employeeId, deviceHash);
+  return { newPhone: own != null && own !== deviceHash, phoneOwner };
+}
+
 export async function listReferences(parts, { status, employeeId, ...page }) {
+  // First, because catching up may make templates again.
+  await parts.gallery.catchUp();
   const query = selectReferences(parts.db)
     .$if(status != null, (all) => all.where('status', '=', status))
     .$if(employeeId != null, (all) => all.where('employeeId', '=', employeeId));
   const references = mapPage(await readPage(query, page, { by: ['faceReferences.id'] }), presentReference);
-  await parts.gallery.catchUp();
-  for (const reference of references.items) reference.lookAlike = await findLookAlike(parts, reference);
+  for (const reference of references.items) {
+    reference.lookAlike = await findLookAlike(parts, reference);
+    Object.assign(reference, await describePhone(parts.db, reference));
+  }
   return references;
 }
 

@@ -1,5 +1,6 @@
 import * as s from '../http/schema.js';
-import { decideEnrolment, enrolFace } from './enrolment.js';
+import { decideEnrolment } from './approval.js';
+import { enrolFace } from './enrolment.js';
 import { listReferences } from './references.js';
 
 const status = s.oneOf('pending', 'approved', 'rejected');
@@ -13,6 +14,14 @@ const reference = s.object({
   status,
   inForce: s.boolean,
   lookAlike: s.nullable(s.object({ id: s.string, fullName: s.string })),
+  newPhone: {
+    ...s.boolean,
+    description: 'A pending enrolment came from another phone than the one on record',
+  },
+  phoneOwner: {
+    ...s.nullable(s.string),
+    description: 'The colleague from whose phone a pending enrolment came',
+  },
   reviewedBy: s.nullable(s.string),
   reason: s.nullable(s.string),
   consentAt: s.string,
@@ -26,10 +35,14 @@ export function faceRoutes(api, parts) {
       config: { rate: 'faceCheck' },
       schema: {
         summary: 'Enrol three photos of one’s own face',
-        body: s.object({ photoKeys: s.arrayOf(s.id, { minItems: 3, maxItems: 3 }), consent: s.boolean }, [
-          'photoKeys',
-          'consent',
-        ]),
+        body: s.object(
+          {
+            photoKeys: s.arrayOf(s.id, { minItems: 3, maxItems: 3 }),
+            consent: s.boolean,
+            deviceId: s.nullable(s.id),
+          },
+          ['photoKeys', 'consent'],
+        ),
         response: { 201: reference },
       },
     },
@@ -54,7 +67,7 @@ export function faceRoutes(api, parts) {
     {
       config: { access: 'hr' },
       schema: {
-        summary: 'Approve or reject an enrolment',
+        summary: 'Approve or reject an enrolment, or withdraw the approval in force by rejecting it',
         params: s.idParams,
         body: s.object({ status: s.oneOf('approved', 'rejected'), reason: s.text }, ['status']),
         response: { 200: reference },

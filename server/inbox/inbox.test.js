@@ -80,7 +80,7 @@ test('a company that sets up mail later is not sent old news', async (t) => {
   assert.deepEqual(await round(), ['New']);
 });
 
-test('a decision reaches a real mail server', async (t) => {
+test('a decision reaches a real mail server', { timeout: 60_000 }, async (t) => {
   const mailbox = await mailboxFor(t);
   const mailer = createMailer({ smtpUrl: mailbox.url, mailFrom: 'hr@company.example' }, console);
   const { worker } = await headOfficeFor(t, { mailer });
@@ -89,14 +89,15 @@ test('a decision reaches a real mail server', async (t) => {
   assert.match(mailbox.mails[0].text, /^Subject: Your face is approved/m);
 });
 
-test('a mail server that never answers holds up neither a decision nor the server’s stop', async (t) => {
-  let mailer;
-  const hanging = new Promise((resolve) => {
-    mailer = { send: () => new Promise(() => resolve()) };
-  });
-  const { worker, enrol } = await headOfficeFor(t, { mailer });
-  const keepAlive = setInterval(() => {}, 1000);
-  await hanging.finally(() => clearInterval(keepAlive));
-  await enrol(worker);
-  assert.equal(await unreadOf(worker), 2);
-});
+test(
+  'a mail server that never answers holds up neither a decision nor the server’s stop',
+  { timeout: 60_000 },
+  async (t) => {
+    let tried = false;
+    const mailer = { send: () => new Promise(() => (tried = true)) };
+    const { worker, enrol } = await headOfficeFor(t, { mailer });
+    while (!tried) await pause(50, null, { signal: t.signal });
+    await enrol(worker);
+    assert.equal(await unreadOf(worker), 2);
+  },
+);

@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { insertAll } from '../db/batches.js';
 import { iso, newId } from '../db/values.js';
 
@@ -32,6 +30,3 @@ export function tell(trx, now, ...messages) {
   }));
   return insertAll(trx, 'messages', rows);
 }
-
-/** `2027-03-01` as a message says it: 1 Mar 2027. */
-export const sayDay = (date) => format(parseISO(date), 'd MMM yyyy');

@@ -13,7 +13,7 @@ const stage = sql`case
   when ${hasFace(sql`"status" = 'pending'`)} then 'awaitingApproval'
   else 'notEnrolled' end`;
 
-const selectStaff = (db, locationId) =>
+export const selectStaff = (db, locationId) =>
   db
     .selectFrom('employees')
     .where('employees.active', '=', 1)

@@ -1,4 +1,6 @@
+import { PDF } from '../../rules/documents.js';
 import * as s from '../http/schema.js';
+import { printCodeStrips } from './codeStrips.js';
 import { describeRollout, STAGES } from './progress.js';
 
 const stage = s.oneOf(...STAGES);
@@ -29,5 +31,26 @@ export function rolloutRoutes(api, parts) {
       },
     },
     ({ query }) => describeRollout(parts, query),
+  );
+
+  if (api.hasRoute({ method: 'POST', url: '/employees/sign-in-codes' })) return;
+  api.post(
+    '/employees/sign-in-codes',
+    {
+      config: { access: 'hr' },
+      schema: {
+        summary: 'New codes to print, by location, for everyone who has never signed in',
+        querystring: s.object({
+          locationId: s.id,
+          address: {
+            ...s.text,
+            description: 'The server’s address for phones. Default: the one that was called',
+          },
+        }),
+        response: { 200: s.fileOf(PDF) },
+      },
+    },
+    async ({ caller, query, host }, reply) =>
+      reply.type(PDF).send(await printCodeStrips(parts, caller, { address: host, ...query })),
   );
 }

@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext, useNavigation, useRoute } from '@react-navigation/native';
-import { useLayoutEffect, useMemo } from 'react';
+import { isValidElement, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DESK } from '../../constants/theme';
 import { UnsavedListener } from '../../hooks/useScreenForm';
@@ -35,9 +35,18 @@ function PaneScreen({ pane: { screen, params, show, noteUnsaved }, Detail }) {
   );
 }
 
+const drawVacant = (vacant) =>
+  isValidElement(vacant) ? (
+    vacant
+  ) : (
+    <Screen centered>
+      <Placeholder {...vacant} />
+    </Screen>
+  );
+
 /**
  * A list's Screen (`children`), with the screen component `Detail` beside it at a desk. `pane` comes from
- * `usePane`, and `vacant` is the props of the Placeholder that stands there until something is opened.
+ * `usePane`, and `vacant` stands there until something is opened: an element, or a Placeholder's props.
  */
 export function ListAndDetail({ pane, Detail, vacant, children }) {
   const { colors } = useTheme();
@@ -56,13 +65,7 @@ export function ListAndDetail({ pane, Detail, vacant, children }) {
           <View
             style={[styles.fill, whileSettling, isDesk && [styles.detail, { borderColor: colors.outline }]]}
           >
-            {shown ? (
-              <PaneScreen key={shown} pane={pane} Detail={Detail} />
-            ) : (
-              <Screen centered>
-                <Placeholder {...vacant} />
-              </Screen>
-            )}
+            {shown ? <PaneScreen key={shown} pane={pane} Detail={Detail} /> : drawVacant(vacant)}
           </View>
         )}
       </View>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { READABLE, SPACE } from '../../constants/theme';
+import { DESK, READABLE, SPACE } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { messageOf } from '../../utils/errors';
@@ -16,12 +16,23 @@ const idOf = (item) => item.id;
 /**
  * A long list fed by `usePagedQuery`, with its loading, empty and failed states. `renderItem(item)` draws one
  * card, `empty` is a Placeholder's props, and `items` replaces the query's own when the caller adds to them.
+ * `wide` uses a desk's whole width.
  */
-export function PagedList({ query, items = query.items, renderItem, keyOf = idOf, header, footer, empty }) {
+export function PagedList({
+  query,
+  items = query.items,
+  renderItem,
+  keyOf = idOf,
+  header,
+  footer,
+  empty,
+  wide,
+}) {
   const { t } = useTranslation();
   const bottom = useBottomInset();
   const refreshControl = usePullToRefresh(query.refetch);
   const whileSettling = useSettling(items.map(keyOf));
+  const slot = [styles.slot, wide && styles.wide];
 
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
@@ -46,7 +57,7 @@ export function PagedList({ query, items = query.items, renderItem, keyOf = idOf
     <LongList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={[styles.slot, whileSettling]}>{renderItem(item)}</View>}
+      renderItem={({ item }) => <View style={[slot, whileSettling]}>{renderItem(item)}</View>}
       // Otherwise a row added at the top would arrive out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -55,14 +66,14 @@ export function PagedList({ query, items = query.items, renderItem, keyOf = idOf
       onEndReached={loadMore}
       onEndReachedThreshold={0.5}
       ListHeaderComponent={
-        <View style={[styles.slot, styles.header, !header && !failure && styles.bare]}>
+        <View style={[slot, styles.header, !header && !failure && styles.bare]}>
           {header}
           {!query.isFetchNextPageError && failure}
         </View>
       }
-      ListEmptyComponent={<View style={styles.slot}>{vacant}</View>}
+      ListEmptyComponent={<View style={slot}>{vacant}</View>}
       ListFooterComponent={
-        <View style={[styles.slot, { paddingBottom: SPACE.md + bottom }]}>
+        <View style={[slot, { paddingBottom: SPACE.md + bottom }]}>
           {query.isFetchingNextPage && <ActivityIndicator aria-label={t('common.loading')} />}
           {query.isFetchNextPageError && failure}
           {footer}
@@ -74,6 +85,7 @@ export function PagedList({ query, items = query.items, renderItem, keyOf = idOf
 
 const styles = StyleSheet.create({
   slot: { ...READABLE, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  wide: { maxWidth: DESK.widest },
   header: { paddingTop: SPACE.sm },
   bare: { paddingBottom: 0 },
 });

@@ -6,7 +6,7 @@ import { Form, FormError } from './Form';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 
-function ReasonForm({ label, placeholder, confirmLabel, danger, onSubmit, onClose }) {
+function ReasonForm({ label, placeholder, confirmLabel, danger, onSubmit, onClose, children }) {
   const { t } = useTranslation();
   const form = useForm({
     initialValues: { reason: '' },
@@ -19,6 +19,7 @@ function ReasonForm({ label, placeholder, confirmLabel, danger, onSubmit, onClos
 
   return (
     <Form form={form}>
+      {children}
       <TextField name="reason" label={label ?? t('common.reason')} placeholder={placeholder} multiline />
       <FormError />
       <Button
@@ -32,7 +33,10 @@ function ReasonForm({ label, placeholder, confirmLabel, danger, onSubmit, onClos
   );
 }
 
-/** Asks why, awaits `onSubmit(reason)` and closes. If that throws, the sheet shows why and keeps the text. */
+/**
+ * Asks why, awaits `onSubmit(reason)` and closes. If that throws, the sheet shows why and keeps the text. `children`
+ * are drawn above the field, inside its Form.
+ */
 export function ReasonSheet({ visible, title, subtitle, onClose, ...form }) {
   return (
     <Sheet sticky visible={visible} title={title} subtitle={subtitle} onClose={onClose}>

@@ -1,7 +1,9 @@
+import { readDeviceId } from '../device/deviceId';
 import { api, uploadFile } from './client';
 
 export const uploadFacePhoto = (uri) => uploadFile({ uri, name: 'face.jpg', type: 'image/jpeg' });
-export const enrolFace = (photoKeys) => api.post('/face-references', { photoKeys, consent: true });
+export const enrolFace = async (photoKeys) =>
+  api.post('/face-references', { photoKeys, consent: true, deviceId: await readDeviceId() });
 export const fetchPendingFaces = async (cursor) =>
   (await api.get('/face-references', { params: { status: 'pending', cursor } })).data;
 export const decideFace = (id, decision) => api.patch(`/face-references/${id}`, decision);

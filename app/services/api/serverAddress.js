@@ -1,9 +1,9 @@
+import { addressProblem, tidyAddress } from '../../../rules/serverAddress.js';
 import { builtInServerAddress } from '../device/builtInServer';
 import { keyValueStore } from '../device/keyValueStore';
 import { ApiError } from './ApiError';
 
 const STORAGE_KEY = 'server-address';
-const HTTPS_ADDRESS = /^https:\/\/([a-z0-9]([a-z0-9.-]*[a-z0-9])?|\[[0-9a-f:]+\])(:\d{1,5})?(\/[\w.~-]+)*$/i;
 
 function refuse(message) {
   return new ApiError({
@@ -14,16 +14,11 @@ function refuse(message) {
   });
 }
 
-function tidy(text) {
-  const address = text.trim().replace(/\/+$/, '');
-  return address.includes('://') ? address.replace(/^https/i, 'https') : `https://${address}`;
-}
-
-const builtIn = builtInServerAddress && tidy(builtInServerAddress);
+const builtIn = builtInServerAddress && tidyAddress(builtInServerAddress);
 let typed = null;
 
 /** True on the web, and in a phone build made with an https EXPO_PUBLIC_SERVER_URL. */
-export const serverAddressIsFixed = HTTPS_ADDRESS.test(builtIn ?? '');
+export const serverAddressIsFixed = Boolean(builtIn) && !addressProblem(builtIn);
 
 /** Null on a phone until one is typed. */
 export const getServerAddress = () => (serverAddressIsFixed ? builtIn : typed);
@@ -33,10 +28,9 @@ export async function loadServerAddress() {
 }
 
 export async function setServerAddress(text) {
-  const address = tidy(text);
-  if (/^http:/i.test(address))
-    throw refuse('The address must start with https://, so that your data is encrypted.');
-  if (!HTTPS_ADDRESS.test(address)) throw refuse('Enter an address such as hr.example.com.');
+  const address = tidyAddress(text);
+  const problem = addressProblem(address);
+  if (problem) throw refuse(problem);
   await keyValueStore.setItem(STORAGE_KEY, address);
   typed = address;
 }
