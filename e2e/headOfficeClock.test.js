@@ -65,7 +65,6 @@ test(
 
       await phone.camera.follow(posesOf('008'));
       await phone.press('Retry');
-      await phone.press('Start');
       await phone.see(/^Clocked in \d\d:\d\d$/);
 
       const records = await punchesOf(person);

@@ -1,2 +1,8 @@
-/** Keeps a punch's four frames under 250 KB against a busy background too. */
 export const JPEG_QUALITY = 0.75;
+
+/** Tried in turn until a picture is small enough. Only a very busy or noisy one gets past the first. */
+export const JPEG_QUALITIES = [JPEG_QUALITY, 0.55, 0.35, 0.2];
+
+// With the frames of the longest burst, a punch uploads under 400 KB.
+export const FIRST_FRAME = { longSide: 640, mostBytes: 60_000 };
+export const BURST_FRAME = { longSide: 400, mostBytes: 25_000 };

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { cameraIsAllowed, FRAME_LONG_SIDE, takeStill } from '../services/device/camera';
+import { FIRST_FRAME } from '../constants/photo';
+import { cameraIsAllowed, takeStill } from '../services/device/camera';
 import { shrinkPhoto } from '../services/device/photo';
 import { useInForeground } from './useInForeground';
 
@@ -52,7 +53,8 @@ export function useCamera() {
     events,
     showPreview: onShow && allowed === true && !failed,
     takeStill: () => takeStill(preview),
-    takePhoto: async (longSide = FRAME_LONG_SIDE) => shrinkPhoto((await takeStill(preview)).uri, longSide),
+    takePhoto: async (longSide = FIRST_FRAME.longSide) =>
+      shrinkPhoto((await takeStill(preview)).uri, longSide),
     retry() {
       setFailed(false);
       setAttempt(attempt + 1);

@@ -1,52 +1,71 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { drawChallenge } from '../../rules/challenge.js';
-import { announce, buzz } from '../services/device/feedback';
+import { announce, buzz, screenReaderIsOn } from '../services/device/feedback';
+import { discardPhoto, shrinkPhoto } from '../services/device/photo';
 import { captureChallenge } from '../services/livenessCapture';
 import { useCamera } from './useCamera';
 
+// A spoken prompt takes longer than a written one.
+const SCREEN_READER_PACE = 2;
+
+const DEVICE = {
+  shrinkPhoto,
+  discardPhoto,
+  now: () => performance.now(),
+  pause: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
+};
+
 /**
- * Walks the person through a new head-turn challenge at each `start(onCaptured)`, then calls that
- * with `{photoUri, liveness}`. Losing the camera on the way drops the frames.
+ * Walks the person through a new head-turn challenge as soon as the camera is steady. `begin(start)` is asked
+ * first, and goes ahead by calling `start(onCaptured)`, which later gets `{photoUri, liveness}`.
+ * Losing the camera on the way drops the frames, and leaves a `problem` until `tryAgain`.
  */
-export function useLivenessCapture() {
+export function useLivenessCapture(begin) {
   const { t } = useTranslation();
   const camera = useCamera();
-  const [attempt, setAttempt] = useState(null);
   const [prompt, setPrompt] = useState(null);
   const [problem, setProblem] = useState(null);
+  const running = camera.status === 'ready' && !problem;
 
   function stop(because) {
-    setAttempt(null);
     setPrompt(null);
     setProblem(because);
   }
-  if (attempt && camera.status !== 'ready') stop(t('clock.liveness.interrupted'));
+  if (prompt && !running) stop(t('capture.interrupted'));
 
-  const run = useEffectEvent((signal) => {
-    const onPrompt = (next) => {
-      setPrompt(next);
-      buzz();
-      announce(t(`clock.liveness.prompt.${next.pose}`));
-    };
-    captureChallenge({ steps: attempt.steps, takeStill: camera.takeStill, onPrompt, signal }).then(
-      (frames) => frames && attempt.onCaptured(frames),
-      () => signal.aborted || stop(t('clock.camera.shotFailed')),
-    );
-  });
+  function show(next) {
+    const cue = next.index === 0 ? 'first' : next.pose;
+    setPrompt({ ...next, cue });
+    buzz();
+    announce(t(`capture.prompt.${cue}`));
+  }
+
+  async function capture(signal) {
+    return captureChallenge({
+      steps: drawChallenge(Math.random),
+      device: { ...DEVICE, takeStill: camera.takeStill },
+      pace: (await screenReaderIsOn()) ? SCREEN_READER_PACE : 1,
+      onPrompt: show,
+      signal,
+    });
+  }
+
+  const run = useEffectEvent((signal) =>
+    begin((onCaptured) =>
+      capture(signal).then(
+        (frames) => frames && onCaptured(frames),
+        () => signal.aborted || stop(t('clock.camera.shotFailed')),
+      ),
+    ),
+  );
 
   useEffect(() => {
-    if (!attempt) return undefined;
+    if (!running) return undefined;
     const controller = new AbortController();
     run(controller.signal);
     return () => controller.abort();
-  }, [attempt]);
+  }, [running]);
 
-  function start(onCaptured) {
-    setProblem(null);
-    const steps = drawChallenge(Math.random);
-    setAttempt((running) => running ?? { steps, onCaptured });
-  }
-
-  return { camera, prompt, problem, start };
+  return { camera, prompt, problem, tryAgain: () => setProblem(null) };
 }

@@ -38,5 +38,4 @@ export const posesOf = (id, expression = 'smiling') =>
 export async function clockAtHeadOffice(phone, button = 'Clock in') {
   await phone.press(button);
   await phone.press('Continue');
-  await phone.press('Start');
 }

@@ -1,4 +1,5 @@
-import Svg, { Path } from 'react-native-svg';
+import { Fragment } from 'react';
+import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
 import { StyleSheet } from 'react-native';
 import { ON_DARK } from '../../constants/theme';
 
@@ -30,13 +31,42 @@ const GUIDES = {
   },
 };
 
-/** Dims a preview of `size` except for the guide, which is fitted into the band `room` (`{y, height}`). */
-export function CameraMask({ guide, size, room, color = ON_DARK.text }) {
+/** Which part of the band each light fills, in shares of its width. The preview is a mirror. */
+const LIGHTS = {
+  left: { from: 0, share: 0.5, fill: ON_DARK.text },
+  right: { from: 0.5, share: 0.5, fill: ON_DARK.text },
+  front: { from: 0, share: 1, fill: ON_DARK.success },
+};
+
+/**
+ * Dims a preview of `size` except for the guide, which is fitted into the band `room` (`{y, height}`).
+ * `light` (left, right or front) brightens that band round the guide: someone looking away cannot read, and
+ * iOS plays no haptics beside a camera, but a large change of brightness is seen from the corner of the eye.
+ */
+export function CameraMask({ guide, size, room, color = ON_DARK.text, light }) {
   const { width, height } = size;
   const { hole, line } = GUIDES[guide](width / 2, room.y + room.height / 2, { width, height: room.height });
+  const surround = `M0 0H${width}V${height}H0Z${hole}`;
+  const lit = LIGHTS[light];
   return (
     <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
-      <Path d={`M0 0H${width}V${height}H0Z${hole}`} fillRule="evenodd" fill={ON_DARK.mask} />
+      <Path d={surround} fillRule="evenodd" fill={ON_DARK.mask} />
+      {lit && (
+        <Fragment key={light}>
+          <Defs>
+            <ClipPath id={`lit-${light}`}>
+              <Rect x={lit.from * width} y={room.y} width={lit.share * width} height={room.height} />
+            </ClipPath>
+          </Defs>
+          <Path
+            testID={`light-${light}`}
+            d={surround}
+            fillRule="evenodd"
+            fill={lit.fill}
+            clipPath={`url(#lit-${light})`}
+          />
+        </Fragment>
+      )}
       <Path d={line} fill="none" stroke={color} strokeWidth={4} strokeLinecap="round" />
     </Svg>
   );

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, ON_DARK, READABLE, SPACE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
-import { CameraPreview } from '../../services/device/camera';
+import { CameraPreview, pictureSizeFor } from '../../services/device/camera';
 import { AppText, Screen, TitleBar } from '../common';
 import { CameraMask } from './CameraMask';
 import { CameraObstacle } from './CameraObstacle';
@@ -14,7 +14,7 @@ const keep = (set) => (event) => set(event.nativeEvent.layout);
 /**
  * A whole screen around `useCamera()`'s preview; its route needs `headerShown: false`. `guide` is oval, square
  * or none, which shows the uncropped 3:4 picture. `overlay` is drawn over the guide, `hint` under it, and
- * `children` in the bottom panel. Other props go to expo-camera's view.
+ * `children` in the bottom panel. `light` is CameraMask's. Other props go to expo-camera's view.
  */
 export function CameraStage({
   camera,
@@ -23,6 +23,7 @@ export function CameraStage({
   right,
   guide = 'oval',
   guideColor,
+  light,
   overlay,
   hint,
   facing = 'front',
@@ -60,6 +61,7 @@ export function CameraStage({
                 key={facing}
                 ref={attach}
                 facing={facing}
+                pictureSize={pictureSizeFor({ faceOnly: guide === 'oval' })}
                 animateShutter={false}
                 style={styles.fill}
                 {...events}
@@ -69,7 +71,7 @@ export function CameraStage({
           </View>
         </View>
         {guide !== 'none' && size && room && (
-          <CameraMask guide={guide} size={size} room={room} color={guideColor} />
+          <CameraMask guide={guide} size={size} room={room} color={guideColor} light={light} />
         )}
         <View style={guide === 'none' && styles.shade}>
           <TitleBar overCamera title={title} onBack={onBack} right={right} />

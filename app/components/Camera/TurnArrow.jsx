@@ -11,7 +11,7 @@ export function TurnArrow({ pose }) {
         testID={`arrow-${pose}`}
         style={[styles.disc, { alignSelf: pose === 'left' ? 'flex-start' : 'flex-end' }]}
       >
-        <Icon name={pose === 'left' ? 'arrow-back' : 'arrow-forward'} size={36} color={ON_DARK.ground} />
+        <Icon name={pose === 'left' ? 'arrow-back' : 'arrow-forward'} size={36} color={ON_DARK.text} />
       </View>
     </View>
   );
@@ -32,6 +32,8 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.round,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: ON_DARK.text,
+    borderWidth: 3,
+    borderColor: ON_DARK.text,
+    backgroundColor: ON_DARK.ground,
   },
 });

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { CORNER } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+
+/** A bar that fills through a capture, moving on over each prompt's time. It is empty until there is a `prompt`. */
+export function PromptProgress({ prompt, label }) {
+  const { colors, tones } = useTheme();
+  const share = useSharedValue(0);
+  const target = prompt?.shareAtEnd ?? 0;
+  const duration = prompt?.ms ?? 0;
+
+  useEffect(() => {
+    share.set(withTiming(target, { duration, easing: Easing.linear }));
+  }, [share, target, duration]);
+  const filled = useAnimatedStyle(() => ({ width: `${share.get() * 100}%` }));
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(target * 100)}
+      style={[styles.track, { backgroundColor: colors.outline }]}
+    >
+      <Animated.View style={[styles.bar, { backgroundColor: tones.success.text }, filled]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 12, borderRadius: CORNER.round, overflow: 'hidden' },
+  bar: { flex: 1, borderRadius: CORNER.round },
+});
