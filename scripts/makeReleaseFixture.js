@@ -2,7 +2,8 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { DATA_FILES, openDataFolder } from '../server/host/dataFolder.js';
+import { DATA_FILES } from '../server/host/dataFiles.js';
+import { openDataFolder } from '../server/host/dataFolder.js';
 import { VERSION } from '../server/system/version.js';
 import { expectSuccess } from '../server/testing/apiClient.js';
 import { createTestClock } from '../server/testing/doubles.js';

@@ -2,6 +2,7 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { attendanceRoutes } from './attendance/routes.js';
+import { describeShifts } from './attendance/shifts.js';
 import { auditRoutes } from './audit/routes.js';
 import { requireSignIn } from './auth/requireSignIn.js';
 import { iso } from './db/values.js';
@@ -9,7 +10,7 @@ import { deskRoutes } from './desk/routes.js';
 import { profileRoutes } from './employees/profileRoutes.js';
 import { employeeRoutes } from './employees/routes.js';
 import { faceRoutes } from './faces/routes.js';
-import { healthRoutes } from './host/healthRoutes.js';
+import { hostRoutes } from './host/routes.js';
 import { answerError } from './http/errors.js';
 import { publishOpenApi } from './http/openApi.js';
 import { limitRates, RATE_LIMITS } from './http/rateLimits.js';
@@ -31,7 +32,7 @@ const LARGEST_JSON_BYTES = 256 * 1024;
 const SLOWEST_REQUEST_MS = 120_000;
 
 const ROUTES = [
-  healthRoutes,
+  hostRoutes,
   profileRoutes,
   signInRoutes,
   employeeRoutes,
@@ -60,8 +61,11 @@ const ROUTES = [
  * @property {object} tokens Signs and reads tokens: auth/tokens.js
  * @property {{now: () => number}} clock The only source of the time
  * @property {import('pino').Logger} log
+ * @property {string} dataDir
+ * @property {() => number | null} certificateEndsAt Of the certificate being served
  * @property {boolean} allowBrowserClocking
  * @property {Function} onLeaving Ends what a deactivated employee had pending. Added by `buildApp`
+ * @property {Function} describeShifts Attendance's reader, for requests. Added by `buildApp`
  */
 
 /**
@@ -70,7 +74,7 @@ const ROUTES = [
  */
 export async function buildApp(parts, { https, webDir, rateLimits = RATE_LIMITS, trustProxy = false } = {}) {
   // Calls that go against the direction of the imports are joined here.
-  Object.assign(parts, { onLeaving: cancelRequestsOfLeavers });
+  Object.assign(parts, { onLeaving: cancelRequestsOfLeavers, describeShifts });
   const app = Fastify({
     https,
     trustProxy,

@@ -81,3 +81,9 @@ export const needsCurrentPassword = ({ passwordHash, openedByCodeAt }, now) =>
 
 export const forgetOpeningCode = (trx, sessionId) =>
   trx.updateTable('sessions').set({ openedByCodeAt: null }).where('id', '=', sessionId).execute();
+
+export async function sweepExpired(db, now) {
+  for (const table of ['sessions', 'signInCodes', 'attempts']) {
+    await db.deleteFrom(table).where('expiresAt', '<', iso(now)).execute();
+  }
+}

@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { expectSuccess } from '../testing/apiClient.js';
 import { openSite } from '../testing/punching.js';
 import { honestPunch } from '../testing/samples.js';
-import { runHris, serverFor, setUpCompany } from '../testing/serverProcess.js';
+import { runHris, serverFor, setUpCompany, signInAsAdministrator } from '../testing/serverProcess.js';
 import { createTestDatabase, POSTGRES_URL } from '../testing/testDatabase.js';
 
 /** Settings that serve the copy. PostgreSQL's dump is first loaded into a new database. */
@@ -42,8 +42,9 @@ test('a backup under load serves every record acknowledged before it, and the fi
   await Promise.all(load);
   assert.ok(acknowledged.length > before.length);
 
-  const restored = await start(await restore(t, copy));
-  const hr = restored.clientFor(company.hr.accessToken);
+  const settings = await restore(t, copy);
+  const restored = await start(settings);
+  const hr = await signInAsAdministrator(restored, settings);
   assert.deepEqual(restored.ca, server.ca);
   assert.equal((await hr.post('/sites/verify', { payload })).status, 200);
   for (const record of acknowledged) {

@@ -21,8 +21,13 @@ const COMMANDS = {
   },
   backup: {
     takes: 'DIR',
-    does: 'Copy the database, files and keys to a new folder, also while serving',
+    does: 'Copy the database and files to a new folder and check them, also while serving',
     load: async () => (await import('./backup.js')).backup,
+  },
+  restore: {
+    takes: 'DIR',
+    does: 'Copy a backup into the empty data folder and database that the settings name',
+    load: async () => (await import('./backup.js')).restore,
   },
   'move-to-postgres': {
     does: 'Move the company from SQLite to the empty database at HRIS_DATABASE_URL',
@@ -46,6 +51,12 @@ async function run([name, ...given]) {
   const command = Object.hasOwn(COMMANDS, name) && COMMANDS[name];
   if (!command || given.length !== (command.takes ? 1 : 0)) throw new StartError(USAGE);
 
+  // Some libraries require() ES modules, which these releases of Node were the first to allow.
+  if (!process.features.require_module) {
+    throw new StartError(
+      `This is Node ${process.versions.node}. The server needs Node 20.19 or a later 20, or 22.12 or newer.`,
+    );
+  }
   // Whatever the program writes is private to its user.
   process.umask(0o077);
   const perform = await command.load();

@@ -4,7 +4,7 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { insertAll } from '../db/batches.js';
 import { openDatabase } from '../db/database.js';
-import { DATA_FILES } from '../host/dataFolder.js';
+import { DATA_FILES } from '../host/dataFiles.js';
 import { StartError } from '../system/startError.js';
 
 const ROWS_IN_MEMORY = 5000;

@@ -3,6 +3,20 @@ import { authorityFile } from '../host/certificates.js';
 import { startServer } from '../host/startServer.js';
 
 const ALL_ADDRESSES = ['0.0.0.0', '::'];
+// Just under the 30 s after which service managers commonly kill.
+const EXIT_DEADLINE_MS = 28_000;
+
+function stopOnSignal(server) {
+  let stopping;
+  function stop() {
+    setTimeout(() => {
+      console.error('The server did not stop in time, and ends now. Nothing that it acknowledged is lost.');
+      process.exit(1);
+    }, EXIT_DEADLINE_MS).unref();
+    return server.stop();
+  }
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => (stopping ??= stop()));
+}
 
 function addressOf(host, port) {
   if (ALL_ADDRESSES.includes(host)) return `https://localhost:${port}`;
@@ -12,7 +26,7 @@ function addressOf(host, port) {
 /** Serves until a signal. `welcome(parts)` prepares the data and returns lines on how to sign in. */
 export async function serveUntilStopped(settings, welcome) {
   const server = await startServer(settings, welcome);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.stop());
+  stopOnSignal(server);
 
   const lines = [
     `Company HR is running at ${addressOf(settings.host, server.port)}`,

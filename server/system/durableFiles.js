@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { StartError } from './startError.js';
 
 export const nullIfMissing = (error) => (error.code === 'ENOENT' ? null : Promise.reject(error));
 
@@ -37,15 +38,36 @@ export async function writeDurably(file, content) {
   await flushFolder(folder);
 }
 
+/** Puts new content under a name: readers get the old or the new, whole. */
+export async function replaceDurably(file, content) {
+  const draft = `${file}.${randomUUID()}`;
+  await writeDurably(draft, content);
+  await fs.rename(draft, file);
+  await flushFolder(path.dirname(file));
+}
+
+export const damagedFile = (file) =>
+  new StartError(`${file} is damaged. Put back a good copy, or remove it to have a new one made.`);
+
+/** A JSON file's value, or null when there is no such file. */
+export async function readJson(file) {
+  const text = await fs.readFile(file, 'utf8').catch(nullIfMissing);
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw damagedFile(file);
+  }
+}
+
 /** A JSON file's value, made at first use. Servers that start together all get the winner's. */
 export async function readOrCreate(file, create) {
-  const stored = await fs.readFile(file, 'utf8').catch(nullIfMissing);
-  if (stored != null) return JSON.parse(stored);
+  const stored = await readJson(file);
+  if (stored) return stored;
 
   const draft = `${file}.${randomUUID()}`;
   await writeDurably(draft, JSON.stringify(await create()));
   await fs.link(draft, file).catch((error) => (error.code === 'EEXIST' ? null : Promise.reject(error)));
   await fs.rm(draft);
   await flushFolder(path.dirname(file));
-  return readOrCreate(file, create);
+  return (await readJson(file)) ?? Promise.reject(damagedFile(file));
 }

@@ -49,6 +49,8 @@ export async function startTestCompany({
   const stored = { db, faceCheck, files: createFileStore(path.join(dataDir, 'media')) };
   const parts = {
     ...stored,
+    dataDir,
+    certificateEndsAt: () => null,
     clock,
     log,
     mailer,
