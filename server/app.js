@@ -1,6 +1,7 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
+import { clearPendingFace } from './attendance/clearFlags.js';
 import { attendanceRoutes } from './attendance/routes.js';
 import { describeShifts } from './attendance/shifts.js';
 import { auditRoutes } from './audit/routes.js';
@@ -33,8 +34,8 @@ const SLOWEST_REQUEST_MS = 120_000;
 
 const ROUTES = [
   hostRoutes,
-  profileRoutes,
   signInRoutes,
+  profileRoutes,
   employeeRoutes,
   locationRoutes,
   siteRoutes,
@@ -65,6 +66,7 @@ const ROUTES = [
  * @property {() => number | null} certificateEndsAt Of the certificate being served
  * @property {boolean} allowBrowserClocking
  * @property {Function} onLeaving Ends what a deactivated employee had pending. Added by `buildApp`
+ * @property {Function} onFaceApproved Lifts the flags that waited on a face's approval. Added by `buildApp`
  * @property {Function} describeShifts Attendance's reader, for requests. Added by `buildApp`
  */
 
@@ -74,7 +76,11 @@ const ROUTES = [
  */
 export async function buildApp(parts, { https, webDir, rateLimits = RATE_LIMITS, trustProxy = false } = {}) {
   // Calls that go against the direction of the imports are joined here.
-  Object.assign(parts, { onLeaving: cancelRequestsOfLeavers, describeShifts });
+  Object.assign(parts, {
+    onLeaving: cancelRequestsOfLeavers,
+    onFaceApproved: clearPendingFace,
+    describeShifts,
+  });
   const app = Fastify({
     https,
     trustProxy,

@@ -118,8 +118,19 @@ test('a wrong setting or command is named', async () => {
     [{ HRIS_TIME_ZONE: 'WIB' }, 'HRIS_TIME_ZONE must be a time zone such as Asia/Jakarta.'],
     [{ HRIS_ALLOW_BROWSER_CLOCKING: 'no' }, 'HRIS_ALLOW_BROWSER_CLOCKING must be true or false.'],
     [{ HRIS_TLS_CERT: 'cert.pem' }, 'Set HRIS_TLS_CERT and HRIS_TLS_KEY together.'],
+    [
+      { HRIS_TRUST_PROXY: 'true' },
+      'HRIS_TRUST_PROXY must be the proxies’ addresses, such as 127.0.0.1,10.0.0.0/24.',
+    ],
     [{ HRIS_DATABASE_URL: 'mysql://db' }, 'HRIS_DATABASE_URL must be a postgres:// address.'],
   ];
   for (const [env, message] of wrong) assert.throws(() => readSettings(env), { message });
   await assert.rejects(runHris({}, 'backup'), { code: 1, stderr: /Usage: hris/ });
+});
+
+test('a Node that cannot load the server is named', async () => {
+  // This switches off the feature that Node 21 and 22.0 to 22.11 lack.
+  await assert.rejects(runHris({ NODE_OPTIONS: '--no-experimental-require-module' }, 'serve'), {
+    stderr: /^This is Node [\d.]+ The server needs Node 20.19/,
+  });
 });

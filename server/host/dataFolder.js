@@ -26,10 +26,10 @@ export async function openDataFolder(settings, { clock = systemClock, timeLimits
   await fs.chmod(dataDir, 0o700);
   const db = await openDatabase(databaseAddress(settings), { timeLimits });
   try {
-    const timeZone = await settleTimeZone(db, settings.timeZone);
+    await settleTimeZone(db, settings.timeZone);
     await pairWithFolder({ db, clock }, dataDir);
     const tokens = createTokens(await readTokenKey(dataFile(dataDir, 'secrets')), clock);
-    return { db, clock, dataDir, tokens, timeZone, files: createFileStore(dataFile(dataDir, 'media')) };
+    return { db, clock, dataDir, tokens, files: createFileStore(dataFile(dataDir, 'media')) };
   } catch (error) {
     await db.destroy();
     throw error;

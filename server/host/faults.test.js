@@ -81,3 +81,23 @@ test('the database itself keeps records and the audit trail', async (t) => {
     /update is not allowed/,
   );
 });
+
+test('inside a transaction the outer database fails at once, and only there', async (t) => {
+  const { db } = (await companyFor(t)).parts;
+  const read = () => db.selectFrom('settings').selectAll().execute();
+  await assert.rejects(db.transaction().execute(read), /use its trx/);
+  await assert.rejects(
+    db.transaction().execute(() => db.transaction().execute(async () => {})),
+    /use its trx/,
+  );
+
+  let afterwards;
+  const transaction = db.transaction().execute(async () => void (afterwards = transaction.then(read)));
+  const [meanwhile] = await Promise.all([read(), transaction]);
+  assert.deepEqual(await afterwards, meanwhile);
+});
+
+test('SQLite flushes through the drive’s cache', { skip: POSTGRES_URL && 'about SQLite' }, async (t) => {
+  const { db } = (await companyFor(t)).parts;
+  assert.deepEqual((await sql`pragma fullfsync`.execute(db)).rows, [{ fullfsync: 1 }]);
+});

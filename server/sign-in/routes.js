@@ -66,7 +66,6 @@ export function signInRoutes(api, parts) {
     async ({ body }, reply) => reply.code(204).send(await endSession(parts, body.refreshToken)),
   );
 
-  if (api.hasRoute({ method: 'PUT', url: '/me/password' })) return;
   api.put(
     '/me/password',
     {

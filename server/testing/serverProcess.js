@@ -34,7 +34,7 @@ export async function createInstallation(settings, postgresUrl) {
 
 /** Runs a command to its end. Rejects, with `stderr`, when it fails. */
 export const runHris = (env, ...words) =>
-  promisify(execFile)(HRIS[0], [HRIS[1], ...words], { env: { ...process.env, ...env } });
+  promisify(execFile)(HRIS[0], [HRIS[1], ...words], { env: { ...process.env, ...env }, timeout: 120_000 });
 
 /** Starts `hris serve` as a process of its own. `wrapper` is a command to run it under, such as taskset. */
 export async function startHris(env, { wrapper = [], program = HRIS, command = 'serve' } = {}) {
@@ -111,7 +111,19 @@ export async function installationFor(t, settings) {
     servers.push(await startHris({ ...installation.env, ...changed }, options));
     return servers.at(-1);
   }
-  return { ...installation, start };
+  let spares = 0;
+  /** Settings for another, empty data folder and database. */
+  async function spare() {
+    const { url = '', drop } = await createTestDatabase();
+    t.after(drop);
+    spares += 1;
+    return {
+      ...installation.env,
+      HRIS_DATA_DIR: path.join(installation.folder, `spare${spares}`),
+      HRIS_DATABASE_URL: url,
+    };
+  }
+  return { ...installation, start, spare };
 }
 
 export async function serverFor(t, settings) {

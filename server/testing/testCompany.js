@@ -46,6 +46,7 @@ export async function startTestCompany({
   const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'hris-test-'));
   const database = await createTestDatabase();
   const db = await openDatabase({ url: database.url, file: ':memory:' });
+  await settleTimeZone(db, 'Asia/Jakarta');
   const stored = { db, faceCheck, files: createFileStore(path.join(dataDir, 'media')) };
   const parts = {
     ...stored,
@@ -56,7 +57,6 @@ export async function startTestCompany({
     mailer,
     allowBrowserClocking,
     tokens: createTokens('a secret for tests only', clock),
-    timeZone: await settleTimeZone(db, 'Asia/Jakarta'),
     gallery: await openGallery(stored),
   };
   const host = '127.0.0.1';
