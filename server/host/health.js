@@ -1,7 +1,6 @@
 import fs from 'node:fs/promises';
 import { LARGEST_FILE_BYTES } from '../../rules/documents.js';
 import { Refusal } from '../http/refusal.js';
-import { nullIfMissing } from '../system/durableFiles.js';
 import { dataFile } from './dataFiles.js';
 
 // Under the time-outs that load balancers and phones give this question.
@@ -22,10 +21,9 @@ async function freeBytesIn(folder) {
   return files > 0 && ffree === 0 ? 0 : bavail * bsize;
 }
 
-/** The pictures may be on a disk of their own. Their folder is made at the first upload. */
+/** The pictures may be on a disk of their own. */
 export async function freeBytes(dataDir) {
-  const forMedia = await freeBytesIn(dataFile(dataDir, 'media')).catch(nullIfMissing);
-  return Math.min(await freeBytesIn(dataDir), forMedia ?? Infinity);
+  return Math.min(...(await Promise.all([dataDir, dataFile(dataDir, 'media')].map(freeBytesIn))));
 }
 
 /** The result of `work`, or `refusal()` when it fails or hangs, as a dead connection or network disk does. */

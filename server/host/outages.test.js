@@ -95,8 +95,7 @@ test(
     const { env, start } = await installationFor(t);
     await runHris(env, 'admin', 'hr@company.example');
     const media = path.join(env.HRIS_DATA_DIR, 'media');
-    await fs.mkdir(media);
-    const mountThenRun = 'mount -t tmpfs -o size=8m tmpfs "$0" && exec "$@"';
+      const mountThenRun = 'mount -t tmpfs -o size=8m tmpfs "$0" && exec "$@"';
     const server = await start({}, { wrapper: ['unshare', '-rm', 'sh', '-c', mountThenRun, media] });
     const hr = await signInAsAdministrator(server, env);
     const answers = async () =>

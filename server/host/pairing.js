@@ -7,7 +7,7 @@ import { holdsTables, withDatabase } from '../db/database.js';
 import { lockCompany } from '../db/locks.js';
 import { iso } from '../db/values.js';
 import { createFileStore } from '../media/fileStore.js';
-import { readJson, replaceDurably } from '../system/durableFiles.js';
+import { makePrivateFolder, readJson, replaceDurably } from '../system/durableFiles.js';
 import { StartError } from '../system/startError.js';
 import { DATA_FILES, databaseAddress, dataFile } from './dataFiles.js';
 import { recordRestore } from './restores.js';
@@ -113,5 +113,6 @@ export function pairWithFolder({ db, clock }, dataDir) {
       await writeCompanySettings(trx, { pairedAt: iso(clock.now()) });
     }
     await writeLabel(dataDir, { companyId, folderId });
+    await makePrivateFolder(dataFile(dataDir, 'media'));
   });
 }

@@ -44,6 +44,7 @@ export async function startTestCompany({
   ...appOptions
 } = {}) {
   const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'hris-test-'));
+  await fs.mkdir(path.join(dataDir, 'media'));
   const database = await createTestDatabase();
   const db = await openDatabase({ url: database.url, file: ':memory:' });
   await settleTimeZone(db, 'Asia/Jakarta');
