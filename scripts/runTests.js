@@ -22,6 +22,11 @@ const SUITES = {
   app: { command: 'npm test --workspace app' },
   native: { command: 'npm run check:native --workspace app' },
   e2e: { command: `node scripts/buildWeb.js && ${nodeTests(['e2e'], '--test-concurrency=2')}` },
+  thorough: {
+    command: nodeTests(['e2e/queue-simulation']),
+    env: { ...process.env, HRIS_THOROUGH: '1' },
+    onlyByName: true,
+  },
 };
 
 function run(name) {
@@ -32,7 +37,8 @@ function run(name) {
   return spawnSync(command, { shell: true, stdio: 'inherit', env }).status === 0 ? 'passed' : 'FAILED';
 }
 
-const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+const byDefault = Object.keys(SUITES).filter((name) => !SUITES[name].onlyByName);
+const chosen = process.argv.length > 2 ? process.argv.slice(2) : byDefault;
 const outcomes = chosen.map((name) => [name, run(name)]);
 console.log(`\n${outcomes.map(([name, outcome]) => `${name.padEnd(10)}${outcome}`).join('\n')}`);
 process.exitCode = outcomes.some(([, outcome]) => outcome.startsWith('FAILED')) ? 1 : 0;
