@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { files, press, renderScreen, reply, server } from './support';
 import { scriptVerdict } from './support/attendance';
 
@@ -34,6 +34,16 @@ test('after consent, three photos are sent; one that is refused is retaken alone
 
   await press('Done');
   await waitFor(() => expect([...files.keys()]).toEqual([]));
+});
+
+test('a double tap on Send uploads the photos once, and names one enrolment', async () => {
+  server.on('POST /face-references', reply(201, {}));
+  await takeThree();
+  const send = await screen.findByRole('button', { name: 'Send for approval' });
+  await act(async () => [1, 2].forEach(() => fireEvent.press(send)));
+  await screen.findByText('Pending approval');
+  const sent = server.calls('POST /face-references').map(({ body }) => body.photoKeys.join());
+  expect([new Set(sent).size, server.calls('POST /media').length]).toEqual([1, 3]);
 });
 
 test('when the server is down the photos are kept for another try', async () => {

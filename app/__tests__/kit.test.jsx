@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { number, object, string } from 'yup';
 import {
@@ -51,6 +51,29 @@ function SampleList() {
     />
   );
 }
+
+test('a double tap is one press, unless the button repeats', async () => {
+  const pressed = [];
+  const button = (title, repeats) => (
+    <Button title={title} repeats={repeats} onPress={() => pressed.push(title)} />
+  );
+  await renderScreen(() => (
+    <>
+      {button('Approve')}
+      {button('Next', true)}
+    </>
+  ));
+  const tap = (name, timestamp, pageY) =>
+    fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { timestamp, pageX: 100, pageY } });
+
+  tap('Approve', 1000, 300);
+  tap('Approve', 1200, 305);
+  expect(pressed).toHaveLength(1);
+  tap('Approve', 1400, 500);
+  tap('Approve', 2000, 500);
+  tap('Next', 2100, 500);
+  expect(pressed).toEqual(['Approve', 'Approve', 'Approve', 'Next']);
+});
 
 describe('a form', () => {
   test('checks its rules, then sends tidy values and leaves without a question', async () => {

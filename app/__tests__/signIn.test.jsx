@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import { signOut } from '../services/api/client';
-import { EMPLOYEE, network, press, reply, server, type } from './support';
+import { camera, EMPLOYEE, network, press, reply, server, type } from './support';
 import { scriptToday } from './support/attendance';
 import { secrets } from './support/fakes/secureStore';
 
@@ -37,6 +37,21 @@ test('the server address must be https and must answer', async () => {
   await press('Connect');
   await screen.findByText(/check the address with HR/);
   expect(screen.queryByLabelText('Password')).toBeNull();
+});
+
+test('the address is scanned from a code strip, and shown before it is used', async () => {
+  const scan = (data) => act(async () => camera.props.onBarcodeScanned({ data }));
+  server.on('GET /auth/options', { mailedCodes: false });
+  render(<App />);
+  await press('Scan the code');
+  await screen.findByTestId('camera');
+  await scan('http://hr.example.com');
+  await screen.findByText(/holds no server address/);
+  await scan('https://hr.example.com:8443');
+  expect(screen.getByLabelText('Server address')).toHaveDisplayValue('https://hr.example.com:8443');
+  expect(server.calls('GET /auth/options')).toEqual([]);
+  await press('Connect');
+  expect(await screen.findByRole('button', { name: 'hr.example.com:8443 · Change' })).toBeOnTheScreen();
 });
 
 test('a password opens Home, with the tokens in the secure store alone, and a relaunch needs no network', async () => {

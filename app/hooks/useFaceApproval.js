@@ -1,27 +1,20 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { decideFace, fetchPendingFaces } from '../services/api/faces';
+import { settleFace, usePendingFaces } from '../queries/faces';
 import { messageOf } from '../utils/errors';
 import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
-import { usePagedQuery } from './usePagedQuery';
 
 export function useFaceApproval() {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const confirm = useConfirm();
-  const query = usePagedQuery(['face-references'], fetchPendingFaces);
+  const query = usePendingFaces();
   const [rejecting, setRejecting] = useState(null);
 
   async function decide({ id, employeeName }, decision) {
-    try {
-      await decideFace(id, decision);
-      showToast({ title: t(`faces.approval.${decision.status}`, { name: employeeName }) });
-    } finally {
-      // Also after a refusal, since another administrator may have decided first.
-      await queryClient.invalidateQueries({ queryKey: ['face-references'] });
-    }
+    await settleFace(id, decision);
+    showToast({ title: t(`faces.approval.${decision.status}`, { name: employeeName }) });
   }
 
   const approval = useMutation({

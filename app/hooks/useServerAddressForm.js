@@ -3,11 +3,14 @@ import { getServerAddress, setServerAddress } from '../services/api/client';
 import { fetchSignInOptions } from '../services/api/signIn';
 import { useForm } from './useForm';
 
-/** Moves on only once the address answers, so that a typo is caught before a password is typed. */
-export function useServerAddressForm(onConnected) {
+/**
+ * Moves on only once the address answers, so that a typo is caught before a password is typed.
+ * A `scanned` address only fills the field, so that the person sees where their sign-in will go.
+ */
+export function useServerAddressForm(scanned, onConnected) {
   const { t } = useTranslation();
   return useForm({
-    initialValues: { serverAddress: getServerAddress() ?? '' },
+    initialValues: { serverAddress: scanned ?? getServerAddress() ?? '' },
     async onSubmit({ serverAddress }) {
       await setServerAddress(serverAddress);
       await fetchSignInOptions().catch((cause) => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Panel, Screen, Stack } from '../components/common';
 import { QueueBanner } from '../components/QueueBanner';
+import { AddressScanner } from '../components/SignIn/AddressScanner';
 import { AppMark } from '../components/SignIn/AppMark';
 import { CredentialsForm } from '../components/SignIn/CredentialsForm';
 import { ServerAddressForm } from '../components/SignIn/ServerAddressForm';
@@ -13,7 +14,15 @@ import { greetingKey } from '../utils/greeting';
 export function SignIn() {
   const { t } = useTranslation();
   const [step, setStep] = useState(getServerAddress() ? 'password' : 'server');
+  const [scanned, setScanned] = useState(null);
 
+  function leaveScanner(address) {
+    setScanned(address);
+    setStep('server');
+  }
+
+  if (step === 'scan')
+    return <AddressScanner onScanned={leaveScanner} onBack={() => leaveScanner(scanned)} />;
   return (
     <Screen headerless centered>
       <Stack gap="xxl" style={styles.column}>
@@ -34,7 +43,14 @@ export function SignIn() {
             <AppText color="muted">{t(`auth.intro.${step}`)}</AppText>
           </Stack>
           {step === 'server' ? (
-            <ServerAddressForm onConnected={() => setStep('password')} />
+            <ServerAddressForm
+              scanned={scanned}
+              onScan={() => setStep('scan')}
+              onConnected={() => {
+                setScanned(null);
+                setStep('password');
+              }}
+            />
           ) : (
             <CredentialsForm method={step} setMethod={setStep} />
           )}

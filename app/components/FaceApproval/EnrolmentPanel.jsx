@@ -4,9 +4,21 @@ import { SPACE } from '../../constants/theme';
 import { Button, Monogram, Notice, Panel, Row, Stack } from '../common';
 import { PhotoStrip } from '../Punch/PhotoStrip';
 
+export function EnrolledPhotos({ reference: { photoKeys } }) {
+  const { t } = useTranslation();
+  return (
+    <PhotoStrip
+      photos={photoKeys.map((mediaKey, index) => ({
+        mediaKey,
+        caption: t('faces.photo', { number: index + 1 }),
+      }))}
+    />
+  );
+}
+
 export function EnrolmentPanel({ reference, busy, onApprove, onReject }) {
   const { t } = useTranslation();
-  const { employeeName, employeeNo, createdAt, photoKeys, lookAlike } = reference;
+  const { employeeName, employeeNo, createdAt, lookAlike, phoneOwner, newPhone } = reference;
   return (
     <Panel rows>
       <Row
@@ -15,18 +27,23 @@ export function EnrolmentPanel({ reference, busy, onApprove, onReject }) {
         subtitle={t('faces.approval.sent', { number: employeeNo, when: formatInstant(createdAt) })}
       />
       <Stack style={{ padding: SPACE.lg }}>
-        <PhotoStrip
-          photos={photoKeys.map((mediaKey, index) => ({
-            mediaKey,
-            caption: t('faces.photo', { number: index + 1 }),
-          }))}
-        />
+        <EnrolledPhotos reference={reference} />
         {lookAlike && (
           <Notice
             tone="warning"
             title={t('faces.approval.lookAlike', { name: lookAlike.fullName })}
             message={t('faces.approval.lookAlikeAdvice')}
           />
+        )}
+        {phoneOwner && (
+          <Notice
+            tone="warning"
+            title={t('faces.approval.colleaguesPhone', { name: phoneOwner })}
+            message={t('faces.approval.phoneAdvice')}
+          />
+        )}
+        {newPhone && !phoneOwner && (
+          <Notice title={t('faces.approval.newPhone')} message={t('faces.approval.phoneAdvice')} />
         )}
         <Stack row>
           <Button

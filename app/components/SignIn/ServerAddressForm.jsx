@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useServerAddressForm } from '../../hooks/useServerAddressForm';
 import { Button, Form, FormError, TextField } from '../common';
 
-export function ServerAddressForm({ onConnected }) {
+export function ServerAddressForm({ scanned, onScan, onConnected }) {
   const { t } = useTranslation();
-  const form = useServerAddressForm(onConnected);
+  const form = useServerAddressForm(scanned, onConnected);
   return (
     <Form form={form}>
+      <Button variant="tinted" icon="qr-code-outline" title={t('auth.server.scan')} onPress={onScan} />
       <TextField
         name="serverAddress"
         label={t('auth.server.label')}

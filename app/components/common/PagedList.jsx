@@ -3,11 +3,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { DESK, READABLE, SPACE } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { messageOf } from '../../utils/errors';
 import { LoadFailure } from './Loaded';
 import { LongList } from './LongList';
-import { Notice } from './Notice';
 import { Placeholder } from './Placeholder';
+import { RetryNotice } from './RetryNotice';
 import { LoadingRows } from './Skeleton';
 import { useSettling } from './useSettling';
 
@@ -44,13 +43,7 @@ export function PagedList({
   if (query.isError) vacant = <LoadFailure error={query.error} onRetry={retry} busy={query.isFetching} />;
 
   const failure = query.isError && items.length > 0 && (
-    <Notice
-      tone="warning"
-      title={t('common.refreshFailed')}
-      message={messageOf(query.error)}
-      action={t('common.retry')}
-      onPress={retry}
-    />
+    <RetryNotice query={query} title={t('common.refreshFailed')} onRetry={retry} />
   );
 
   return (

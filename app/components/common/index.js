@@ -25,6 +25,7 @@ export { PagedList } from './PagedList';
 export { Divider, GroupTitle, Panel } from './Panel';
 export { Placeholder } from './Placeholder';
 export { ReasonSheet } from './ReasonSheet';
+export { RetryNotice } from './RetryNotice';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';

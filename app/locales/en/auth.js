@@ -4,7 +4,7 @@ export default {
   intro: {
     password: 'Sign in with your company email.',
     code: 'Enter your email and a one-time code.',
-    server: 'Enter the server address that HR gave you. You only do this once.',
+    server: 'Scan the code that HR gave you, or type the server’s address. You only do this once.',
   },
   email: 'Company email',
   emailExample: 'name@company.com',
@@ -18,6 +18,10 @@ export default {
   server: {
     label: 'Server address',
     example: 'hr.example.com',
+    scan: 'Scan the code',
+    aim: 'Point at the QR code',
+    aimAdvice: 'It is on the strip with your sign-in code.',
+    otherCode: 'This code holds no server address. Scan the one on your strip from HR.',
     connect: 'Connect',
     change: '{{address}} · Change',
     unreachable: '{{problem}} If it goes on, check the address with HR.',

@@ -41,6 +41,19 @@ export default {
     title: 'Your face is approved',
     message: 'Take new photos only if you are often not recognised.',
   },
+  record: {
+    title: 'Face',
+    approved: 'Approved',
+    taken: 'Photos of {{when}}',
+    none: 'No approved face. They enrol one in the app.',
+    waiting: 'New photos are waiting in Face approval.',
+    withdraw: 'Withdraw approval',
+    withdrawTitle: 'Withdraw this face?',
+    withdrawAdvice:
+      '{{name}} will see your reason, and must enrol again to clock in. Past punches stay as they are.',
+    withdrawConfirm: 'Withdraw',
+    withdrawn: 'Withdrew the face of {{name}}',
+  },
   approval: {
     title: 'Face approval',
     intro: 'Approve only when you know that the photos show the person named.',
@@ -50,6 +63,9 @@ export default {
     lookAlike: 'Looks like {{name}}',
     lookAlikeAdvice:
       'This face is already enrolled for another employee, or is very like theirs. Check before you approve.',
+    colleaguesPhone: 'Sent from the phone of {{name}}',
+    newPhone: 'Sent from a new phone',
+    phoneAdvice: 'Approving makes it the phone on which this person clocks in.',
     approve: 'Approve',
     approveAnyway: 'Approve anyway',
     reject: 'Reject',

@@ -1,1 +1,62 @@
-export default {};
+export default {
+  title: 'History',
+  faceTitle: 'Face history',
+  empty: 'Nobody has changed this.',
+  earlier: 'Show earlier',
+  system: 'The system',
+  reason: '“{{reason}}”',
+  changed: '{{field}}: {{before}} → {{after}}',
+  set: '{{field}}: {{after}}',
+  yes: 'Yes',
+  no: 'No',
+  // An action that is not here is shown by its own name.
+  unworded: '{{who}}: {{action}}',
+  actions: {
+    attendance: {
+      accepted: '{{who}} accepted it',
+      rejected: '{{who}} rejected it',
+      flagged: '{{who}} flagged it',
+      corrected: '{{who}} corrected it',
+      entered: '{{who}} entered it',
+      replaced: '{{who}} replaced it with another punch',
+      sent_again: 'The phone sent it again, after the server had lost it',
+      received: 'It arrived after its day had ended',
+    },
+    correction: {
+      submitted: '{{who}} asked for a correction',
+      approved: '{{who}} approved it',
+      rejected: '{{who}} rejected it',
+    },
+    faceReference: {
+      enrolled: '{{who}} sent photos',
+      replaced: '{{who}} replaced the photos that were waiting',
+      approved: '{{who}} approved the photos',
+      rejected: '{{who}} rejected the photos',
+      withdrawn: '{{who}} withdrew the approval',
+    },
+    employee: {
+      created: '{{who}} added this employee',
+      updated: '{{who}} changed the record',
+      code_issued: '{{who}} issued a sign-in code',
+      code_used: '{{who}} signed in with a code',
+      sign_in_limited: 'Sign-in was held back after too many tries',
+      unblocked: '{{who}} unblocked clocking',
+      leave_deducted: '{{who}} approved leave',
+      leave_restored: '{{who}} gave leave back',
+      phone_trusted: '{{who}} recorded their phone',
+      phone_changed: '{{who}} trusted a new phone',
+    },
+  },
+  // A field that is not here is shown by its own name, such as "Leave balance days".
+  fields: {
+    employeeNo: 'Employee number',
+    email: 'Company email',
+    supervisorId: 'Supervisor',
+    locationId: 'Location',
+    kind: 'Punch',
+    timestamp: 'Time',
+    reasons: 'Flags',
+    strikes: 'Unrecognised faces',
+    leaveBalanceDays: 'Leave balance',
+  },
+};
