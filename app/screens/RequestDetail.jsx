@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Loaded, ReasonSheet, Screen } from '../components/common';
+import { ExportedNotice } from '../components/Export/ExportedNotice';
 import { DecisionButtons } from '../components/Requests/DecisionButtons';
 import { LeaveDaysPanel } from '../components/Requests/LeaveDaysPanel';
 import { RequestFacts } from '../components/Requests/RequestFacts';
@@ -47,6 +48,9 @@ export function RequestDetail({ route }) {
         {(request) => (
           <>
             <RequestFacts request={request} />
+            {(request.mayDecide || request.status === 'approved') && (
+              <ExportedNotice from={request.startDate} to={request.endDate} />
+            )}
             <LeaveDaysPanel request={request} onChange={actions.changeDay} />
             <Cancellation request={request} actions={actions} />
           </>

@@ -79,7 +79,7 @@ export async function writeEmployees(trx, change, given) {
   }
   const switched = edited.filter(({ difference }) => 'active' in difference.after);
   const leaverIds = switched.filter(({ before }) => before.active).map(({ before }) => before.id);
-  if (leaverIds.length) await change.onLeaving?.(trx, change, leaverIds);
+  if (leaverIds.length) await change.onLeaving(trx, change, leaverIds);
   await noteGalleryChanges(
     trx,
     switched.map(({ before }) => before.id),

@@ -48,7 +48,7 @@ function describeLeaveDays(leave, stored, { calendar, others, shifts }) {
 
 /** Overtime in the small hours may lie in the shift of the day before. */
 async function shiftsDuring(parts, { employeeId, type, startDate, endDate }) {
-  const shifts = (await parts.describeShifts?.(parts, employeeId, shiftDate(startDate, -1), endDate)) ?? [];
+  const shifts = await parts.describeShifts(parts, employeeId, shiftDate(startDate, -1), endDate);
   const runsInto = (shift) => type === 'overtime' && shift.in && shift.out && shift.out < shift.in;
   return shifts.filter(
     (shift) =>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { holidayForm } from '../../../rules/calendarForms.js';
 import { useForm } from '../../hooks/useForm';
 import { Button, DateField, Form, FormError, Sheet, TextField } from '../common';
+import { ExportedNotice } from '../Export/ExportedNotice';
 
 export function HolidaySheet({ onSubmit, onClose }) {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function HolidaySheet({ onSubmit, onClose }) {
       <Form form={form}>
         <DateField name="date" label={t('requests.form.date')} />
         <TextField name="name" label={t('requests.calendar.name')} />
+        <ExportedNotice from={form.values.date} />
         <FormError />
         <Button title={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
       </Form>
