@@ -4,10 +4,13 @@ const MONTHS = ['2027-02', '2027-03', '2027-04'];
 const MAX_ERROR_MS = 30_000;
 const DRIFT_LIMIT_MS = 300_000;
 
+const NEVER_FOR_AN_HONEST_PHONE = ['other_phone', 'out_of_order', 'sent_again_unproven'];
+
+const wasSentAgain = ({ reasons }) => reasons.includes('sent_again');
 const isVerified = ({ reasons }) => !reasons.includes('time_unverified');
 const errorOf = (record, punch) => Math.abs(Date.parse(record.timestamp) - punch.at);
 
-async function* faultsOf(hr, punch, records) {
+async function* faultsOf(hr, punch, records, lostByServer) {
   if (punch.saved && records.length === 0) yield 'lost';
   if (records.length > 1) yield 'doubled';
   for (const record of records) {
@@ -19,19 +22,24 @@ async function* faultsOf(hr, punch, records) {
     const queuedAndAccepted = record.offlineQueued && record.status === 'accepted';
     if (queuedAndAccepted && drift > DRIFT_LIMIT_MS + MAX_ERROR_MS) yield 'false clock accepted';
     if (punch.provable && !isVerified(record)) yield 'needlessly unverified';
-    if (!(await holdsPictures(hr, record, punch.bytes))) yield 'frame lost';
+    yield* NEVER_FOR_AN_HONEST_PHONE.filter((reason) => record.reasons.includes(reason));
+    if (!wasSentAgain(record)) {
+      if (!(await holdsPictures(hr, record, punch.bytes))) yield 'frame lost';
+    } else if (!lostByServer.has(record.id)) yield 'needlessly sent again';
+    else if (record.status !== (lostByServer.get(record.id) === 'rejected' ? 'rejected' : 'flagged'))
+      yield 'came back changed';
   }
 }
 
 /** Holds the server's records against what truly happened. Gives the broken promises, and figures. */
-export async function audit({ hr }, people, { punches, arrivals, framesLeft }) {
+export async function audit({ hr }, people, { punches, arrivals, lostByServer, framesLeft }) {
   const records = (await Promise.all(people.map((person) => recordsOf(hr, person, MONTHS)))).flat();
   const punchOf = (record) => punches.find(({ mark }) => mark === record.accuracyM);
   const faults = framesLeft > 0 ? ['frames left on the phone'] : [];
 
   for (const punch of punches) {
     const own = records.filter((record) => punchOf(record) === punch);
-    for await (const fault of faultsOf(hr, punch, own)) faults.push(fault);
+    for await (const fault of faultsOf(hr, punch, own, lostByServer)) faults.push(fault);
   }
   for (const person of people) {
     const marks = arrivals
@@ -46,6 +54,7 @@ export async function audit({ hr }, people, { punches, arrivals, framesLeft }) {
     faults,
     stored: records.length,
     accepted: records.filter(({ status }) => status === 'accepted').length,
+    sentAgain: records.filter(wasSentAgain).length,
     unverified: records.length - verified.length,
     worstErrorMs: Math.max(0, ...verified.map((record) => errorOf(record, punchOf(record)))),
   };

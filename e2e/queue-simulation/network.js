@@ -12,6 +12,7 @@ export const BAD_ANSWERS = [
   'loginPageJson',
 ];
 
+const STORING_ROUTES = ['/attendance', '/attendance/sent-again'];
 const LOGIN_PAGE = '<html><body>Sign in to use this Wi-Fi</body></html>';
 
 async function toInjection({ method, url, headers, data }) {
@@ -28,11 +29,26 @@ async function toInjection({ method, url, headers, data }) {
  * `stored` the ids of punches in the order that the server took them.
  */
 export function createNetwork({ world, inject }) {
-  const network = { online: true, faults: [], log: [], stored: [], adapter };
+  const network = { online: true, faults: [], log: [], stored: [], adapter, whileServerStopped };
+  const beingServed = new Set();
+  let restart = Promise.resolve();
+
+  /** Lets the server finish what it has begun, and holds other requests back until `work` is done. */
+  function whileServerStopped(work) {
+    restart = Promise.allSettled([restart, ...beingServed]).then(work);
+    return world.track(restart);
+  }
+
+  async function serve(config) {
+    const reply = await inject(await toInjection(config));
+    if (STORING_ROUTES.includes(config.url) && reply.statusCode === 201) network.stored.push(reply.json().id);
+    return reply;
+  }
 
   async function deliver(config) {
-    const reply = await world.track(toInjection(config).then(inject));
-    if (config.url === '/attendance' && reply.statusCode === 201) network.stored.push(reply.json().id);
+    const served = restart.then(() => serve(config));
+    beingServed.add(served);
+    const reply = await world.track(served).finally(() => beingServed.delete(served));
     return { status: reply.statusCode, headers: reply.headers, data: reply.body };
   }
 

@@ -1,7 +1,8 @@
 import { wallClock } from '../../rules/localTime.js';
+import { createBackups } from './backups.js';
 import { createNetwork } from './network.js';
 import { createPhone } from './phone.js';
-import { capture, signInReply } from './staff.js';
+import { capture, readHome, signInReply, trustPhoneFor } from './staff.js';
 import { createWorld, seededRandom } from './world.js';
 
 const DAY_MS = 86_400_000;
@@ -15,6 +16,7 @@ export async function playSchedule(company, people, { steps, ...hardware }, sabo
   const world = createWorld(company.clock);
   const network = createNetwork({ world, inject: (request) => company.app.inject(request) });
   const phone = createPhone({ world, network, random: seededRandom(steps.length), ...hardware, ...sabotage });
+  const backups = createBackups({ company, people, network });
   const punches = [];
   const signedIn = () =>
     people.find(({ id }) => id === phone.app()?.client.session.current()?.tokens.employeeId);
@@ -39,6 +41,9 @@ export async function playSchedule(company, people, { steps, ...hardware }, sabo
     sleep: ({ ms, hidden }) => phone.sleep(ms, hidden),
     setClock: ({ errorMs }) => phone.setClock(errorMs),
     goOffline: () => void (network.online = false),
+    backUp: backups.take,
+    restore: backups.restore,
+    readHome: () => void (phone.app() && readHome(phone.app().queue)),
     signOut: () => void phone.app()?.signOut(),
 
     async signIn({ who }) {
@@ -57,7 +62,7 @@ export async function playSchedule(company, people, { steps, ...hardware }, sabo
       prepare(trouble);
       network.online = true;
       await phone.launch();
-      phone.app()?.queue.flush();
+      phone.app()?.queue.catchUp();
     },
 
     async punch(trouble) {
@@ -87,12 +92,14 @@ export async function playSchedule(company, people, { steps, ...hardware }, sabo
   async function calmDown(who) {
     await actions.reconnect({ faults: [] });
     await actions.signIn({ who });
-    await world.pass(1000);
+    await world.pass(5000);
     // As Home does on opening.
     await phone.app().client.api.get('/attendance/today');
   }
 
+  for (const person of people) await trustPhoneFor(company, person, phone.disk);
   await calmDown(0);
+  await backups.take();
   for (const step of steps) {
     await actions[step.type](step);
     await world.pass(5000);
@@ -106,6 +113,7 @@ export async function playSchedule(company, people, { steps, ...hardware }, sabo
   return {
     punches: punches.map((punch) => ({ ...punch, provable: neverRebootedSince(punch) })),
     arrivals: network.stored,
+    lostByServer: backups.lost,
     framesLeft: phone.disk.frames.size,
   };
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { UPLOADS_AT_ONCE } from '../../app/services/offline/createPunchSender.js';
 import { BAD_ANSWERS } from './network.js';
 import { capture, holdsPictures } from './staff.js';
 import { HOUR, MINUTE, workplaceFor } from './workplace.js';
@@ -44,6 +45,30 @@ test('a lost reply gives one record, one strike, and no frame is sent twice', as
     items.map(({ type, employee }) => [type, employee.id]),
     [['rejected', person.id]],
   );
+});
+
+test('a burst goes up five frames at a time and keeps its order; after a failure only the rest go up', async (t) => {
+  const { company, world, network, phone, queue, requests } = await workplaceFor(t);
+  const { adapter } = network;
+  const uploads = { now: 0, most: 0 };
+  network.adapter = async (config) => {
+    uploads.most = Math.max(uploads.most, (uploads.now += config.url === '/media'));
+    // The later a frame leaves, the sooner it arrives.
+    await new Promise((resolve) => world.setTimer(resolve, 100 - 10 * uploads.now));
+    return adapter(config).finally(() => (uploads.now -= config.url === '/media'));
+  };
+  phone.kill();
+  await phone.launch();
+  const { draft, bytes } = capture(phone.disk, { pictures: Array.from({ length: 17 }) });
+  network.faults = [...Array(7).fill('none'), 'dropped', ...onPost('http422')];
+  await queue().save(draft);
+  await world.pass(4000);
+
+  assert.deepEqual([uploads.most, requests('/media').length], [UPLOADS_AT_ONCE, 18]);
+  // The post was refused, so the server has not thinned the burst.
+  const { photoKey, liveness } = JSON.parse(requests('/attendance')[0].data);
+  const keys = [photoKey, ...liveness.frameKeys];
+  assert.deepEqual(await Promise.all(keys.map(company.parts.files.read)), bytes);
 });
 
 test('killed at any step, a saved punch arrives once with its frames, and nothing is left behind', async (t) => {
@@ -169,7 +194,9 @@ test('a deactivated person sees their punch after being signed out, and it is se
   await company.hr.patch(`/employees/${person.id}`, { active: false });
   await reconnect();
   assert.equal(queue().getState().employeeId, null);
-  assert.equal(entries()[0].message, 'Account not active, contact HR');
+  await queue().discard(entries()[0]);
+  const [{ employeeName, message }] = entries();
+  assert.deepEqual([employeeName, message], [person.fullName, 'Account not active, contact HR']);
 
   await company.hr.patch(`/employees/${person.id}`, { active: true });
   await signIn(person);

@@ -60,6 +60,18 @@ export const SABOTAGES = [
     },
   },
   {
+    mistake: 'keeps no receipts',
+    fault: 'lost',
+    ...swapStorage(({ setItem, removeItem }) => ({
+      setItem: (key, value) => (value.includes('"state":"settled"') ? removeItem(key) : setItem(key, value)),
+    })),
+  },
+  {
+    mistake: 'trusts the keys of frames sent before a restore',
+    fault: 'frame lost',
+    ...swapPost((post, url, body, config) => post(url, { ...body, canUploadAgain: false }, config)),
+  },
+  {
     mistake: 'does not say when a post left',
     fault: 'wrong time',
     ...swapPost((post, url, body, config) => {

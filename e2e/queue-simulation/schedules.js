@@ -18,7 +18,8 @@ const fault = fc.constantFrom(
   'heldUp',
   ...BAD_ANSWERS,
 );
-const aimedFault = fc.record({ name: fault, url: fc.constant('/attendance') }, { noNullPrototype: true });
+const url = fc.constantFrom('/attendance', '/attendance', '/attendance', '/attendance/sent-again');
+const aimedFault = fc.record({ name: fault, url }, { noNullPrototype: true });
 const faults = fc.array(fc.oneof(fault, aimedFault), { maxLength: 6 });
 
 const mishap = fc.oneof(
@@ -29,6 +30,8 @@ const mishap = fc.oneof(
     errorMs: fc.constantFrom(0, 0, 2 * MINUTE, -4 * MINUTE, -45 * MINUTE, 2 * HOUR, -24 * HOUR),
   }),
   step('signOut'),
+  // A restore ends every session. Losing the write-ahead log leaves those that were there before.
+  { arbitrary: step('restore', { endsSessions: fc.boolean() }), weight: 2 },
   { arbitrary: step('signIn', { who: fc.nat(1) }), weight: 2 },
 );
 
@@ -43,6 +46,8 @@ const anyStep = fc.oneof(
   { arbitrary: step('reconnect', trouble), weight: 2 },
   { arbitrary: step('goOffline'), weight: 2 },
   { arbitrary: step('wait', { ms: span }), weight: 2 },
+  step('backUp'),
+  step('readHome'),
   { arbitrary: mishap, weight: 5 },
 );
 

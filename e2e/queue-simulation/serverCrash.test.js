@@ -10,7 +10,8 @@ import { capture, holdsPictures } from './staff.js';
 import { seededRandom } from './world.js';
 
 const KILLS = process.env.HRIS_THOROUGH ? 50 : 4;
-const PHONES = 8;
+// Enough that no account reaches its punches for a day.
+const PHONES = process.env.HRIS_THOROUGH ? 16 : 8;
 
 test(`killing the server ${KILLS} times under load loses no acknowledged punch or frame`, async (t) => {
   const installation = await createInstallation();
@@ -27,7 +28,7 @@ test(`killing the server ${KILLS} times under load loses no acknowledged punch o
   const acknowledged = [];
   let busy = true;
 
-  // A phone never sends again what was acknowledged, so anything the server forgot stays missing.
+  // These phones discard their receipts, so anything the server forgot stays missing.
   async function keepPunching(person) {
     const disk = createDisk();
     const app = launchApp({
@@ -52,7 +53,7 @@ test(`killing the server ${KILLS} times under load loses no acknowledged punch o
   const people = await Promise.all(Array.from({ length: PHONES }, () => hire()));
   const load = Promise.all(people.map(keepPunching));
   for (let kill = 0; kill < KILLS; kill += 1) {
-    for (let more = 1 + random() * 2 * PHONES; more > 0; more -= 1)
+    for (let more = 1 + random() * 16; more > 0; more -= 1)
       await Promise.race([once(verdicts, 'verdict'), load]);
     await pause(random() * 20);
     await server.stop('SIGKILL');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { hashDeviceId, trustPhone } from '../../server/phones/phones.js';
 import { expectSuccess } from '../../server/testing/apiClient.js';
 import { freshPicture, OFFICE } from '../../server/testing/samples.js';
 
@@ -8,6 +9,17 @@ const STEPS = ['left', 'front', 'right'];
 export async function signInReply({ hr, nobody }, { id, email }) {
   const { code } = expectSuccess(await hr.post(`/employees/${id}/sign-in-code`));
   return expectSuccess(await nobody.post('/auth/otp/verify', { email, code }));
+}
+
+/** As when `person` enrols on the phone with this disk. */
+export const trustPhoneFor = ({ parts, clock }, person, { deviceId }) =>
+  trustPhone(parts.db, { actor: null, now: clock.now() }, person.id, hashDeviceId(deviceId));
+
+/** The person reads their verdicts on a Home that holds them, after which only the receipts are kept. */
+export async function readHome(queue) {
+  const answered = queue.getState().entries.filter(({ record }) => record);
+  for (const entry of answered) await queue.markSeen(entry);
+  await queue.forgetAnswered(answered.map(({ id }) => id));
 }
 
 /** Takes a head office punch's four pictures onto `disk`. Gives its draft, and the pictures' bytes. */

@@ -1,7 +1,7 @@
 import { companyFor } from '../../server/testing/testCompany.js';
 import { createNetwork } from './network.js';
 import { createPhone } from './phone.js';
-import { capture, recordsOf, signInReply } from './staff.js';
+import { capture, recordsOf, signInReply, trustPhoneFor } from './staff.js';
 import { createWorld } from './world.js';
 
 export const MINUTE = 60_000;
@@ -19,6 +19,7 @@ export async function workplaceFor(t, hardware) {
   async function hire() {
     const person = await company.hire();
     await company.enrol(person);
+    await trustPhoneFor(company, person, phone.disk);
     return person;
   }
 
@@ -56,7 +57,7 @@ export async function workplaceFor(t, hardware) {
     async reconnect() {
       network.online = true;
       await phone.launch();
-      queue().flush();
+      queue().catchUp();
       await world.pass(4000);
     },
   };
