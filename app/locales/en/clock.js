@@ -69,21 +69,6 @@ export default {
       message: 'Close any other app that is using it, then try again.',
     },
   },
-  liveness: {
-    title: 'Face check',
-    heading: 'Put your face in the oval',
-    explain: 'Then follow three short prompts.',
-    start: 'Start',
-    hint: 'Face the light, with the phone at eye level',
-    interrupted: 'The check was interrupted. Start again.',
-    step: 'Step {{number}} of {{count}}',
-    prompt: { front: 'Look straight ahead', left: 'Turn your head left', right: 'Turn your head right' },
-    advice: {
-      front: 'Hold still',
-      left: 'About halfway to your shoulder, and hold',
-      right: 'About halfway to your shoulder, and hold',
-    },
-  },
   result: {
     checking: 'Checking…',
     safe: 'Saved on this phone at {{time}}.',
