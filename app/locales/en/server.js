@@ -51,8 +51,7 @@ export default {
     },
     sites: {
       title: 'Site codes',
-      advice:
-        'A code that was rotated works again, and its replacement does not. Rotate it again, and post the new sheet.',
+      advice: 'A code that was rotated works again. Rotate it until its version is that of the posted sheet.',
     },
     punches: {
       title: 'Punches',
