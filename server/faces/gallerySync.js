@@ -1,11 +1,11 @@
-import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { insertAll } from '../db/batches.js';
 import { fromJson } from '../db/values.js';
 import { Refusal } from '../http/refusal.js';
 import { inForceOrPending } from './references.js';
 
-// How long the start waits: enough when little is outdated, so that no phone is told to wait.
-const PATIENCE_MS = 1000;
+// About two seconds of work. The start waits for so few, and then no phone is told to wait.
+const FEW_TEMPLATES = 25;
 
 async function lastChangeNo(db) {
   const { last } = await db
@@ -83,7 +83,6 @@ export async function openGallery(parts) {
         remaking = null;
       },
     );
-    return remaking;
   }
 
   async function loadChanges() {
@@ -105,7 +104,12 @@ export async function openGallery(parts) {
     }
   }
 
-  await Promise.race([keepRemaking(), pause(PATIENCE_MS, null, { ref: false })]);
+  const outdated = await selectOutdated(parts)
+    .select('id')
+    .limit(FEW_TEMPLATES + 1)
+    .execute();
+  keepRemaking();
+  if (outdated.length <= FEW_TEMPLATES) await remaking;
   if (remade) await loadChanges();
   return {
     /** Read a template only after this: before it, the template may be the old model's. */

@@ -68,7 +68,7 @@ test(
 
     // All of them would take minutes, so only a few are left for the next start.
     await inDatabaseOf(env, async (db) => {
-      const { length: left, 20: cut } = (await outdatedIn(db)).sort((a, b) => (a.id < b.id ? -1 : 1));
+      const { length: left, 40: cut } = (await outdatedIn(db)).sort((a, b) => (a.id < b.id ? -1 : 1));
       assert.ok(left > FACES / 2 && left < FACES, `${left} left`);
       await db.updateTable('faceReferences').set({ inForce: 0 }).where('id', '>', cut.id).execute();
     });
@@ -104,7 +104,7 @@ test('a failure while templates are made again holds punches back, and is tried 
     faceCheck,
     log: { error: ({ err }) => logged.push(err.message) },
   });
-  assert.deepEqual([await until(() => logged[0]), faceCheck.templates.size], ['No memory', 0]);
+  assert.deepEqual([logged[0], faceCheck.templates.size], ['No memory', 0]);
 
   faceCheck.recompute = recompute;
   await assert.rejects(gallery.catchUp(), { status: 503 });
