@@ -26,6 +26,7 @@ import { requestRoutes } from './requests/routes.js';
 import { rolloutRoutes } from './rollout/routes.js';
 import { sheetRoutes } from './sheets/routes.js';
 import { signInRoutes } from './sign-in/routes.js';
+import { senderOf } from './sign-in/sources.js';
 import { slipRoutes } from './slips/routes.js';
 import { findSlipFile } from './slips/slipFile.js';
 
@@ -105,7 +106,7 @@ export async function buildApp(parts, { https, webDir, rateLimits = RATE_LIMITS,
       reply.headers({ 'cache-control': 'no-store', 'x-server-time': iso(parts.clock.now()) });
     });
     requireSignIn(api, parts);
-    await limitRates(api, rateLimits);
+    await limitRates(api, rateLimits, (request) => senderOf(parts, request));
     await api.register(multipart, { limits: { files: 1, fields: 20, fieldSize: 64 * 1024 } });
     await publishOpenApi(api);
     for (const addRoutes of ROUTES) addRoutes(api, parts);

@@ -28,5 +28,10 @@ export const ownCase = () => forbidden('Someone else must decide this, because i
 
 /** Nobody decides their own case, except an administrator who has no colleague to ask. */
 export async function assertNotOwnCase(db, actor, employeeId) {
-  if (actor.id === employeeId && !(await isOnlyAdministrator(db, actor))) throw ownCase();
+  if (actor.id !== employeeId || (await isOnlyAdministrator(db, actor))) return;
+  if (!(await hasJustRemovedOne(db, actor))) throw ownCase();
+  throw forbidden(
+    'You removed another administrator this week, so someone else must decide what is your own.',
+    'own_case',
+  );
 }

@@ -3,7 +3,8 @@ import { Kysely } from 'kysely';
 
 /**
  * A database that refuses to be used from inside one of its own transactions. Such a query would wait for ever on
- * SQLite, and on PostgreSQL would run outside the transaction.
+ * SQLite, and on PostgreSQL would run outside the transaction. Its transactions take no options, as the engines
+ * share none.
  */
 export function createGuardedDatabase(dialect) {
   const current = new AsyncLocalStorage();

@@ -95,7 +95,7 @@ test(
     const { env, start } = await installationFor(t);
     await runHris(env, 'admin', 'hr@company.example');
     const media = path.join(env.HRIS_DATA_DIR, 'media');
-      const mountThenRun = 'mount -t tmpfs -o size=8m tmpfs "$0" && exec "$@"';
+    const mountThenRun = 'mount -t tmpfs -o size=8m tmpfs "$0" && exec "$@"';
     const server = await start({}, { wrapper: ['unshare', '-rm', 'sh', '-c', mountThenRun, media] });
     const hr = await signInAsAdministrator(server, env);
     const answers = async () =>
@@ -143,4 +143,12 @@ test('a start with the clock a year ahead deletes no session, code or upload', a
   const again = (await start()).clientFor(hr.accessToken);
   const replies = [await again.get(`/media/${key}`), await again.post('/auth/otp/verify', { email, code })];
   assert.deepEqual(replies.map(refusalOf), ['200', '200']);
+});
+
+test('a server that cannot finish stopping ends at its deadline', onSqlite, async (t) => {
+  const { server } = await serverFor(t, {
+    NODE_OPTIONS: '--import="data:text/javascript,setInterval(() => {}, 1000)"',
+  });
+  assert.equal(await server.stop('SIGTERM'), 1);
+  assert.match(server.output(), /did not stop in time/);
 });

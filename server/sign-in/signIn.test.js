@@ -4,7 +4,8 @@ import { createLog } from '../host/log.js';
 import { createMailer } from '../host/mailer.js';
 import { createApiClient, injectInto, refusalOf } from '../testing/apiClient.js';
 import { mailboxFor } from '../testing/mailbox.js';
-import { companyFor } from '../testing/testCompany.js';
+import { deviceFor } from '../testing/operating.js';
+import { companyFor, NO_RATE_LIMITS } from '../testing/testCompany.js';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
@@ -91,6 +92,24 @@ test('an access token lasts 15 minutes and a refresh token 60 days; neither does
   assert.equal((await as(renewed).get('/me')).status, 200);
   clock.advance(60 * DAY_MS);
   assert.equal((await refresh(renewed)).status, 401);
+});
+
+test('putting the server’s clock back signs nobody out', async (t) => {
+  const { login, refresh, as, clock } = await accountFor(t);
+  const session = (await login()).body;
+  clock.advance(-DAY_MS);
+  assert.equal((await as((await refresh(session)).body).get('/me')).status, 200);
+});
+
+test('a flood from its own address does not stop a known device’s refresh', async (t) => {
+  const { app, worker, nobody, refresh } = await accountFor(t, {
+    rateLimits: { ...NO_RATE_LIMITS, general: 5 },
+  });
+  const device = deviceFor(injectInto(app));
+  const { refreshToken } = (await device.post('/auth/login', { email: worker.email, password })).body;
+  for (let count = 0; count < 5; count += 1) await nobody.get('/auth/options');
+  const replies = [await refresh({ refreshToken }), await device.post('/auth/refresh', { refreshToken })];
+  assert.deepEqual(replies.map(refusalOf), ['429 too_fast', '200']);
 });
 
 test('a lost refresh reply signs nobody out, and a superseded token is refused', async (t) => {

@@ -30,7 +30,7 @@ export function deviceFor(send, headers) {
       ...request,
       headers: { ...request.headers, ...headers, ...(cookie && { cookie }) },
     });
-    cookie = reply.headers['set-cookie']?.[0].split(';')[0] ?? cookie;
+    cookie = [reply.headers['set-cookie']].flat()[0]?.split(';')[0] ?? cookie;
     return reply;
   });
 }
