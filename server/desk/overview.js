@@ -8,14 +8,14 @@ import { countWorkingDays } from '../../rules/workingDays.js';
 import { shiftsByEmployee } from '../attendance/shifts.js';
 import { selectWithUsualLocation } from '../attendance/workplace.js';
 import { readCalendar } from '../calendar/calendar.js';
-import { readCompany } from '../calendar/company.js';
+import { companyToday } from '../calendar/company.js';
 import { mapPage, readPage } from '../db/paging.js';
 import { forbidden } from '../http/refusal.js';
 
-/** A person has one of these on a date. Whoever is `late` is also counted, and listed, as `present`. */
-export const STATES = ['present', 'late', 'absent', 'notInYet', 'leave', 'sick', 'off'];
+const STATES_WITHOUT_SHIFT = ['absent', 'notInYet', 'leave', 'sick', 'off'];
 
-const statesUnder = (state) => (state === 'present' ? ['present', 'late'] : [state]);
+/** A person has one of these on a date. Whoever is `late` is also counted, and listed, as `present`. */
+export const STATES = ['present', 'late', ...STATES_WITHOUT_SHIFT];
 
 async function assertLeads(db, viewer) {
   if (isHr(viewer) || viewer.role === 'supervisor') return;
@@ -26,8 +26,10 @@ async function assertLeads(db, viewer) {
 /** The date asked for, or the company's today, with what is true of it for everyone. */
 async function readDay({ db, clock }, asked) {
   const now = clock.now();
-  const locations = await db.selectFrom('locations').select(['id', 'name', 'timeZone']).execute();
-  const today = wallClockIn(now, (await readCompany(db)).timeZone).date;
+  const [locations, today] = await Promise.all([
+    db.selectFrom('locations').select(['id', 'name', 'timeZone']).execute(),
+    companyToday(db, now),
+  ]);
   const date = asked ?? today;
   const isOver = date < today;
   return {
@@ -51,52 +53,79 @@ function stateWithoutExcuse({ isWorkingDay, isOver, outOfStep }) {
   return sql`case when "usualLocationId" in (${ids}) then ${other} else ${usual} end`;
 }
 
-/** Null for someone who was not employed that day. */
-function stateOn(day) {
-  const { date } = day;
-  const inShifts = sql`"staff"."id" in (select "employeeId" from "shifts" where "date" = ${date}`;
-  const approved = (type) =>
-    sql`"staff"."id" in (select "employeeId" from "approvedDays"
-      where "date" = ${date} and "type" = ${sql.lit(type)} and "releasedAs" is null)`;
-  return sql`case
-    when ${inShifts}) then case when ${inShifts} and "lateMinutes" > 0) then 'late' else 'present' end
-    when ${approved('sick')} then 'sick'
-    when ${approved('leave')} then 'leave'
-    when "joinedOn" <= ${date} and coalesce("leftOn", ${date}) >= ${date} then ${stateWithoutExcuse(day)}
-  end`;
+const hasShift = ({ date }) =>
+  sql`exists (select 1 from "shifts" where "date" = ${date} and "employeeId" = "staff"."id")`;
+
+const shiftOwners = ({ date }) => sql`select "employeeId" from "shifts" where "date" = ${date}`;
+
+/** Not NOT EXISTS: PostgreSQL's statistics know nothing of today, and its plan for that could take seconds. */
+const hasNoShift = (day) => sql`"staff"."id" not in (${shiftOwners(day)})`;
+
+const isLate = (day) => sql`"staff"."id" in (${shiftOwners(day)} and "lateMinutes" > 0)`;
+
+const isApproved = ({ date }, type) =>
+  sql`"staff"."id" in (select "employeeId" from "approvedDays"
+    where "date" = ${date} and "type" = ${sql.lit(type)} and "releasedAs" is null)`;
+
+/** The state of someone with no shift. Null when they were not employed that day. */
+const stateWithoutShift = (day) => sql`case
+  when ${isApproved(day, 'sick')} then 'sick'
+  when ${isApproved(day, 'leave')} then 'leave'
+  when "joinedOn" <= ${day.date} and coalesce("leftOn", ${day.date}) >= ${day.date} then ${stateWithoutExcuse(day)}
+end`;
+
+/** Each state has a condition of its own, from which the databases can start: one CASE would be tried on everyone. */
+function isIn(state, day) {
+  if (!state) return sql`(${stateWithoutShift(day)} is not null or ${hasShift(day)})`;
+  if (state === 'present') return hasShift(day);
+  if (state === 'late') return isLate(day);
+  const isThatState = sql`${hasNoShift(day)} and ${stateWithoutShift(day)} = ${sql.lit(state)}`;
+  return ['sick', 'leave'].includes(state) ? sql`${isApproved(day, state)} and ${isThatState}` : isThatState;
 }
 
 /** The company for HR, and their reports for anyone else. People belong to their usual location. */
 function selectStaff(db, viewer, { locationId, department }) {
   const staff = selectWithUsualLocation(db)
     .select(['id', 'searchText', 'fullName', 'employeeNo', 'department', 'position', 'joinedOn', 'leftOn'])
+    .select('locationId')
     .$if(!isHr(viewer), (all) => all.where('supervisorId', '=', viewer.id))
     .$if(department != null, (all) => all.where('department', '=', department));
-  return db
-    .selectFrom(staff.as('staff'))
-    .$if(locationId != null, (all) => all.where('usualLocationId', '=', locationId));
+  // Longer than it need be, so that PostgreSQL can tell how many people to expect.
+  const isThere = (eb) =>
+    eb('locationId', '=', locationId).or(
+      eb('locationId', 'is', null).and('usualLocationId', '=', locationId),
+    );
+  return db.selectFrom(staff.as('staff')).$if(locationId != null, (all) => all.where(isThere));
 }
 
-const countByState = (staff, day) =>
-  staff.select([stateOn(day).as('state'), ({ fn }) => fn.countAll().as('count')]).groupBy('state');
+/**
+ * Rows of `{state, count}`, with the `value` of `column` when one is given. Only one of its three parts looks up
+ * everyone's shift: those who have one are what is left of `everyone`.
+ */
+function countByState(staff, day, column) {
+  const counted = staff
+    .select(({ fn }) => fn.countAll().as('count'))
+    .$if(column != null, (all) => all.select(`${column} as value`).groupBy('value'));
+  const named = (state) => counted.select(sql.lit(state).as('state'));
+  const withoutShift = counted
+    .select(stateWithoutShift(day).as('state'))
+    .where(hasNoShift(day))
+    .groupBy('state');
+  return named('everyone')
+    .unionAll(named('late').where(isLate(day)))
+    .unionAll(withoutShift)
+    .execute();
+}
 
 function countsOf(rows) {
   const sum = (states) => rows.reduce((all, row) => all + (states.includes(row.state) ? row.count : 0), 0);
-  return {
-    ...Object.fromEntries(STATES.map((state) => [state, sum(statesUnder(state))])),
-    total: sum(STATES),
-  };
+  const present = sum(['everyone']) - sum([...STATES_WITHOUT_SHIFT, null]);
+  const others = ['late', ...STATES_WITHOUT_SHIFT].map((state) => [state, sum([state])]);
+  return { present, ...Object.fromEntries(others), total: present + sum(STATES_WITHOUT_SHIFT) };
 }
 
 async function listPeople({ db, clock }, staff, day, { state, cursor, limit }) {
-  const people = staff
-    .selectAll('staff')
-    .select(stateOn(day).as('state'))
-    .where(
-      stateOn(day),
-      'in',
-      (state ? statesUnder(state) : STATES).map((name) => sql.lit(name)),
-    );
+  const people = staff.selectAll('staff').select(stateWithoutShift(day).as('state')).where(isIn(state, day));
   const page = await readPage(people, { cursor, limit }, { by: ['searchText', 'id'] });
   if (page.items.length === 0) return page;
 
@@ -104,11 +133,12 @@ async function listPeople({ db, clock }, staff, day, { state, cursor, limit }) {
   const shifts = await shiftsByEmployee(db, ids, day.date, day.date);
   return mapPage(page, (employee) => {
     const theirs = shifts.get(employee.id);
+    const worked = theirs.length > 0 ? describeDay(theirs, clock.now()) : null;
     return {
       employee,
-      state: employee.state,
+      state: worked ? (worked.lateMinutes > 0 ? 'late' : 'present') : employee.state,
       locationName: day.locationNames.get(employee.usualLocationId) ?? null,
-      day: theirs.length > 0 ? describeDay(theirs, clock.now()) : null,
+      day: worked,
     };
   });
 }
@@ -118,10 +148,14 @@ export async function describeOverview(parts, viewer, query) {
   await assertLeads(parts.db, viewer);
   const day = await readDay(parts, query.date);
   const staff = selectStaff(parts.db, viewer, query);
-  const counts = countsOf(await countByState(staff, day).execute());
-  const hasPeople = counts[query.state ?? 'total'] > 0;
-  const page = hasPeople ? await listPeople(parts, staff, day, query) : { items: [], next: null };
-  return { date: day.date, today: day.today, isWorkingDay: day.isWorkingDay, counts, ...page };
+  const [rows, page] = await Promise.all([countByState(staff, day), listPeople(parts, staff, day, query)]);
+  return {
+    date: day.date,
+    today: day.today,
+    isWorkingDay: day.isWorkingDay,
+    counts: countsOf(rows),
+    ...page,
+  };
 }
 
 /** The same counts for each location or department that has people, by name. Those with none come last. */
@@ -129,10 +163,7 @@ export async function describeGroups(parts, viewer, { by, ...query }) {
   await assertLeads(parts.db, viewer);
   const day = await readDay(parts, query.date);
   const column = by === 'location' ? 'usualLocationId' : 'department';
-  const rows = await countByState(selectStaff(parts.db, viewer, query), day)
-    .select(`${column} as value`)
-    .groupBy('value')
-    .execute();
+  const rows = await countByState(selectStaff(parts.db, viewer, query), day, column);
   const groups = [...new Set(rows.map(({ value }) => value))].map((value) => ({
     value,
     name: (by === 'location' ? day.locationNames.get(value) : value) || null,

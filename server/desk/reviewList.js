@@ -17,20 +17,20 @@ export const selectShown = ({ db, clock }) =>
     ]);
   });
 
-const withPunch = (entries) => entries.innerJoin('attendance', 'attendance.id', 'reviewItems.recordId');
+/** Looked up for each entry: given a join, PostgreSQL may start from the years of punches. */
+const ofPunch = (column) => (entry) =>
+  entry.selectFrom('attendance').select(column).whereRef('attendance.id', '=', 'reviewItems.recordId');
 
 function hasReason(reason) {
   if (TYPES_THAT_ARE_REASONS.includes(reason)) return (eb) => eb('type', '=', reason);
-  return (eb) =>
-    eb('type', 'not in', TYPES_THAT_ARE_REASONS).and('attendance.reasons', 'like', `%"${reason}"%`);
+  return (eb) => eb('type', 'not in', TYPES_THAT_ARE_REASONS).and(ofPunch('reasons'), 'like', `%"${reason}"%`);
 }
 
-/** The location is where the punch was made. A punch is joined only when a filter needs it. */
-function selectMatching(parts, { reason, locationId, employeeId, from, to }, joined = reason || locationId) {
+/** The location is where the punch was made. */
+function selectMatching(parts, { reason, locationId, employeeId, from, to }) {
   return selectShown(parts)
-    .$if(Boolean(joined), withPunch)
     .$if(Boolean(reason), (entries) => entries.where(hasReason(reason)))
-    .$if(Boolean(locationId), (entries) => entries.where('attendance.locationId', '=', locationId))
+    .$if(Boolean(locationId), (entries) => entries.where(ofPunch('locationId'), '=', locationId))
     .$if(Boolean(employeeId), (entries) => entries.where('reviewItems.employeeId', '=', employeeId))
     .$if(Boolean(from), (entries) => entries.where('reviewItems.date', '>=', from))
     .$if(Boolean(to), (entries) => entries.where('reviewItems.date', '<=', to));
@@ -62,9 +62,9 @@ export async function listReview(parts, viewer, { cursor, limit, ...filters }) {
 
 /** How many entries have each reason, commonest first. An entry may have several. */
 export async function countReasons(parts, filters) {
-  const groups = await selectMatching(parts, filters, true)
-    .select(['type', 'attendance.reasons', ({ fn }) => fn.countAll().as('count')])
-    .groupBy(['type', 'attendance.reasons'])
+  const groups = await selectMatching(parts, filters)
+    .select(['type', (entry) => ofPunch('reasons')(entry).as('reasons'), ({ fn }) => fn.countAll().as('count')])
+    .groupBy(['type', 'reasons'])
     .execute();
   const counts = new Map();
   for (const { type, reasons, count } of groups) {
