@@ -3,6 +3,7 @@ import { Loaded, Notice, Screen } from '../components/common';
 import { PunchDecisions } from '../components/FlagReview/PunchDecisions';
 import { PunchEvidence } from '../components/Punch/PunchEvidence';
 import { PunchHeading } from '../components/Punch/PunchHeading';
+import { Trail } from '../components/Trail';
 import { useIsHr } from '../hooks/useEmployee';
 import { usePunchRecord } from '../queries/review';
 import { isAboutTheDay } from '../utils/reviewEntries';
@@ -31,6 +32,7 @@ export function PunchDetail({ route }) {
               />
             )}
             <PunchEvidence record={record} />
+            <Trail entityId={record.id} revision={record.revision} />
           </>
         )}
       </Loaded>

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shiftDate } from '../../../rules/localTime.js';
 import { isWholeDay } from '../../utils/dates';
-import { Captioned, IconButton, Stack } from '../common';
-import { MomentInput } from '../common/MomentInput';
+import { Captioned, IconButton, MomentInput, Stack } from '../common';
 
 const DayBox = (props) => <MomentInput mode="date" icon="calendar-outline" {...props} />;
 

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDateRange } from '../../../rules/writtenDate.js';
-import { useDirectory } from '../../hooks/useDirectory';
-import { useLocationOptions } from '../../hooks/useLocationOptions';
+import { useSearch } from '../../hooks/useSearch';
+import { useEmployeeMatches } from '../../queries/employees';
+import { useLocationOptions } from '../../queries/places';
 import { isRange, toDay } from '../../utils/dates';
 import { Button, SearchBox, Sheet } from '../common';
 import { DayRange } from './DayBoxes';
 import { FilterChoices } from './Filter';
-
-const PEOPLE_OFFERED = 8;
 
 export function LocationPicker({ filter }) {
   const query = useLocationOptions(filter.choice?.value);
@@ -17,10 +16,13 @@ export function LocationPicker({ filter }) {
 
 export function PersonPicker({ filter }) {
   const { t } = useTranslation();
-  const { search, query } = useDirectory();
-  const options = query.items
-    .slice(0, PEOPLE_OFFERED)
-    .map(({ id, fullName, department }) => ({ value: id, label: fullName, hint: department }));
+  const search = useSearch();
+  const query = useEmployeeMatches(search.term);
+  const options = query.data?.items.map(({ id, fullName, department }) => ({
+    value: id,
+    label: fullName,
+    hint: department,
+  }));
   const header = (
     <SearchBox value={search.text} onChangeText={search.onChangeText} placeholder={t('directory.search')} />
   );
