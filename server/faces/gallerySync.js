@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { insertAll } from '../db/batches.js';
 import { fromJson } from '../db/values.js';
-import { Refusal } from '../http/refusal.js';
+import { busy, Refusal } from '../http/refusal.js';
 import { inForceOrPending } from './references.js';
 
 // About two seconds of work. The start waits for so few, and then no phone is told to wait.
@@ -124,4 +124,11 @@ export async function openGallery(parts) {
       await remaking;
     },
   };
+}
+
+/** The face check, up to date with other servers' approvals. Past its backlog, the phone sends again later. */
+export async function readyFaceCheck({ faceCheck, gallery }) {
+  await gallery.catchUp();
+  if (faceCheck.isBusy()) throw busy();
+  return faceCheck;
 }

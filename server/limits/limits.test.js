@@ -5,7 +5,7 @@ import { expectSuccess, formWithFile, refusalOf } from '../testing/apiClient.js'
 import { headOfficeFor, LATE, siteFor, verdictOf } from '../testing/punching.js';
 import { freshPicture, honestPunch, samplePdf, uploadCapture } from '../testing/samples.js';
 import { companyFor } from '../testing/testCompany.js';
-import { gate, storedFiles, until } from '../testing/watching.js';
+import { awaitingRelease, storedFiles, until } from '../testing/watching.js';
 import { DAILY_ALLOWANCES } from './allowances.js';
 
 const MB = 1024 * 1024;
@@ -105,7 +105,7 @@ test('one account’s face checks run one at a time, and a colleague’s passes 
   const colleague = await hire();
   await enrol(colleague);
   const { judge } = faceCheck;
-  const { promise: released, release } = gate();
+  const { promise: released, release } = awaitingRelease();
   let begun = 0;
   faceCheck.judge = async (capture) => {
     if (capture.employeeId === worker.id) {

@@ -7,7 +7,7 @@ import { formWithFile, refusalOf } from '../testing/apiClient.js';
 import { headOfficeFor } from '../testing/punching.js';
 import { freshPicture, samplePdf } from '../testing/samples.js';
 import { companyFor } from '../testing/testCompany.js';
-import { gate, storedFiles, until } from '../testing/watching.js';
+import { awaitingRelease, storedFiles, until } from '../testing/watching.js';
 import { findMedia } from './attachments.js';
 import { discardUploads } from './uploads.js';
 
@@ -68,7 +68,7 @@ test('a request with no file is told so', async (t) => {
 /** Sends a picture for each of `senders`, and holds every check of a file until `release` is called. */
 function holdUploads({ files }, senders) {
   const { read } = files;
-  const { promise: released, release } = gate();
+  const { promise: released, release } = awaitingRelease();
   const state = { checking: 0 };
   files.read = async (key) => {
     state.checking += 1;

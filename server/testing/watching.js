@@ -13,7 +13,7 @@ export async function until(look) {
 }
 
 /** A promise that waits for `release`. */
-export function gate() {
+export function awaitingRelease() {
   let release;
   return { promise: new Promise((resolve) => (release = resolve)), release };
 }

@@ -1,1 +1,0 @@
-export { verifyModels as verifyWeightFiles } from '../modelFiles.js';

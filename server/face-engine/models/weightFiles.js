@@ -1,1 +1,0 @@
-export { findPackageFile } from '../../../scripts/face-models/weightFiles.js';
