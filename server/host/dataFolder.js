@@ -8,8 +8,6 @@ import { damagedFile, makePrivateFolder, readOrCreate } from '../system/durableF
 import { databaseAddress, dataFile } from './dataFiles.js';
 import { assertBelongTogether, pairWithFolder } from './pairing.js';
 
-export { DATA_FILES } from './dataFiles.js';
-
 const systemClock = { now: () => Date.now() };
 
 async function readTokenKey(file) {
