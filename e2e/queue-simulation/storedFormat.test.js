@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { verdictOf } from '../../server/testing/punching.js';
 import { freshPicture } from '../../server/testing/samples.js';
-import { holdsPictures } from './staff.js';
+import { holdsPictures, recordsOf } from './staff.js';
 import { workplaceFor } from './workplace.js';
 
 // Phones hold entries like these when they update. Never edit the file: add one for each new version.
-const VERSION_1 = readFileSync(new URL('storedFormat.v1.json', import.meta.url), 'utf8');
+const [VERSION_1, VERSION_2] = [1, 2].map((version) =>
+  readFileSync(new URL(`storedFormat.v${version}.json`, import.meta.url), 'utf8'),
+);
 
 async function updatedPhone(t, stored) {
   const workplace = await workplaceFor(t);
@@ -22,7 +25,7 @@ async function updatedPhone(t, stored) {
 }
 
 test('a version 1 queue is shown and sent', async (t) => {
-  const { company, entries, records, pictures } = await updatedPhone(t, VERSION_1);
+  const { company, phone, entries, records, requests, pictures } = await updatedPhone(t, VERSION_1);
   assert.deepEqual(
     entries().map(({ localTime, record, message }) => [localTime, record?.status ?? message]),
     [
@@ -32,8 +35,24 @@ test('a version 1 queue is shown and sent', async (t) => {
     ],
   );
   const [record] = await records();
+  assert.deepEqual(
+    [record.status, JSON.parse(requests('/attendance').at(-1).data).deviceId],
+    ['accepted', phone.disk.deviceId],
+  );
   assert.equal(record.timestamp, '2027-03-01T00:30:00.000Z');
   assert.ok(await holdsPictures(company.hr, record, pictures.slice(-4)));
+});
+
+test('a version 2 queue is sent, after the punch before it, which this server never sealed', async (t) => {
+  const { company, person } = await updatedPhone(t, VERSION_2);
+  const records = await recordsOf(company.hr, person, ['2027-02']);
+  assert.deepEqual(
+    records.map((record) => [record.localTime, verdictOf(record), record.note]),
+    [
+      ['08:00', 'flagged: sent_again_unproven', null],
+      ['17:00', 'flagged: accuracy_too_low', 'On floor 18'],
+    ],
+  );
 });
 
 test('entries of a later release are left untouched, with their frames', async (t) => {

@@ -1,1 +1,0 @@
-export { QueueBanner as OfflineBanner } from '../QueueBanner';
