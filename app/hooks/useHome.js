@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { refreshAttendance, useServerClock } from '../queries/attendance';
 import { useFreshProfile } from '../queries/employees';
+import { refreshInbox } from '../queries/inbox';
 import { useRequestCounts } from '../queries/requests';
 import { reviewCountsQuery } from '../queries/review';
+import { refreshServer } from '../queries/server';
 import { useLatestSlip } from '../queries/slips';
 import { useEmployee, useIsHr } from './useEmployee';
 import { useRefetchOnReturn } from './useRefetchOnReturn';
@@ -41,7 +43,13 @@ export function useHome() {
     latestSlip: slip.data,
     reviewCounts: review.data,
     phonesAheadMinutes: serverClock.data?.phonesAheadMinutes,
-    refresh: () => Promise.all([refreshAttendance(), refetchAll([profile, ...summaries])]),
+    refresh: () =>
+      Promise.all([
+        refreshAttendance(),
+        refreshInbox(),
+        refreshServer(),
+        refetchAll([profile, ...summaries]),
+      ]),
     open: (screen, params) => navigation.navigate(screen, params),
     clock: (kind) => navigation.navigate(byFace ? 'HeadOfficeClock' : 'OperationalClock', { kind }),
   };

@@ -27,6 +27,7 @@ const hrTiles = ({ reviewCounts }) => [
   { screen: 'SpotChecks', icon: 'images-outline' },
   { screen: 'EditEmployee', icon: 'person-add-outline' },
   { screen: 'StaffImport', icon: 'cloud-upload-outline' },
+  { screen: 'Rollout', icon: 'rocket-outline' },
   { screen: 'Locations', icon: 'location-outline' },
   { screen: 'Sites', icon: 'qr-code-outline' },
   { screen: 'WorkCalendar', icon: 'calendar-outline' },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatHours } from '../../utils/measures';
 import { Notice } from '../common';
+import { ServerWarnings } from '../Server/ServerWarnings';
 import { CompanyZoneNotice } from '../WorkCalendar/CompanyZoneNotice';
 
 /** What HR must know before anything else. On an ordinary day it draws nothing. */
@@ -8,6 +9,7 @@ export function HrNotices({ home: { reviewCounts, phonesAheadMinutes, open } }) 
   const { t } = useTranslation();
   return (
     <>
+      <ServerWarnings />
       {reviewCounts?.blocked > 0 && (
         <Notice
           tone="error"

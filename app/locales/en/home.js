@@ -64,6 +64,7 @@ export default {
     SpotChecks: 'Spot checks',
     EditEmployee: 'Add employee',
     StaffImport: 'Import staff',
+    Rollout: 'Rollout',
     Locations: 'Locations',
     Sites: 'Sites',
     WorkCalendar: 'Work calendar',
