@@ -1,8 +1,10 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isRunning } from '../../../rules/shift.js';
 import { KIND_LOOKS } from '../../constants/attendance';
 import { SPACE } from '../../constants/theme';
+import { timekeeper } from '../../services/offline/timekeeper';
 import { shortDayOf } from '../../utils/dates';
 import { formatHours } from '../../utils/measures';
 import { AppText, Button, IconButton, Panel, Row } from '../common';
@@ -71,7 +73,8 @@ export function DayPanel({ day, corrections, onOpen, onPropose }) {
   const shown = day.records.filter(({ kind, status }) => unfolded || status !== 'rejected' || !day[kind]);
   const folded = day.records.length - shown.length;
   const title = shortDayOf(day.date);
-  const lacksEnd = ({ clockIn, clockOut }) => !clockIn || (!clockOut && day.missingClockOut);
+  const lacksEnd = (shift) =>
+    !shift.clockIn || (!shift.clockOut && day.missingClockOut && !isRunning(shift, timekeeper.now()));
   const unfinished = onPropose ? day.shifts.filter(lacksEnd) : [];
   const proposals = corrections.filter(({ date, status }) => date === day.date && status !== 'approved');
 

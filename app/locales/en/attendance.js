@@ -33,7 +33,7 @@ export default {
   missing: {
     in: 'Your clock-out at {{time}} has no clock-in ({{date}})',
     out: 'You clocked in at {{time}} on {{date}} and did not clock out',
-    unpaid: 'Its hours count once it has both times.',
+    unpaid: 'The hours count once both times are on record.',
     pending: 'You proposed {{time}}. It awaits HR.',
     rejected: 'HR rejected your proposal of {{time}}.',
   },
