@@ -17,7 +17,7 @@ const { cRLSign, digitalSignature, keyCertSign } = x509.KeyUsageFlags;
 const newKeys = () => webcrypto.subtle.generateKey(ECDSA, true, ['sign', 'verify']);
 
 /** The name and keys of a stored `{cert, key}`. */
-async function identityOf({ cert, key }) {
+async function nameAndKeysOf({ cert, key }) {
   const { subjectName, publicKey } = new x509.X509Certificate(cert);
   const der = createPrivateKey(key).export({ type: 'pkcs8', format: 'der' });
   const privateKey = await webcrypto.subtle.importKey('pkcs8', der, ECDSA, true, ['sign']);
@@ -53,7 +53,7 @@ const issueAuthority = (identity) =>
 
 // Apple refuses server certificates that last longer than 825 days.
 const issueServerCertificate = async (authority, names) =>
-  issue({ name: 'CN=Company HR', ...(await newKeys()) }, await identityOf(authority), 800, [
+  issue({ name: 'CN=Company HR', ...(await newKeys()) }, await nameAndKeysOf(authority), 800, [
     new x509.BasicConstraintsExtension(false, undefined, CRITICAL),
     new x509.KeyUsagesExtension(digitalSignature, CRITICAL),
     new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.serverAuth]),
@@ -79,7 +79,7 @@ async function loadAuthority(dataDir) {
   );
   // That of release 0.1.0 has no identifier. With the same name and key, devices that trust it go on doing so.
   if (!new x509.X509Certificate(authority.cert).getExtension(x509.SubjectKeyIdentifierExtension)) {
-    authority = await issueAuthority(await identityOf(authority));
+    authority = await issueAuthority(await nameAndKeysOf(authority));
     await replaceDurably(file, JSON.stringify(authority));
   }
   const published = await fs.readFile(authorityFile(dataDir), 'utf8').catch(nullIfMissing);

@@ -36,7 +36,7 @@ function orRefuse(work, refusal) {
 }
 
 /** Anyone may ask, so callers share the probe that is under way: hung ones cannot pile up. */
-function shared(probe) {
+function sharingProbe(probe) {
   let running;
   return () => (running ??= probe().finally(() => (running = null)));
 }
@@ -44,8 +44,8 @@ function shared(probe) {
 /** `check()` refuses, with the reason, while a punch could not be stored. `noteError` hears what requests meet. */
 export function watchHealth({ db, dataDir }) {
   let fullUntil = 0;
-  const askDatabase = shared(() => db.selectFrom('settings').select('key').limit(1).execute());
-  const askDisk = shared(() => freeBytes(dataDir));
+  const askDatabase = sharingProbe(() => db.selectFrom('settings').select('key').limit(1).execute());
+  const askDisk = sharingProbe(() => freeBytes(dataDir));
   return {
     noteError({ code }) {
       if (UNSEEN_FULL_DISK.has(code)) fullUntil = performance.now() + FULL_DISK_REMEMBERED_MS;
