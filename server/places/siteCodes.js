@@ -27,8 +27,9 @@ export async function checkSiteCode(db, payload) {
   if (!signed) return { problem: 'qr_invalid' };
 
   const { qrVersion } = code;
-  if (!site.active || qrVersion > site.qrVersion) return { problem: 'qr_invalid', site, qrVersion };
-  if (qrVersion === site.qrVersion) return { problem: null, site, qrVersion };
+  if (!site.active) return { problem: 'qr_invalid', site, qrVersion };
+  // A newer code that we signed is from a rotation that a restore has lost, and is the one on the wall.
+  if (qrVersion >= site.qrVersion) return { problem: null, site, qrVersion };
 
   const { retiredAt } = await db
     .selectFrom('retiredSiteCodes')

@@ -1,5 +1,5 @@
 import { listDates } from '../../rules/workingDays.js';
-import { insertAll } from '../db/batches.js';
+import { batches } from '../db/batches.js';
 import { noteChangedDays } from '../exportLog/exportLog.js';
 
 /**
@@ -29,42 +29,48 @@ export const approvedTimeBetween = async (db, employeeIds, first, last) =>
         .where('releasedAs', 'is', null)
         .execute();
 
-const rowsOf = ({ id: requestId, employeeId, type, leaveType, hours }, dates) =>
+/** A request's {@link ApprovedDay} on each of these dates. */
+export const daysOn = ({ id: requestId, employeeId, type, leaveType, hours }, dates) =>
   dates.map((date) => ({ requestId, date, employeeId, type, leaveType, hours }));
 
-/** Stores a request's dates as it is approved. Leave gives the dates that it charges. */
-export async function storeApprovedTime(trx, request, chargedDates) {
-  const { type, startDate, endDate } = request;
-  const dates = chargedDates ?? listDates(startDate, type === 'overtime' ? startDate : endDate);
-  await insertAll(trx, 'approvedDays', rowsOf(request, dates));
-  await noteChangedDays(trx, request.employeeId, dates);
+/** Makes `days` count, with a null `releasedAs`; else it says why they do not: 'day_off', 'given_back' or 'cancelled'. */
+export async function markDays(trx, days, releasedAs) {
+  for (const batch of batches(days)) {
+    await trx
+      .insertInto('approvedDays')
+      .values(batch.map((day) => ({ ...day, releasedAs })))
+      .onConflict((stored) => stored.columns(['requestId', 'date']).doUpdateSet({ releasedAs }))
+      .execute();
+  }
+  // Only the calendar changes several people's days at once, and it changes those dates for everyone.
+  const people = [...new Set(days.map(({ employeeId }) => employeeId))];
+  await noteChangedDays(
+    trx,
+    people.length === 1 ? people[0] : null,
+    days.map(({ date }) => date),
+  );
 }
 
-/** `releasedAs` is null while a date counts; else 'day_off', 'given_back' or 'cancelled'. */
-export const daysOfRequest = (db, requestId) =>
-  db.selectFrom('approvedDays').select(['date', 'releasedAs']).where('requestId', '=', requestId).execute();
+/** Stores a request's dates as it is approved. Leave gives the dates that it charges. */
+export function storeApprovedTime(trx, request, chargedDates) {
+  const { type, startDate, endDate } = request;
+  const dates = chargedDates ?? listDates(startDate, type === 'overtime' ? startDate : endDate);
+  return markDays(trx, daysOn(request, dates), null);
+}
 
+export const daysOfRequest = (db, requestId) =>
+  db.selectFrom('approvedDays').selectAll().where('requestId', '=', requestId).execute();
+
+export const releaseApprovedTime = async (trx, { id }) =>
+  markDays(trx, await daysOfRequest(trx, id), 'cancelled');
+
+/** Everyone's, whether or not they still count. */
 export const leaveDaysBetween = (db, first, last) =>
   db
     .selectFrom('approvedDays')
-    .select(['requestId', 'date', 'releasedAs'])
+    .selectAll()
     .where('type', '=', 'leave')
     .where('date', '>=', first)
     .where('date', '<=', last)
     .orderBy('date')
     .execute();
-
-/** Makes these dates of an approved request count, with a null `releasedAs`, or stop counting. */
-export async function markDays(trx, request, dates, releasedAs) {
-  await trx
-    .insertInto('approvedDays')
-    .values(rowsOf(request, dates).map((row) => ({ ...row, releasedAs })))
-    .onConflict((stored) => stored.columns(['requestId', 'date']).doUpdateSet({ releasedAs }))
-    .execute();
-  await noteChangedDays(trx, request.employeeId, dates);
-}
-
-export async function releaseApprovedTime(trx, request) {
-  const dates = (await daysOfRequest(trx, request.id)).map(({ date }) => date);
-  await markDays(trx, request, dates, 'cancelled');
-}

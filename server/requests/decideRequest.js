@@ -7,7 +7,7 @@ import { ownCase } from '../auth/access.js';
 import { readCalendar } from '../calendar/calendar.js';
 import { lockCompany, lockEmployee } from '../db/locks.js';
 import { iso } from '../db/values.js';
-import { moveBalance } from '../employees/leaveBalance.js';
+import { moveBalances } from '../employees/leaveBalance.js';
 import { checkForm } from '../http/checkForm.js';
 import { conflict, forbidden, refused } from '../http/refusal.js';
 import { releaseApprovedTime, storeApprovedTime } from './approvedTime.js';
@@ -43,14 +43,14 @@ async function chargeLeave(trx, change, leave, employee, shownDays) {
     const message = problem({ days, balance: { availableDays: employee.leaveBalanceDays } });
     if (message) throw refused(code, message);
   }
-  await moveBalance(trx, change, employee, -days);
+  await moveBalances(trx, change, [{ ...employee, days: -days }]);
   const dates = listWorkingDays(startDate, endDate, await readCalendar(trx, startDate, endDate));
   await storeApprovedTime(trx, leave, dates);
 }
 
 async function undoApproval(trx, change, request, employee) {
   const { type, days } = request;
-  if (type === 'leave' && days > 0) await moveBalance(trx, change, employee, days);
+  if (type === 'leave' && days > 0) await moveBalances(trx, change, [{ ...employee, days }]);
   await releaseApprovedTime(trx, request);
 }
 

@@ -69,7 +69,7 @@ test('a holiday inside approved leave is refunded and audited, and charged again
     [action, after, reason],
     ['days_given_back', { days: 2, dates: [march(9)] }, 'Nyepi became a holiday'],
   );
-  assert.equal((await report.get('/inbox')).body.items[0].title, '1 day was returned to your leave balance');
+  assert.equal((await report.get('/inbox')).body.items[0].title, '1 day returned to your leave balance');
 
   assert.equal((await withdraw(holiday)).approvedLeave.daysCharged, 1);
   assert.deepEqual([await charged(), await balanceOf(report)], [[8, 9, 10], 9]);
@@ -170,4 +170,17 @@ test('whatever HR does to the calendar and the days, the balance and the charged
     );
   }
   assert.ok(requests.length > 3);
+});
+
+test('one change of the week refunds everyone, across all their requests', async (t) => {
+  const { hr, report, supervisor, approve, charged } = await leaveFor(t);
+  await approve(leave(4, 12));
+  await approve(leave(19));
+  await decide(hr, await submit(supervisor, leave(5)), 'approved');
+  const { approvedLeave } = (await hr.patch('/calendar', { workWeek: [1, 2, 3, 4] })).body;
+  assert.equal(approvedLeave.daysRefunded, 4);
+  assert.deepEqual(
+    [await charged(), await balanceOf(report), await balanceOf(supervisor)],
+    [[4, 8, 9, 10, 11], 7, 12],
+  );
 });

@@ -1,3 +1,4 @@
+import { dayCount } from '../../rules/requestChecks.js';
 import { formatDate } from '../../rules/writtenDate.js';
 import { activeAdministrators } from '../auth/access.js';
 import { tell } from '../inbox/tell.js';
@@ -26,24 +27,31 @@ export async function tellApprovers(trx, now, request, employee) {
   );
 }
 
-async function tellOwner(trx, { actor, now, reason }, { id, employeeId }, { text, ...message }) {
-  if (actor?.id === employeeId) return;
-  const words = [text, reason].filter(Boolean).join('. ');
-  await tell(trx, now, { ...message, to: employeeId, about: 'request', aboutId: id, text: words });
+/** Tells each request's owner `wordsFor(request)` with the reason, unless they made the change themselves. */
+function tellOwners(trx, { actor, now, reason }, requests, wordsFor) {
+  const messages = requests
+    .filter(({ employeeId }) => employeeId !== actor.id)
+    .map((request) => {
+      const { text, ...message } = wordsFor(request);
+      const told = [text, reason].filter(Boolean).join('. ');
+      return { ...message, to: request.employeeId, about: 'request', aboutId: request.id, text: told };
+    });
+  return tell(trx, now, messages);
 }
 
 export const tellOfDecision = (trx, change, request, status) =>
-  tellOwner(trx, change, request, {
+  tellOwners(trx, change, [request], () => ({
     tone: TONES[status],
     title: `Your ${request.type} request was ${status}`,
     text: describePeriod(request),
-  });
+  }));
 
-export const tellOfLeaveDays = (trx, change, request, dates, charged) =>
-  tellOwner(trx, change, request, {
-    title: `${dates.length === 1 ? '1 day was' : `${dates.length} days were`} ${charged ? 'taken from' : 'returned to'} your leave balance`,
+/** Each of `leaves` has the `dates` that were charged, or given back. */
+export const tellOfLeaveDays = (trx, change, leaves, charged) =>
+  tellOwners(trx, change, leaves, ({ dates }) => ({
+    title: `${dayCount(dates.length)} ${charged ? 'taken from' : 'returned to'} your leave balance`,
     text: dates.map((date) => formatDate(date)).join(', '),
-  });
+  }));
 
 export const tellOfUnchargedLeave = (trx, { actor, now, reason }, leaves) =>
   tell(

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ROLES, WORK_MODES } from '../../../rules/employeeForm.js';
-import { ChoiceField, DateField, Notice, Panel, SwitchField, TextField } from '../common';
-import { ClearFieldButton } from '../common/ClearFieldButton';
+import { ChoiceField, ClearFieldButton, DateField, Notice, Panel, SwitchField, TextField } from '../common';
 import { SupervisorField } from './SupervisorField';
 
 export function EmployeeFields({ employee, values, warnings, locations }) {

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useEmployeeForm } from '../../hooks/useEmployeeForm';
 import { Button, Chip, FormPage, Monogram, Outcome, Panel, Row, Screen, Sheet, Stack } from '../common';
+import { FaceRecord } from '../FaceApproval/FaceRecord';
+import { Trail } from '../Trail';
 import { EmployeeFields } from './EmployeeFields';
 import { SignInCode } from './SignInCode';
 
@@ -103,6 +105,8 @@ export function EmployeeForm({ employee }) {
         </Panel>
       )}
       <EmployeeFields employee={employee} values={form.values} warnings={warnings} locations={locations} />
+      {employee && <FaceRecord employee={employee} />}
+      {employee && <Trail entityId={employee.id} revision={code.data ? 1 : 0} />}
 
       <Sheet sticky visible={Boolean(code.data)} title={t('employees.code.title')} onClose={code.reset}>
         <SignInCode code={code.data} employee={employee} />

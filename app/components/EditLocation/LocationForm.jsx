@@ -4,8 +4,17 @@ import { useLocationForm } from '../../hooks/useLocationForm';
 import { useCompany } from '../../queries/calendar';
 import { platformMap } from '../../services/device/map';
 import { formatAccuracy } from '../../utils/measures';
-import { Button, FormPage, Notice, Panel, Stack, SwitchField, TextField, TimeField } from '../common';
-import { ClearFieldButton } from '../common/ClearFieldButton';
+import {
+  Button,
+  ClearFieldButton,
+  FormPage,
+  Notice,
+  Panel,
+  Stack,
+  SwitchField,
+  TextField,
+  TimeField,
+} from '../common';
 import { GeofenceMap } from '../Geofence/GeofenceMap';
 import { PositionObstacle } from '../Geofence/PositionObstacle';
 

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { checkGeofence } from '../../../rules/geofence.js';
 import { formatLongDay } from '../../../rules/writtenDate.js';
 import { POSITION_SETTINGS } from '../../services/device/systemSettings';
-import { formatAccuracy, formatDistance } from '../../utils/measures';
+import { formatAccuracy, formatMetres } from '../../utils/measures';
 import { StepDots } from '../Camera/StepDots';
 import { Button, MediaPhoto, Notice, Panel, Row, Screen, TitleBar } from '../common';
 
@@ -36,7 +36,7 @@ export function ConfirmStep({ clock }) {
   let whereabouts = t(unavailable ? 'attendance.unavailable' : 'clock.why.waiting');
   const { distanceM, problem } = judgePosition(position, scan);
   if (position) {
-    const figures = { accuracy: formatAccuracy(position.accuracyM), distance: formatDistance(distanceM) };
+    const figures = { accuracy: formatAccuracy(position.accuracyM), distance: formatMetres(distanceM) };
     whereabouts = t(distanceM == null ? 'sites.confirm.found' : 'sites.confirm.distance', figures);
   }
 

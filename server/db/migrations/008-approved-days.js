@@ -98,6 +98,7 @@ export async function storeApprovedDays({ db, createTable, createIndex, refuse }
   await createIndex('approvedDays', ['requestId', 'date'], { unique: true });
   await createIndex('approvedDays', ['employeeId', 'date']);
   await createIndex('approvedDays', ['date']);
+  await createIndex('requests', ['status', 'endDate']);
   await refuse('delete', 'approvedDays');
   await cancelRequestsOfLeavers(db);
 }

@@ -1,1 +1,0 @@
-export { useFreshProfile } from '../queries/employees';
