@@ -55,6 +55,10 @@ test('the directory opens a record beside the list', { skip: skipWithoutBrowser 
   assert.equal((await company.hr.get(`/employees/${budi.id}`)).body.position, 'Treasurer');
   await desk.press(/^Sari Wulandari/);
   assert.equal(await desk.field('Full name').inputValue(), 'Sari Wulandari');
+  await desk.page.setViewportSize({ width: 700, height: 800 });
+  await desk.seeNo('Budi Santoso');
+  await desk.press('Back');
+  await desk.see('Budi Santoso');
 });
 
 test('a double click on Approve approves one person', { skip: skipWithoutBrowser }, async (t) => {

@@ -19,17 +19,21 @@ export function usePane(screen) {
   const unsaved = useRef(false);
   const noteUnsaved = useCallback((value) => void (unsaved.current = value), []);
 
-  async function change(next) {
-    if (JSON.stringify(next) === JSON.stringify(params)) return;
-    if (!unsaved.current || (await confirmDiscard())) show(next);
-  }
+  const change = useCallback(
+    async (next) => {
+      if (JSON.stringify(next) === JSON.stringify(params)) return;
+      if (!unsaved.current || (await confirmDiscard())) show(next);
+    },
+    [params, confirmDiscard],
+  );
+  const close = useCallback(() => change(null), [change]);
 
   return {
     screen,
     isDesk,
     params,
     open: (next) => (isDesk ? change(next) : navigation.navigate(screen, next)),
-    close: () => change(null),
+    close,
     show,
     noteUnsaved,
   };

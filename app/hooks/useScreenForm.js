@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useCallback, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from './useConfirm';
 import { useForm } from './useForm';
@@ -10,14 +10,17 @@ export const UnsavedListener = createContext(null);
 export function useConfirmDiscard() {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  return () =>
-    confirm({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      danger: true,
-    });
+  return useCallback(
+    () =>
+      confirm({
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+        danger: true,
+      }),
+    [confirm, t],
+  );
 }
 
 /** Asks before the screen is left while `unsaved`. */

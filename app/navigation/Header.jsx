@@ -4,7 +4,7 @@ export const renderHeader = ({ navigation, options, back }) => (
   <TitleBar
     title={options.title}
     wide={options.wide}
-    onBack={back && (() => navigation.goBack())}
+    onBack={options.onBack ?? (back && (() => navigation.goBack()))}
     right={options.headerRight?.({})}
   />
 );

@@ -43,7 +43,7 @@ export function decideEnrolment({ db, clock, onFaceApproved }, actor, id, { stat
     await storeDecision(trx, change, before, status);
     if (status === 'approved') {
       await trustPhone(trx, change, employeeId, before.deviceHash);
-      await onFaceApproved?.(trx, change, before);
+      await onFaceApproved(trx, change, before);
     }
     const news = NEWS[before.inForce ? 'withdrawn' : status];
     await tell(trx, change.now, {

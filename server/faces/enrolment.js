@@ -8,7 +8,7 @@ import { allowanceDate, countUse } from '../limits/allowances.js';
 import { inFaceCheckTurn } from '../limits/turns.js';
 import { attachMedia, getAttachable, isFrameSized } from '../media/attachments.js';
 import { hashDeviceId } from '../phones/phones.js';
-import { readyFaceCheck } from './readyFaceCheck.js';
+import { readyFaceCheck } from './gallerySync.js';
 import { findReferenceOfPhotos, getReference } from './references.js';
 
 async function readPhoto({ db, files }, employee, key) {

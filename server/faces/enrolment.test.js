@@ -80,6 +80,18 @@ test('each decision about a face is told to its owner, and kept with who made it
   );
 });
 
+test('an approval accepts the punches that waited only on it', async (t) => {
+  const { hr, punch, review } = await headOfficeFor(t, { enrolment: 'pending' });
+  const waiting = await punch();
+  assert.equal(verdictOf(waiting), 'flagged: face_not_approved');
+  const [{ id }] = (await hr.get('/face-references?status=pending')).body.items;
+  await hr.patch(`/face-references/${id}`, { status: 'approved' });
+  assert.deepEqual(
+    [verdictOf((await hr.get(`/attendance/${waiting.id}`)).body), await review()],
+    ['accepted', []],
+  );
+});
+
 test('HR can withdraw a mistaken approval', async (t) => {
   const { worker, enrol, hr, punch } = await headOfficeFor(t, { enrolment: null });
   const { id } = await enrol(worker);

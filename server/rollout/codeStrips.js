@@ -11,7 +11,7 @@ import { selectStaff } from './progress.js';
 const STRIP_HEIGHT = 144;
 const STRIPS_A_PAGE = 5;
 const QR_SIDE = 104;
-const CODE_WIDTH = 185;
+const CODE_WIDTH = 205;
 
 const STEPS = [
   '1. Install the Company HR app and open it.',
@@ -22,19 +22,21 @@ const STEPS = [
 function drawStrip(doc, top, { fullName, employeeNo, department, locationName, email, code }, server) {
   const [left, right] = [doc.page.margins.left, doc.page.margins.left + printableWidth(doc)];
   const width = right - left - QR_SIDE - 8;
-  const write = (text, down, { font = 'regular', size = 9, color = INK, lines = 1, ...box } = {}) =>
+  const write = (text, down, { font = 'regular', size = 9, color = INK, lines = 1 } = {}) =>
     doc
       .font(font)
       .fontSize(size)
       .fillColor(color)
-      .text(text, left, top + down, { width, height: size * 1.3 * lines, ellipsis: true, ...box });
+      .text(text, left, top + down, { width, height: size * 1.3 * lines, ellipsis: true });
 
   write(fullName, 10, { font: 'bold', size: 11 });
   write([employeeNo, department, locationName].filter(Boolean).join(' · '), 25, { color: MUTED });
   write(code, 40, { font: 'bold', size: 13 });
   write(email, 58, { lines: 2 });
-  doc.fillColor(MUTED).text('Works once, for 7 days', left + CODE_WIDTH + 20, top + 44, { lineBreak: false });
-  STEPS.forEach((step, index) => write(step, 82 + index * 12, { color: MUTED }));
+  // These are known to fit, and measuring them takes longer than drawing them.
+  const unmeasured = { lineBreak: false };
+  doc.fillColor(MUTED).text('Works once, for 7 days', left + CODE_WIDTH, top + 44, unmeasured);
+  STEPS.forEach((step, index) => doc.text(step, left, top + 82 + index * 12, unmeasured));
   write(server.address, 120, { font: 'bold', lines: 2 });
   doc.image(server.square, right - QR_SIDE, top + (STRIP_HEIGHT - QR_SIDE) / 2, { width: QR_SIDE });
 

@@ -4,13 +4,11 @@ import { readPage } from '../db/paging.js';
 /** The steps to being able to clock in, in order. Site staff enrol no face, so they are ready once signed in. */
 export const STAGES = ['notSignedIn', 'notEnrolled', 'awaitingApproval', 'ready'];
 
-const hasFace = (condition) =>
-  sql`"employees"."id" in (select "employeeId" from "faceReferences" where ${condition})`;
-
 const stage = sql`case
   when "firstSignInAt" is null then 'notSignedIn'
-  when "workMode" <> 'head_office' or ${hasFace(sql`"inForce" = 1`)} then 'ready'
-  when ${hasFace(sql`"status" = 'pending'`)} then 'awaitingApproval'
+  when "workMode" <> 'head_office' then 'ready'
+  when exists (select 1 from "faceReferences" where "inForce" = 1 and "employeeId" = "employees"."id") then 'ready'
+  when "employees"."id" in (select "employeeId" from "faceReferences" where "status" = 'pending') then 'awaitingApproval'
   else 'notEnrolled' end`;
 
 export const selectStaff = (db, locationId) =>

@@ -3,10 +3,10 @@ import { isValidElement, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DESK } from '../../constants/theme';
 import { UnsavedListener } from '../../hooks/useScreenForm';
+import { useSettling } from '../../hooks/useSettling';
 import { useTheme } from '../../hooks/useTheme';
 import { Placeholder } from './Placeholder';
 import { Screen } from './Screen';
-import { useSettling } from './useSettling';
 
 /** Draws a screen as if it had been navigated to: its `goBack` closes the pane, and `replace` refills it. */
 function PaneScreen({ pane: { screen, params, show, noteUnsaved }, Detail }) {
@@ -51,15 +51,16 @@ const drawVacant = (vacant) =>
 export function ListAndDetail({ pane, Detail, vacant, children }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { isDesk, params } = pane;
+  const { isDesk, params, close } = pane;
   const shown = params && JSON.stringify(params);
   const whileSettling = useSettling(shown ? [shown] : []);
-  useLayoutEffect(() => navigation.setOptions({ wide: isDesk }), [navigation, isDesk]);
+  // A window that is narrowed keeps its open detail, which may hold typed text. Back then returns to the list.
+  const onBack = shown && !isDesk ? close : null;
+  useLayoutEffect(() => navigation.setOptions({ wide: isDesk, onBack }), [navigation, isDesk, onBack]);
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
       <View style={styles.columns}>
-        {/* A window that is narrowed keeps its open detail, which may hold typed text. */}
         <View style={isDesk ? styles.list : [styles.fill, shown && styles.hidden]}>{children}</View>
         {(isDesk || shown) && (
           <View

@@ -3,12 +3,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { DESK, READABLE, SPACE } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSettling } from '../../hooks/useSettling';
 import { LoadFailure } from './Loaded';
 import { LongList } from './LongList';
 import { Placeholder } from './Placeholder';
 import { RetryNotice } from './RetryNotice';
 import { LoadingRows } from './Skeleton';
-import { useSettling } from './useSettling';
 
 const idOf = (item) => item.id;
 

@@ -24,6 +24,7 @@ const divided = (children) =>
  */
 export function Panel({ title, subtitle, icon, right, rows, selected, style, children }) {
   const { colors, lift } = useTheme();
+  const hasBody = Children.toArray(children).length > 0;
   const edge = selected
     ? { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` }
     : { borderColor: colors.border };
@@ -45,10 +46,10 @@ export function Panel({ title, subtitle, icon, right, rows, selected, style, chi
             </View>
             {right}
           </Stack>
-          <Divider />
+          {hasBody && <Divider />}
         </>
       ) : null}
-      {rows ? divided(children) : <View style={styles.body}>{children}</View>}
+      {hasBody && (rows ? divided(children) : <View style={styles.body}>{children}</View>)}
     </View>
   );
 }

@@ -52,7 +52,7 @@ export default {
     withdrawAdvice:
       '{{name}} will see your reason, and must enrol again to clock in. Past punches stay as they are.',
     withdrawConfirm: 'Withdraw',
-    withdrawn: 'Withdrew the face of {{name}}',
+    withdrawn: 'Withdrew the approval for {{name}}',
   },
   approval: {
     title: 'Face approval',
