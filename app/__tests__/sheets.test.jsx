@@ -1,17 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { toMonth } from '../utils/dates';
-import {
-  fileReply,
-  files,
-  handedOver,
-  network,
-  pickers,
-  press,
-  renderScreen,
-  reply,
-  server,
-  type,
-} from './support';
+import { files, network, pickers, press, renderScreen, reply, server, type } from './support';
 
 const CLEAN = {
   rows: 2,
@@ -60,10 +49,6 @@ async function choose(file) {
   pickers.offer({ name: 'sheet.csv', mimeType: 'text/csv', ...file });
   await press(/^Choose the /);
 }
-
-// A shared or printed file is removed minutes later, by a timer that would keep jest running.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('Import staff', () => {
   const ROUTE = 'POST /employees/import';
@@ -148,13 +133,6 @@ describe('Import staff', () => {
     await choose({ size: 11 * 1024 * 1024 });
     await screen.findByText('A file can be at most 10 MB.');
     expect(server.calls(ROUTE)).toHaveLength(0);
-  });
-
-  test('prints the sign-in codes', async () => {
-    server.on('POST /employees/sign-in-codes', fileReply('codes'));
-    await open('StaffImport');
-    await press('Print sign-in codes');
-    await waitFor(() => expect(handedOver.printed).toMatchObject([{ contents: 'codes' }]));
   });
 });
 

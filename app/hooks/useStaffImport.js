@@ -2,22 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { STAFF_MARKS } from '../../rules/sheetFile.js';
 import { refreshEmployees } from '../queries/employees';
 import { refreshRequests } from '../queries/requests';
-import { sendStaffSheet, SHEET_TIMEOUT_MS } from '../services/api/sheets';
+import { sendStaffSheet } from '../services/api/sheets';
 import { useFileAction } from './useFileAction';
 import { useSheetImport } from './useSheetImport';
 
 export function useStaffImport() {
   const { t } = useTranslation();
-  const [template, codes] = [useFileAction('share'), useFileAction('print')];
-
-  function printCodes() {
-    codes.run({
-      url: '/employees/sign-in-codes',
-      method: 'post',
-      timeout: SHEET_TIMEOUT_MS,
-      title: t('sheets.codes.title'),
-    });
-  }
+  const template = useFileAction('share');
 
   return {
     sheet: useSheetImport({
@@ -30,6 +21,5 @@ export function useStaffImport() {
       onPress: () =>
         template.run({ url: '/employees/import/template', title: t('sheets.staff.templateFile') }),
     },
-    codesButton: { busy: codes.busy, onPress: printCodes },
   };
 }

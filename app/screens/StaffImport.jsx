@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Panel } from '../components/common';
+import { AppText, Button, Panel, Row } from '../components/common';
 import { ImportPage } from '../components/Sheets/ImportPage';
 import { SheetPreview } from '../components/Sheets/SheetPreview';
 import { SheetSlot } from '../components/Sheets/SheetSlot';
 import { AmountLine } from '../components/Slips/AmountLine';
 import { useStaffImport } from '../hooks/useStaffImport';
 
-export function StaffImport() {
+export function StaffImport({ navigation }) {
   const { t } = useTranslation();
-  const { sheet, templateButton, codesButton } = useStaffImport();
+  const { sheet, templateButton } = useStaffImport();
   const { report, slot } = sheet;
 
   return (
@@ -36,9 +36,12 @@ export function StaffImport() {
         />
       )}
       {!slot.file && (
-        <Panel title={t('sheets.codes.title')} icon="key-outline">
-          <AppText color="secondary">{t('sheets.codes.about')}</AppText>
-          <Button variant="outline" icon="print-outline" title={t('sheets.codes.print')} {...codesButton} />
+        <Panel rows>
+          <Row
+            icon="key-outline"
+            title={t('sheets.staff.codes')}
+            onPress={() => navigation.navigate('Rollout')}
+          />
         </Panel>
       )}
     </ImportPage>

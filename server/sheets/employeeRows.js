@@ -47,10 +47,11 @@ export async function sortRows(table, numberColumn, findings) {
     const employeeNo = textOf(row.cells[numberColumn.index]);
     const leaveOut = (reason) => findings.warn(row.number, null, `Left out, because it ${reason}`);
     if (repeatsHeadings(row)) return leaveOut('repeats the headings');
+    // Units often stand right under the headings.
+    const standsApart = row.number > lastEmployeeRow + 1 || (!employeeNo && row === table.rows[0]);
     const isTotal = employeeNo ? TOTAL.test(employeeNo) : row.cells.some((cell) => TOTAL.test(textOf(cell)));
     if (isTotal) leaveOut('is a total');
-    else if (isNote(row, employeeNo, table, row.number > lastEmployeeRow + 1))
-      return leaveOut('is about no employee');
+    else if (isNote(row, employeeNo, table, standsApart)) return leaveOut('is about no employee');
     else {
       lastEmployeeRow = row.number;
       checkStrayCells(row, headed, findings);

@@ -3,10 +3,7 @@ import { folded } from '../employees/directory.js';
 // A very common name would otherwise be compared with half the company.
 const MOST_RIVALS = 200;
 
-export const wordsOf = (name) =>
-  folded(name)
-    .replace(/['’]/g, '')
-    .match(/[\p{L}\p{N}]+/gu) ?? [];
+export const wordsOf = (name) => folded(name).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 const shortens = (short, word) => /^\p{L}{1,4}$/u.test(short) && word.startsWith(short);
 
@@ -26,8 +23,8 @@ function likeness(one, other) {
 export function nameChecker(employees) {
   const bearers = new Map();
   for (const employee of employees) {
-    for (const word of wordsOf(employee.fullName))
-      (bearers.get(word) ?? bearers.set(word, []).get(word)).push(employee);
+    const bearer = { employee, words: wordsOf(employee.fullName) };
+    for (const word of bearer.words) (bearers.get(word) ?? bearers.set(word, []).get(word)).push(bearer);
   }
   return (name, employee) => {
     if (name === employee.fullName) return { fits: true };
@@ -37,9 +34,7 @@ export function nameChecker(employees) {
       .map((word) => bearers.get(word))
       .filter(Boolean)
       .sort((a, b) => a.length - b.length);
-    const rival = rarest
-      .slice(0, MOST_RIVALS)
-      .find((other) => likeness(words, wordsOf(other.fullName)) > own);
+    const rival = rarest.slice(0, MOST_RIVALS).find((other) => likeness(words, other.words) > own)?.employee;
     return { fits: own > 0, rival };
   };
 }

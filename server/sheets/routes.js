@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import { PDF } from '../../rules/documents.js';
 import { LARGEST_SHEET_BYTES, STAFF_HEADINGS } from '../../rules/sheetFile.js';
 import { receiveFile } from '../http/multipart.js';
 import { malformed } from '../http/refusal.js';
@@ -9,7 +8,6 @@ import { importSlips } from './payroll/importSlips.js';
 import { createSheetReader } from './reader/readSheet.js';
 import { slipsReport, slipsUpload, staffReport, staffUpload } from './schemas.js';
 import { importStaff } from './staff/importStaff.js';
-import { printSignInCodes } from './staff/signInSheet.js';
 
 /** The text fields that `form` lists. One that is sent several times is a list. */
 function readFields(sent, form) {
@@ -69,17 +67,5 @@ export function sheetRoutes(api, parts) {
     },
     (request, reply) =>
       sendCsv(reply, 'staff-template', BOM + csvFields(Object.values(STAFF_HEADINGS)) + LINE_END),
-  );
-
-  api.post(
-    '/employees/sign-in-codes',
-    {
-      config: { access: 'hr' },
-      schema: {
-        summary: 'New codes to print, for everyone who has never signed in',
-        response: { 200: fileOf(PDF) },
-      },
-    },
-    async ({ caller }, reply) => reply.type(PDF).send(await printSignInCodes(parts, caller)),
   );
 }

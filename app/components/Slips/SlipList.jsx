@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatDate, formatPeriod } from '../../../rules/writtenDate.js';
 import { Chip, PagedList, Panel, Row } from '../common';
-import { SlipTypeSegments } from './SlipTypeSegments';
+import { SlipTypeSegments } from './SlipPeriodFields';
 
 const ICONS = { pay: 'wallet-outline', holiday_bonus: 'gift-outline' };
 

@@ -1,9 +1,15 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { SLIP_TYPES } from '../../../rules/slipForm.js';
 import { useFormField } from '../../hooks/useFormField';
 import { currentPeriodOf } from '../../utils/slipPeriod';
-import { Captioned, MonthStepper, TextField } from '../common';
-import { SlipTypeSegments } from './SlipTypeSegments';
+import { Captioned, MonthStepper, Segments, TextField } from '../common';
+
+export function SlipTypeSegments({ value, onChange }) {
+  const { t } = useTranslation();
+  const options = SLIP_TYPES.map((type) => ({ value: type, label: t(`slips.type.${type}`) }));
+  return <Segments options={options} value={value} onChange={onChange} />;
+}
 
 /** The `type`, `period` and `currency` of the surrounding Form. Start `period` at `currentPeriodOf(type)`. */
 export function SlipPeriodFields() {

@@ -30,7 +30,7 @@ export default {
   toCheck: 'Check this',
   confirm_one: 'I have checked it, and it is right',
   confirm_other: 'I have checked all {{count}}, and they are right',
-  confirmHint: 'What says “Check this” is then taken as the sheet has it.',
+  confirmHint: 'Anything marked “Check this” is then taken as the sheet has it.',
   columns: 'Columns',
   columnsHint: 'Tap one to change how it is read. Your choices are kept for next time',
   example: 'Column {{letter}} · {{example}}',
@@ -61,6 +61,7 @@ export default {
       'One row an employee, matched by employee number. A new employee needs a name, an email address and a work mode. An empty cell changes nothing.',
     choose: 'Choose the staff list',
     template: 'Get the template',
+    codes: 'Hand out sign-in codes',
     templateFile: 'Staff template',
     counts: { created: 'New', updated: 'Changed', unchanged: 'Unchanged' },
     changes_one: '{{count}} change',
@@ -70,12 +71,6 @@ export default {
     apply_other: 'Import {{count}} employees',
     done: 'Staff imported',
     doneMessage: '{{created}} new, {{updated}} changed.',
-  },
-  codes: {
-    title: 'Sign-in codes',
-    about:
-      'One strip to cut out for each employee who has never signed in. A code works once, for seven days.',
-    print: 'Print sign-in codes',
   },
   slips: {
     title: 'Publish slips',

@@ -117,6 +117,8 @@ test('whatever its headings, order, subtotals and rounding, a payroll gives its 
       const { file, marks, trueNets } = build(plan);
       const first = await preview(file);
       if (!first.errorCount) assert.deepEqual([plan.net, netsIn(first)], ['known', trueNets]);
+      const days = first.columns.find(({ example }) => example === '20');
+      if (!first.errorCount && days) assert.equal(days.role, 'ignore');
       if (plan.net === 'known') unaided.known += 1;
       if (!first.errorCount) unaided.published += 1;
 

@@ -1,6 +1,10 @@
-const MOST_STEPS = 50_000;
+const MOST_STEPS = 30_000;
 
-const dot = (one, other) => one.reduce((sum, value, row) => sum + value * other[row], 0);
+function dot(one, other, from = 0) {
+  let sum = 0;
+  for (let at = from; at < one.length; at += 1) sum += one[at] * other[at];
+  return sum;
+}
 
 /** R of the vectors' QR decomposition, by modified Gram-Schmidt. It consumes the vectors. */
 function triangulate(vectors) {
@@ -10,7 +14,7 @@ function triangulate(vectors) {
     return vectors.map((later, at) => {
       if (at <= index) return at < index ? 0 : length;
       const along = dot(unit, later);
-      unit.forEach((value, row) => (later[row] -= along * value));
+      for (let row = 0; row < unit.length; row += 1) later[row] -= along * unit[row];
       return along;
     });
   });
@@ -26,7 +30,11 @@ function triangulate(vectors) {
 export function findSigns(terms, target, leeway) {
   const scaled = (values) => values.map((value, row) => value / leeway[row]);
   const triangle = triangulate([...terms.map(({ values }) => scaled(values)), scaled(target)]);
-  const choices = terms.map(({ costs }) => Object.entries(costs).sort((a, b) => a[1] - b[1]));
+  const choices = terms.map(({ costs }) =>
+    Object.entries(costs)
+      .map(([sign, cost]) => ({ sign: Number(sign), cost }))
+      .sort((a, b) => a.cost - b.cost),
+  );
   const signs = [...terms.map(() => 0), -1];
   const addsUp = () =>
     target.every(
@@ -43,9 +51,9 @@ export function findSigns(terms, target, leeway) {
   function search(index, missed, spent) {
     if (missed > target.length + 1 || spent >= lowest || ++steps > MOST_STEPS) return;
     if (index < 0) return void (addsUp() && ([best, lowest] = [signs.slice(0, -1), spent]));
-    for (const [sign, cost] of choices[index]) {
-      signs[index] = Number(sign);
-      search(index - 1, missed + dot(triangle[index], signs) ** 2, spent + cost);
+    for (const { sign, cost } of choices[index]) {
+      signs[index] = sign;
+      search(index - 1, missed + dot(triangle[index], signs, index) ** 2, spent + cost);
     }
   }
   search(terms.length - 1, triangle.at(-1).at(-1) ** 2, 0);
@@ -55,11 +63,13 @@ export function findSigns(terms, target, leeway) {
 /**
  * How far, in minor units, amounts can be from their stated sum because each was rounded to what it shows.
  * Most whole amounts were never rounded, so they excuse no more than a ten-thousandth of the sum.
+ * An amount that is itself a tally says how many it holds in `count`.
  */
 export function roundingLeeway(amounts, sum) {
-  const units = [sum, ...amounts.filter(({ minor }) => minor)].map(({ unit }) => unit);
-  const most = units.reduce((total, unit) => total + unit / 2, 0);
-  return Math.min(most, Math.max(units.length / 2, Math.abs(sum.minor) / 10_000));
+  let [units, count] = [sum.unit, 1];
+  for (const amount of amounts.filter(({ minor }) => minor))
+    [units, count] = [units + amount.unit, count + (amount.count ?? 1)];
+  return Math.min(units / 2, Math.max(count / 2, Math.abs(sum.minor) / 10_000));
 }
 
 /**

@@ -68,6 +68,7 @@ for (const [layout, rows, ...merges] of [
   ],
   ['a total in another language', [HEADINGS, ANA, BUDI, total('合计', ANA, BUDI)]],
   ['signatures', [HEADINGS, ANA, BUDI, total('JUMLAH', ANA, BUDI), ...SIGNATURES], 'A4:D4'],
+  ['a row of units', [HEADINGS, ['', '', '', '', 'Rp', 'Rp', 'Rp', 'Rp', 'Rp'], ANA, BUDI]],
   ['headings on every page', [...TWO_ROWS, ANA, ...TWO_ROWS, BUDI]],
   ['spare rows of zeros', [HEADINGS, ANA, BUDI, [], [3, '', '', '', '', '', 0, 0, 0]]],
 ]) {

@@ -5,6 +5,7 @@ import { isBlank, quoted, textOf } from '../reader/cells.js';
 import { roundingLeeway } from './arithmetic.js';
 import { isLine, SUMS } from './roles.js';
 import { namesAnotherPeriod } from './statedPeriod.js';
+import { totalsChecker } from './totals.js';
 
 const OPPOSITE = { earning: 'deduction', deduction: 'earning' };
 
@@ -13,25 +14,6 @@ function lineOf(column, amount) {
   const reversed = amount.minor < 0 && !(column.role === 'deduction' && column.negative);
   const kind = reversed ? OPPOSITE[column.role] : column.role;
   return { label: column.name, kind, minor: Math.abs(amount.minor), unit: amount.unit, column, reversed };
-}
-
-/** Gives `differing(at)`: the first column whose amount in that row is not the sum of its group, or of the sheet. */
-function totalsChecker(rows, columns) {
-  const [sheet, group] = [[...rows.keys()].filter((at) => !rows[at].isTotal), []];
-  const above = [];
-  const differingOver = (summed, at) =>
-    columns.find(({ amounts, index }) => {
-      if (isBlank(rows[at].cells[index]) || amounts[at].problem) return false;
-      const parts = summed.map((row) => amounts[row]);
-      const sum = parts.reduce((total, { minor = 0 }) => total + minor, 0);
-      return Math.abs(Math.abs(sum) - Math.abs(amounts[at].minor)) > roundingLeeway(parts, amounts[at]);
-    });
-  return {
-    add: (at) => [group, above].forEach((list) => list.push(at)),
-    close: () => (group.length = 0),
-    hasSeveralAbove: () => above.length > 1,
-    differing: (at) => differingOver(group, at) && differingOver(above, at) && differingOver(sheet, at),
-  };
 }
 
 /** The employees' rows as `{number, cells, employeeNo, lines}`. `lines` is null when a cell is bad. */
@@ -122,13 +104,6 @@ export async function readRows(sheet, net, leeway, { period, currency }) {
   }
 
   const totals = totalsChecker(sheet.rows, used);
-  // A total is told by its sums too, in any language.
-  const addsUpOthers = ({ employeeNo }, at) =>
-    !/\d/.test(employeeNo) &&
-    totals.hasSeveralAbove() &&
-    used.some(({ amounts }) => amounts[at].minor) &&
-    !totals.differing(at);
-
   const rows = await mapInSlices([...sheet.rows.entries()], ([at, row]) => {
     const differing = row.isTotal && totals.differing(at);
     if (differing)
@@ -137,9 +112,9 @@ export async function readRows(sheet, net, leeway, { period, currency }) {
         differing,
         'This total is not the sum of its rows. A row may be missing, or in it twice',
       );
-    if (!row.isTotal && (row.isTotal = addsUpOthers(row, at)))
+    if (!row.isTotal && (row.isTotal = totals.addsUpOthers(at)))
       findings.warn(row.number, null, 'Left out, because it is a total');
-    if (row.isTotal) return void totals.close();
+    if (row.isTotal) return totals.endGroup();
     totals.add(at);
     return readEmployeeNo(row, sheet) && { ...row, lines: linesOf(row, at) };
   });

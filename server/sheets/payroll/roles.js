@@ -20,8 +20,7 @@ const NOT_PAY =
 const DEDUCTION = /\b(tax|deductions?|loan|pph ?\d*|bpjs|pot(ongan)?|pinjaman|kasbon|pajak)\b/i;
 const STILL_EARNING = /\b(allowances?|refund|earnings?|tunjangan|pendapatan)\b/i;
 
-const SAMPLED_ROWS = 30;
-const MOST_TERMS = 60;
+const SPARE_ROWS = 20;
 const MOST_DAYS = 31;
 /** What it costs to read a column as added (1), taken off (-1) or left out (0), by what it looks like. */
 const COSTS = {
@@ -37,13 +36,14 @@ export const isLine = ({ role }) => role === 'earning' || role === 'deduction';
 const signOf = ({ negative }, role) => ({ earning: 1, deduction: negative ? 1 : -1 })[role] ?? 0;
 const roleOf = ({ negative }, sign) => (sign ? (sign > 0 && !negative ? 'earning' : 'deduction') : 'ignore');
 
-function roleByLooks({ name, key, group, negative, parts, varies, amounts }) {
+function roleByLooks({ name, key, group, negative, parts, varies, amounts }, rows) {
   if (NOT_PAY.test(name) || NET.test(key) || Object.values(SUMS).some((sum) => sum.test(key)))
     return 'ignore';
+  if (parts && varies && /total|jumlah/.test(key)) return 'ignore';
   const words = `${group} ${name}`;
   if (negative || DEDUCTION.test(group) || (DEDUCTION.test(name) && !STILL_EARNING.test(words)))
     return 'deduction';
-  const isCount = amounts.every(({ minor, major }) => minor == null || Math.abs(minor) <= MOST_DAYS * major);
+  const isCount = rows.every((row) => Math.abs(amounts[row].minor) <= MOST_DAYS * amounts[row].major);
   return isCount || (parts && varies) ? 'ignore' : 'earning';
 }
 
@@ -53,8 +53,8 @@ function costsOf(column, net) {
   const costs = remembered
     ? { 0: 5, 1: 5, [-1]: 5, [signOf(column, role)]: 0 }
     : COSTS[role === 'ignore' && parts && varies ? 'subtotal' : role];
-  // What follows the Net is more often how it is paid than what it is made of.
-  const late = Number(column.index > net.index);
+  // Of two equal columns the first is the line, and what follows the Net is more often how it is paid.
+  const late = column.index / 10_000 + Number(column.index > net.index);
   if (negative) return { 0: costs[0], 1: costs[remembered ? 1 : -1] + late };
   return { 0: costs[0], 1: costs[1] + late, [-1]: costs[-1] + late };
 }
@@ -67,7 +67,7 @@ function sampleRows(rows, columns) {
   const numbered = readable.filter((row) => /\d/.test(rows[row].employeeNo));
   const usable = numbered.length ? numbered : readable;
   const atWork = columns.flatMap(({ amounts }) => usable.filter((row) => amounts[row].minor).slice(0, 2));
-  return [...new Set([...usable.slice(0, SAMPLED_ROWS), ...atWork])];
+  return [...new Set([...usable.slice(0, columns.length + SPARE_ROWS), ...atWork])];
 }
 
 /** The signs with which `columns` add up to `sum` in the sampled `rows`, or null. */
@@ -82,8 +82,17 @@ function explain(sum, columns, rows, { costs = () => ({ 0: 0, 1: 1, [-1]: 1 }), 
       ),
     );
   if (!valuesOf(sum).some(Boolean)) return null;
-  const terms = columns.map((column) => ({ values: valuesOf(column), costs: costs(column, sum) }));
-  return findSigns(terms, valuesOf(sum), rows.map(leewayIn));
+  const leeways = rows.map(leewayIn);
+  const terms = columns.map((column) => {
+    const values = valuesOf(column);
+    // No sum can confirm a column that its rounding would hide, such as days beside rupiah.
+    const isHidden = values.some(Boolean) && values.every((value, at) => Math.abs(value) <= 2 * leeways[at]);
+    return {
+      values,
+      costs: isHidden && !column.marked && !column.remembered ? { 0: 0 } : costs(column, sum),
+    };
+  });
+  return findSigns(terms, valuesOf(sum), leeways);
 }
 
 /** `[column, sign]` for the two or more earlier columns that add up to this one, or null. */
@@ -161,7 +170,7 @@ export async function assignRoles(sheet, leewayIn) {
   for (const spare of named.slice(0, -1).filter(({ marked }) => !marked)) delete spare.role;
   let net = named.at(-1);
   const others = columns.filter(({ role }) => !role);
-  const terms = others.filter(({ hasNumbers, isReadable }) => hasNumbers && isReadable).slice(0, MOST_TERMS);
+  const terms = others.filter(({ hasNumbers, isReadable }) => hasNumbers && isReadable).slice(0, MOST_LINES);
   const rows = sampleRows(sheet.rows, net ? [...terms, net] : terms);
 
   await mapInSlices(terms, (column) => {
@@ -171,7 +180,7 @@ export async function assignRoles(sheet, leewayIn) {
   });
   for (const column of others) {
     const remembered = column.remembered?.match(/^(earning|deduction|ignore)$/)?.[0];
-    column.role = column.marked ?? remembered ?? (column.hasNumbers ? roleByLooks(column) : 'ignore');
+    column.role = column.marked ?? remembered ?? (column.hasNumbers ? roleByLooks(column, rows) : 'ignore');
     column.remembered = remembered;
   }
 
@@ -187,10 +196,10 @@ export async function assignRoles(sheet, leewayIn) {
 
   // "Net salary" less a loan may be what is really paid.
   const unused = terms.filter(({ role }) => role === 'ignore');
-  const goesOn = () =>
-    unused.some((later) => partsOf(later, [net, ...unused], rows)?.some(([part]) => part === net));
-  const isKnown =
-    named.length > 0 && Boolean(net.marked || (named.length === 1 && (net.remembered || !goesOn())));
+  const isInDoubt = named.length === 1 && !net.marked && !net.remembered;
+  const sums = await mapInSlices(isInDoubt ? unused : [], (later) => partsOf(later, [net, ...unused], rows));
+  const goesOn = sums.some((parts) => parts?.some(([part]) => part === net));
+  const isKnown = named.length === 1 ? !goesOn : Boolean(named[0]?.marked);
   for (const column of columns) {
     column.isProposal =
       !isKnown && (column === net ? !net.marked : column.hasNumbers && !column.marked && !column.remembered);

@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import { utils } from '@e965/xlsx';
 import iconv from 'iconv-lite';
 import { formWithFile } from '../../testing/apiClient.js';
-import { readPdf } from '../../testing/readPdf.js';
 import { leave, decide, submit } from '../../testing/requests.js';
 import { csv, errorsOf, sendStaff, workbook } from '../../testing/sheets.js';
 import { companyFor } from '../../testing/testCompany.js';
@@ -289,29 +288,4 @@ test('the template, filled in, imports with no warning', async (t) => {
   assert.deepEqual((await sendStaff(hr, template + row)).body.warnings, []);
   const { emergencyContact, position, supervisorId, active } = await find(hr, '7');
   assert.deepEqual([emergencyContact, position, supervisorId, active], ['Budi 0812', 'Clerk', hr.id, false]);
-});
-
-test('printed codes sign in, and are only for active staff who never have', async (t) => {
-  const { hr, nobody } = await companyFor(t);
-  assert.equal((await hr.post('/employees/sign-in-codes')).body.code, 'nobody_waiting');
-  const people = Array.from(
-    { length: 12 },
-    (_, n) => `N${n},Nguyễn ${n},n${n}@company.example,Operational,,`,
-  );
-  const others = [
-    'A,Admin,a@company.example,Head Office,HR Admin,',
-    'L,Left,l@company.example,Head Office,,No',
-  ];
-  await sendStaff(hr, [`${NEW},Role,Active`, ...people, ...others].join('\n'));
-  async function print() {
-    const text = await readPdf((await hr.post('/employees/sign-in-codes')).bytes);
-    return [...text.matchAll(/(\w{4}(?:-\w{4}){3})\s+(\S+@\S+)/g)].map(([, code, email]) => ({
-      email,
-      code,
-    }));
-  }
-  const strips = await print();
-  assert.deepEqual(strips.map(({ email }) => email).sort(), people.map((row) => row.split(',')[2]).sort());
-  assert.equal((await nobody.post('/auth/otp/verify', strips.at(-1))).status, 200);
-  assert.equal((await print()).length, 11);
 });
