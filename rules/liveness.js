@@ -18,8 +18,10 @@ const SHALLOW_TURN = { yaw: 20, maxStartYaw: 10, fromStraight: 0.96, fromAside: 
 // Similarities of a prompted frame to the employee. A turn hides part of the face, so the cut for both
 // recognisers is lower than a small company's cut for the first frame. dlib alone reads higher.
 const SURE_BY_QUICK_MATCH = 0.955;
-const SAME_PERSON = 0.906;
+const SAME_PERSON = 0.914;
 const OTHER_PERSON = 0.88;
+// A far turn can be less like the template than like the front frame, which shares its light and hair.
+const FAR_TURN = { yaw: 42, sameAsFront: 0.888 };
 
 export const facesCamera = ({ yaw }) => Math.abs(yaw) <= MAX_FRONT_YAW;
 
@@ -82,7 +84,8 @@ export const isSurelySamePerson = ({ similarity, colleagueIsCloser }) =>
   similarity >= SURE_BY_QUICK_MATCH && !colleagueIsCloser;
 
 /** Who is in a prompted frame, by both recognisers: 'same', 'doubt' or 'other'. */
-export function personInFrame({ similarity, colleagueIsCloser }) {
-  if (similarity >= SAME_PERSON && !colleagueIsCloser) return 'same';
+export function personInFrame({ similarity, colleagueIsCloser, yaw, toFront }) {
+  const matchesFront = Math.abs(yaw) >= FAR_TURN.yaw && toFront >= FAR_TURN.sameAsFront;
+  if ((similarity >= SAME_PERSON || matchesFront) && !colleagueIsCloser) return 'same';
   return similarity >= OTHER_PERSON ? 'doubt' : 'other';
 }

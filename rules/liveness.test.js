@@ -83,6 +83,12 @@ test('a prompted frame shows the same person, another, or leaves doubt', () => {
   assert.deepEqual(verdicts, ['same', 'doubt', 'other']);
 });
 
+test('only a far turn is recognised by its likeness to the front frame', () => {
+  const match = { similarity: 0.9, toFront: 0.9, colleagueIsCloser: false };
+  assert.equal(personInFrame({ ...match, yaw: -50 }), 'same');
+  assert.equal(personInFrame({ ...match, yaw: 30 }), 'doubt');
+});
+
 test('a frame that is closer to a colleague is never taken for the employee', () => {
   assert.ok(isSurelySamePerson({ similarity: 0.97, colleagueIsCloser: false }));
   assert.ok(!isSurelySamePerson({ similarity: 0.97, colleagueIsCloser: true }));

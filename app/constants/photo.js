@@ -1,3 +1,6 @@
+/** Exposure is still settling when the camera says that it is ready. */
+export const CAMERA_WARM_UP_MS = 400;
+
 export const JPEG_QUALITY = 0.75;
 
 /** Tried in turn until a picture is small enough. Only a very busy or noisy one gets past the first. */

@@ -1,11 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { FIRST_FRAME } from '../constants/photo';
+import { CAMERA_WARM_UP_MS, FIRST_FRAME } from '../constants/photo';
 import { cameraIsAllowed, takeStill } from '../services/device/camera';
 import { shrinkPhoto } from '../services/device/photo';
 import { useInForeground } from './useInForeground';
-
-/** Exposure is still settling when the camera says that it is ready. */
-const WARM_UP_MS = 400;
 
 /**
  * The camera behind a CameraStage. `status` is starting, ready, denied or failed. `takePhoto(longSide?)` gives
@@ -30,7 +27,7 @@ export function useCamera() {
 
   useEffect(() => {
     if (!preview || !opened) return undefined;
-    const timer = setTimeout(() => setWarm(preview), WARM_UP_MS);
+    const timer = setTimeout(() => setWarm(preview), CAMERA_WARM_UP_MS);
     return () => clearTimeout(timer);
   }, [preview, opened]);
 

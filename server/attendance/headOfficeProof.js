@@ -2,7 +2,7 @@ import { isChallenge } from '../../rules/challenge.js';
 import { faceReasons } from '../../rules/faceScore.js';
 import { toFlag } from '../db/values.js';
 import { rememberCapture, repeatsEarlierCapture } from '../faces/earlierCaptures.js';
-import { readyFaceCheck } from '../faces/readyFaceCheck.js';
+import { readyFaceCheck } from '../faces/gallerySync.js';
 import { findReferenceToMatch } from '../faces/references.js';
 import { thinBurst } from './pictures.js';
 

@@ -37,6 +37,7 @@ export async function startFaceEngine(threads) {
     },
 
     surveySelfie: (bytes) => pool.run({ bytes }, { name: 'surveySelfie' }),
+    threads,
     waitingPerThread: () => pool.queueSize / threads,
     close: () => pool.close(),
   };

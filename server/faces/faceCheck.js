@@ -9,6 +9,7 @@ import {
 import { answerPrompts, isSurelySamePerson, mayBeTiltedPrint, personInFrame } from '../../rules/liveness.js';
 import { blend, similarity } from '../face-engine/descriptor.js';
 import { MODEL_VERSION, startFaceEngine } from '../face-engine/faceEngine.js';
+import { createCaptureLanes } from './captureLanes.js';
 import { fingerprintOf, repeatsEarlier } from './fingerprint.js';
 import { Gallery } from './gallery.js';
 import { measureCapture } from './measureCapture.js';
@@ -38,6 +39,7 @@ export async function startFaceCheck({ threads = defaultThreads() } = {}) {
 /** Enrols and judges faces with an engine's measurements. It keeps nothing but the approved templates. */
 export function createFaceCheck(engine) {
   const gallery = new Gallery();
+  const lanes = createCaptureLanes(engine);
   const measureDeeply = (picture) => engine.measure(picture, { deep: true });
 
   function score(employeeId, enrolled, descriptor) {
@@ -51,11 +53,13 @@ export function createFaceCheck(engine) {
   }
 
   /** Without this, the employee's photo followed by anyone's head turns would pass. */
-  async function identify(employeeId, references, frame, face) {
+  async function identify({ employeeId, references, front }, frame, face) {
     function match(descriptor) {
       const best = Math.max(...references.map((reference) => similarity(descriptor, reference)));
       return {
         similarity: best,
+        yaw: face.yaw,
+        toFront: similarity(descriptor, front.descriptor),
         colleagueIsCloser: gallery.closestColleague(employeeId, descriptor, best) !== null,
       };
     }
@@ -100,7 +104,7 @@ export function createFaceCheck(engine) {
     async judge({ employeeId, template, front: firstFrame, steps, frames }) {
       const enrolled = readTemplate(template);
       const pictures = [firstFrame, ...frames];
-      const { front, candidates, strayed } = await measureCapture(engine, steps, pictures);
+      const { front, candidates, strayed } = await measureCapture(lanes.open(), steps, pictures);
       const problem = faceProblem(front);
       const faceScore = problem ? null : score(employeeId, enrolled, front.descriptor);
       const result = {
@@ -118,7 +122,7 @@ export function createFaceCheck(engine) {
       const references =
         faceScore >= DOUBT_SCORE ? [blend([enrolled, front.descriptor]), enrolled] : [front.descriptor];
       const people = await Promise.all(
-        answers.map((answer) => identify(employeeId, references, pictures[answer.index], answer)),
+        answers.map((answer) => identify({ employeeId, references, front }, pictures[answer.index], answer)),
       );
       if (people.includes('other')) return { ...result, livenessPassed: false };
 
@@ -136,7 +140,7 @@ export function createFaceCheck(engine) {
     },
 
     surveySelfie: (picture) => engine.surveySelfie(picture),
-    isBusy: () => engine.waitingPerThread() >= MAX_WAITING_PICTURES_PER_THREAD,
+    isBusy: () => lanes.waitingPerThread() >= MAX_WAITING_PICTURES_PER_THREAD,
     close: () => engine.close(),
   };
 }

@@ -7,8 +7,8 @@ const SCALE = 127 / 0.4;
 
 // Mean cosines over a capture's frames. One honest frame can come as close as a copy, but not all of them.
 // A long history holds a near twin of any frame by chance, so frames from several captures must be closer.
-const COPY_OF_ONE_CAPTURE = 0.994;
-const COPY_OF_SEVERAL = 0.997;
+const COPY_OF_ONE_CAPTURE = 0.996;
+const COPY_OF_SEVERAL = 0.9975;
 
 /** `numbers` are the frames' quick descriptors, end to end. */
 export const fingerprintOf = (numbers) =>

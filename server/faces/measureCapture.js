@@ -19,7 +19,9 @@ async function measureFront(fronts, measure) {
  * describes them, but as measured faces, each with its `index` in `pictures`.
  */
 export async function measureCapture(engine, steps, pictures) {
-  const glances = isBurst(steps, pictures.slice(1)) ? await Promise.all(pictures.map(engine.glance)) : null;
+  const glances = isBurst(steps, pictures.slice(1))
+    ? await Promise.all(pictures.map((picture) => engine.glance(picture)))
+    : null;
   const plan = glances
     ? planBurst(
         steps,

@@ -97,3 +97,23 @@ export async function holdUpPrint(jpeg, pose) {
   });
   return toJpeg(fromPixels(view, info));
 }
+
+/** Ways to make old pictures look new to a check of their bytes. */
+export const DISGUISES = {
+  'saved again': (jpeg) => compress(jpeg, 60),
+  'shrunk to 400 pixels': (jpeg) => toJpeg(sharp(jpeg).resize(400, 400, { fit: 'inside' }), 70),
+  async 'cropped by a tenth'(jpeg) {
+    const { width, height } = await sharp(jpeg).metadata();
+    const [left, top] = [width * 0.07, height * 0.03].map(Math.round);
+    const size = { width: Math.round(width * 0.9), height: Math.round(height * 0.9) };
+    return toJpeg(sharp(jpeg).extract({ left, top, ...size }));
+  },
+  tinted: (jpeg) => toJpeg(sharp(jpeg).linear([1.1, 1, 0.88], [4, 4, 4])),
+  'rotated 4°': (jpeg) => tilt(jpeg, 4),
+};
+
+/** The photo shot again from a screen: a little askew and soft, with lifted blacks, a cold cast and noise. */
+export async function showOnScreen(jpeg) {
+  const glowing = await toJpeg(sharp(jpeg).blur(0.8).linear([0.82, 0.85, 0.92], [22, 22, 26]));
+  return addNoise(await holdUpPrint(glowing, { degrees: 6, distance: 3, bend: 0 }), 4);
+}
