@@ -32,7 +32,7 @@ test('an honest person always has a way on', { skip: skipWithoutBrowser }, async
     await phone.type('Note for HR', 'On floor 18 all day');
     await phone.shot('weak-position-note');
     await phone.press('Take the face check');
-    await phone.see('Your time is recorded. HR will review it.');
+    await phone.see('Your note has gone to HR with the punch.');
     await phone.shot('weak-position-result');
     assert.deepEqual(await verdicts(), ['flagged: accuracy_too_low']);
 

@@ -246,11 +246,16 @@ describe('the face check', () => {
     await capture();
     await screen.findByText(/kept for HR.*a check that passes replaces it/);
 
+    scriptVerdict({ status: 'rejected', reasons: ['liveness_failed'], message: 'Follow each prompt' });
+    await press('Retry');
+    await capture();
+    await screen.findByText('Your try at 08:02 is still kept for HR.');
+
     scriptVerdict({ locationName: 'Head Office' });
     await press('Retry');
     await capture();
     await screen.findByText('Head Office');
-    expect(sent().map(({ kind }) => kind)).toEqual(['in', 'in']);
+    expect(sent().map(({ kind }) => kind)).toEqual(['in', 'in', 'in']);
   });
 
   test('Android’s back key goes from the camera to the map, and only then leaves', async () => {

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { checkGeofence } from '../../rules/geofence.js';
-import { canTryAgain } from '../utils/punchOutcome';
+import { canTryAgain, PLACE_REASONS } from '../utils/punchOutcome';
 import { useBackKey } from './useBackKey';
 import { usePosition } from './usePosition';
 import { usePunch } from './usePunch';
 import { useToday } from './useToday';
 
-const PLACE_REASONS = ['outside_geofence', 'accuracy_too_low', 'location_unavailable'];
 /** In any other state, the person has turned the position off. A note does not excuse that. */
 const PERMITTED = ['waiting', 'timeout', 'ready'];
 

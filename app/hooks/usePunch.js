@@ -19,11 +19,14 @@ export function usePunch() {
   const { entries } = useQueueState();
   const { utcOffsetMinutes } = useToday();
   const [{ phase, entry }, setProgress] = useState({ phase: 'idle' });
+  // The time of an earlier try that was kept for HR, and still stands if this one is rejected.
+  const [keptAt, setKeptAt] = useState(null);
   const saving = useRef(null);
 
   // Remembered here, since another browser tab may clear the entry away.
   const latest = entries.find(({ id }) => id === entry?.id);
   if (latest && latest !== entry) setProgress({ entry: latest });
+  if (entry?.record?.mayRetry && entry.record.localTime !== keptAt) setKeptAt(entry.record.localTime);
 
   const letGo = useCallback(() => {
     saving.current?.then(punchQueue.unfollow, () => {});
@@ -58,6 +61,7 @@ export function usePunch() {
     record: entry?.record ?? null,
     message: phase === 'failed' ? t('offline.couldNotSave') : (entry?.message ?? null),
     localTime: entry?.record?.localTime ?? entry?.localTime ?? null,
+    keptAt,
     submit,
     reset,
   };

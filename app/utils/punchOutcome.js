@@ -4,6 +4,8 @@ const DUPLICATE_REASONS = ['already_clocked_in', 'already_clocked_out'];
 /** Rejections that another try cannot put right. */
 const FINAL_REASONS = [...DUPLICATE_REASONS, 'blocked', 'not_clocked_in', 'face_not_enrolled'];
 
+export const PLACE_REASONS = ['outside_geofence', 'accuracy_too_low', 'location_unavailable'];
+
 export const reasonSentences = ({ reasons = [] }) => reasons.map((code) => REASON_MESSAGES[code] ?? code);
 
 /** The day has this punch already, so nothing is lost by its rejection. */
@@ -21,51 +23,62 @@ function noticeOf(code, sentence, t) {
   return advice ? { title: sentence, message: advice } : { message: sentence };
 }
 
-function describeFlag(record, title, t) {
+/** Some reasons' own sentences advise another try, which is beside the point once the punch is kept. */
+function flagNotices(record, t) {
   const sentences = reasonSentences(record);
-  const headTurns = record.mayRetry ? 'keptWithRetry' : 'kept';
-  return {
-    tone: 'warning',
-    icon: 'flag',
-    title,
-    message: t('clock.result.flagged'),
-    notices: record.reasons.map((code, index) =>
-      code === 'liveness_failed'
-        ? { title: t('clock.result.headTurns.title'), message: t(`clock.result.headTurns.${headTurns}`) }
-        : noticeOf(code, sentences[index], t),
-    ),
-  };
+  const worded = (topic, detail) => ({
+    title: t(`clock.result.${topic}.title`),
+    message: t(`clock.result.${topic}.${detail}`),
+  });
+  return record.reasons.map((code, index) => {
+    if (code === 'liveness_failed') return worded('headTurns', record.mayRetry ? 'keptWithRetry' : 'kept');
+    if (record.note && PLACE_REASONS.includes(code)) return worded('position', 'noted');
+    return noticeOf(code, sentences[index], t);
+  });
 }
 
-function describeRejection(record, t) {
+function describeRejection(record, keptAt, t) {
   const { kind, reasons, message, blocked } = record;
   if (isDuplicate(record)) {
     const title = t(`clock.result.duplicate.${kind}`);
     return { tone: 'info', icon: 'checkmark-done', title, message: t('clock.result.duplicate.message') };
   }
-  const rejected = { tone: 'error', icon: 'close', title: t(`clock.result.notDone.${kind}`) };
+  const heading = keptAt
+    ? {
+        title: t('clock.result.notReplaced.title'),
+        message: t('clock.result.notReplaced.message', { time: keptAt }),
+      }
+    : { title: t(`clock.result.notDone.${kind}`) };
+  const rejected = { tone: 'error', icon: 'close', ...heading };
   if (!blocked && !reasons.includes('blocked'))
     return { ...rejected, notices: [noticeOf(reasons[0], message, t)] };
   return {
-    ...rejected,
     message: reasons[0] === 'blocked' ? null : message,
+    ...rejected,
     notices: [{ title: t('clock.result.blocked.title'), message: t('clock.result.blocked.message') }],
   };
 }
 
-function describeVerdict(record, t) {
-  if (record.status === 'rejected') return describeRejection(record, t);
+function describeVerdict(record, keptAt, t) {
+  if (record.status === 'rejected') return describeRejection(record, keptAt, t);
   const title = t(`clock.result.done.${record.kind}`, { time: record.localTime });
-  if (record.status === 'flagged') return describeFlag(record, title, t);
+  if (record.status === 'flagged')
+    return {
+      tone: 'warning',
+      icon: 'flag',
+      title,
+      message: t('clock.result.flagged'),
+      notices: flagNotices(record, t),
+    };
   return { tone: 'success', icon: 'checkmark', title, message: record.siteName ?? record.locationName };
 }
 
 /** What to tell the person about a `usePunch()`. With no `icon`, the punch is still on its way. */
-export function describeOutcome({ phase, record, message, localTime }, kind, t) {
+export function describeOutcome({ phase, record, message, localTime, keptAt }, kind, t) {
   const saved = t('clock.result.saved', { time: localTime });
   switch (phase) {
     case 'answered':
-      return { ...describeVerdict(record, t), canRetry: canTryAgain(record) };
+      return { ...describeVerdict(record, keptAt, t), canRetry: canTryAgain(record) };
     case 'queued':
       return { tone: 'info', icon: 'cloud-upload-outline', title: saved, message: t('clock.result.queued') };
     case 'refused':

@@ -37,6 +37,8 @@ export async function audit({ hr }, people, { punches, arrivals, lostByServer, f
   const punchOf = (record) => punches.find(({ mark }) => mark === record.accuracyM);
   const faults = framesLeft > 0 ? ['frames left on the phone'] : [];
 
+  if (!records.every(punchOf)) faults.push('doubled');
+
   for (const punch of punches) {
     const own = records.filter((record) => punchOf(record) === punch);
     for await (const fault of faultsOf(hr, punch, own, lostByServer)) faults.push(fault);
@@ -56,6 +58,6 @@ export async function audit({ hr }, people, { punches, arrivals, lostByServer, f
     accepted: records.filter(({ status }) => status === 'accepted').length,
     sentAgain: records.filter(wasSentAgain).length,
     unverified: records.length - verified.length,
-    worstErrorMs: Math.max(0, ...verified.map((record) => errorOf(record, punchOf(record)))),
+    worstErrorMs: Math.max(0, ...verified.filter(punchOf).map((record) => errorOf(record, punchOf(record)))),
   };
 }

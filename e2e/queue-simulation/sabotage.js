@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+const posted = new Set();
+
 const swapPost = (post) => ({
   tamper: (parts) => {
     const { client } = parts;
@@ -40,7 +42,11 @@ export const SABOTAGES = [
     mistake: 'resends under a new id',
     fault: 'doubled',
     ...swapPost(async (post, url, body, config) => {
-      const { data } = await post(url, { ...body, id: randomUUID() }, config);
+      const { data } = await post(
+        url,
+        { ...body, id: posted.has(body.id) ? randomUUID() : body.id },
+        config,
+      ).finally(() => posted.add(body.id));
       return { data: { ...data, id: data.id && body.id } };
     }),
   },

@@ -85,6 +85,11 @@ export default {
       title: 'Clocking is blocked for today',
       message: 'Your face was not recognised three times. HR knows, and can unblock you or enter your time.',
     },
+    position: {
+      title: 'The position could not be confirmed',
+      noted: 'Your note has gone to HR with the punch.',
+    },
+    notReplaced: { title: 'This try did not pass', message: 'Your try at {{time}} is still kept for HR.' },
     headTurns: {
       title: 'The head turns could not be confirmed',
       kept: 'This punch is kept for HR, who will look at the pictures.',
