@@ -11,6 +11,7 @@ import { screenLock } from './fakes/screenLock';
 import { secrets } from './fakes/secureStore';
 import { server } from './fakes/server';
 import { handedOver } from './fakes/sharing';
+import './timers';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -24,10 +25,5 @@ beforeEach(async () => {
 
 afterEach(() => {
   cleanup();
-  // Their clean-up timers would keep jest running.
-  queryClient
-    .getMutationCache()
-    .getAll()
-    .forEach((mutation) => mutation.destroy());
   queryClient.clear();
 });
