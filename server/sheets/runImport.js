@@ -21,7 +21,7 @@ export const IMPORT_REASON = 'Imported from';
  */
 
 /** @returns {Promise<Sheet>} */
-export async function openSheet(db, upload, kind, roleFields) {
+export async function startImport(db, upload, kind, roleFields) {
   const { table, fields } = upload;
   const findings = startFindings(fields.confirm);
   const columns = await markColumns(db, kind, upload, roleFields);

@@ -9,7 +9,7 @@ import { giveRole } from '../marks.js';
 import { nameChecker, wordsOf } from '../names.js';
 import { mapInSlices } from '../pacing.js';
 import { quoted, textOf } from '../reader/cells.js';
-import { openSheet, runImport, SAMPLE_ROWS } from '../runImport.js';
+import { startImport, runImport, SAMPLE_ROWS } from '../runImport.js';
 import { readAmounts } from './amounts.js';
 import { netLeewayIn } from './arithmetic.js';
 import { readRows } from './readRows.js';
@@ -99,7 +99,7 @@ export async function importSlips(parts, actor, upload) {
   const { fields } = upload;
   const period = checkForm(slipPeriodForm, fields);
   const { currency } = period;
-  const sheet = await openSheet(parts.db, upload, period.type, PAYROLL_MARKS);
+  const sheet = await startImport(parts.db, upload, period.type, PAYROLL_MARKS);
   const { columns } = sheet;
   for (const [role, heading] of Object.entries(HEADINGS))
     giveRole(columns, role, ({ key }) => heading.test(key));

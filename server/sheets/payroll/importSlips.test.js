@@ -235,6 +235,18 @@ test('a Net that a later column goes on from is not taken on trust', async () =>
   );
 });
 
+test('a subtotal that is out of date does not stand in for its parts', async () => {
+  const rows = ['00417,1000,210,1210,100,1110', '00418,900,170,1000,90,910'];
+  await assertError(
+    `NIK,Base,Meals,Zwischensumme,Tax,Net\n${rows.join('\n')}`,
+    {},
+    'D1',
+    /not always the sum of “Base”, “Meals”/,
+  );
+  await assertError(`NIK,Base,Meals,Gross,Tax,Net\n${rows[1]}`, {}, 'D1', /not always the sum/);
+  assert.deepEqual(await netsOf('NIK,Gross,Tax,Net\n00417,100,5,95'), [95]);
+});
+
 test('without a Net, subtotals are checked against the marks', async () => {
   const file = 'NIK,Base,Meals,Fund,Club,Taken\n00417,1000,210,50,33,83\n00418,900,170,45,60,105';
   const marks = { earnings: 'Base,Meals', deductions: 'Fund,Club', ignore: 'Taken' };

@@ -32,6 +32,8 @@ const COSTS = {
 
 export const isLine = ({ role }) => role === 'earning' || role === 'deduction';
 
+const namesOf = (columns) => columns.map(({ name }) => quoted(name)).join(', ');
+
 /** How a column's values enter the net in a role. A column of minuses is taken off by adding it. */
 const signOf = ({ negative }, role) => ({ earning: 1, deduction: negative ? 1 : -1 })[role] ?? 0;
 const roleOf = ({ negative }, sign) => (sign ? (sign > 0 && !negative ? 'earning' : 'deduction') : 'ignore');
@@ -102,14 +104,15 @@ function partsOf(sum, columns, rows) {
   return parts?.length > 1 ? parts : null;
 }
 
+const halvesOf = (rows) => [0, 1].map((half) => rows.filter((row, at) => at % 2 === half));
+
 /** Reads `columns` so that they give the Net. One wrong row must not hide the reading that suits the others. */
 function followNet(net, columns, rows, leeway) {
   const asTheyLook = (column) => ({ [signOf(column, column.role)]: 0 });
-  const halves = [0, 1].map((half) => rows.filter((row, at) => at % 2 === half));
   const attempts = [
     [rows, { costs: costsOf }],
     ...[asTheyLook, costsOf].map((costs) => [rows, { costs, leeway }]),
-    ...[asTheyLook, costsOf].flatMap((costs) => halves.map((half) => [half, { costs, leeway }])),
+    ...[asTheyLook, costsOf].flatMap((costs) => halvesOf(rows).map((half) => [half, { costs, leeway }])),
   ];
   const signs = attempts.reduce((found, attempt) => found ?? explain(net, columns, ...attempt), null);
   signs?.forEach((sign, at) => (columns[at].role = columns[at].marked ?? roleOf(columns[at], sign)));
@@ -118,17 +121,34 @@ function followNet(net, columns, rows, leeway) {
 /** Without a Net, a subtotal is all that can show a wrong mark. */
 function checkSubtotal(sum, { headingRow, findings }) {
   const ways = new Set(sum.parts.map(([part, sign]) => sign * signOf(part, part.role)));
-  const names = sum.parts.map(([{ name }]) => quoted(name)).join(', ');
+  const names = namesOf(sum.parts.map(([part]) => part));
   if (isLine(sum) && sum.parts.some(([part]) => isLine(part)))
     findings.doubt(headingRow, sum, `This column adds up ${names}, which would be counted twice`);
   else if (ways.size > 1 && !ways.has(0))
     findings.doubt(headingRow, sum, `This column adds up ${names}, but not as they are marked`);
 }
 
+/** A subtotal that disagrees with its parts would give the Net in their place, and hide the fault. */
+function checkStandIn(line, unused, rows, { headingRow, findings }) {
+  const isHeadedSum = Object.values(SUMS).some((sum) => sum.test(line.key));
+  const mayBeParts = unused.filter(
+    (column) => column.index < line.index && !column.marked && !column.remembered,
+  );
+  const parts =
+    halvesOf(rows)
+      .map((half) => partsOf(line, mayBeParts, half)?.map(([part]) => part))
+      .find(Boolean) ?? mayBeParts.filter((column) => isHeadedSum && roleByLooks(column, rows) === line.role);
+  if (parts.length)
+    findings.doubt(
+      headingRow,
+      line,
+      `This column gives the Net, but is not always the sum of ${namesOf(parts)}`,
+    );
+}
+
 function checkRoles(sheet, net) {
   const { columns, headingRow, findings } = sheet;
   const error = (column, sentence) => findings.error(headingRow, column, sentence);
-  const namesOf = (some) => some.map(({ name }) => quoted(name)).join(', ');
   const [lines, proposed] = [columns.filter(isLine), columns.filter(({ isProposal }) => isProposal)];
   const leftOut = columns.filter(
     ({ role, marked, hasNumbers }) => role === 'ignore' && hasNumbers && !marked,
@@ -194,8 +214,13 @@ export async function assignRoles(sheet, leewayIn) {
       leewayIn(net),
     );
 
-  // "Net salary" less a loan may be what is really paid.
   const unused = terms.filter(({ role }) => role === 'ignore');
+  const unproven = terms.filter(
+    (column) => net && isLine(column) && !column.parts && !column.marked && !column.remembered,
+  );
+  await mapInSlices(unproven, (line) => checkStandIn(line, unused, rows, sheet));
+
+  // "Net salary" less a loan may be what is really paid.
   const isInDoubt = named.length === 1 && !net.marked && !net.remembered;
   const sums = await mapInSlices(isInDoubt ? unused : [], (later) => partsOf(later, [net, ...unused], rows));
   const goesOn = sums.some((parts) => parts?.some(([part]) => part === net));

@@ -1,7 +1,7 @@
 import { STAFF_HEADINGS, STAFF_MARKS } from '../../../rules/sheetFile.js';
 import { writeEmployees } from '../../employees/writeEmployees.js';
 import { cancelRequestsOfLeavers } from '../../requests/leavers.js';
-import { openSheet, runImport, SAMPLE_ROWS } from '../runImport.js';
+import { startImport, runImport, SAMPLE_ROWS } from '../runImport.js';
 import { matchColumns } from './columns.js';
 import { planStaff } from './planStaff.js';
 import { readRows } from './readRows.js';
@@ -30,7 +30,7 @@ const sampleOf = (entries) =>
     });
 
 export async function importStaff(parts, actor, upload) {
-  const sheet = await openSheet(parts.db, upload, 'staff', STAFF_MARKS);
+  const sheet = await startImport(parts.db, upload, 'staff', STAFF_MARKS);
   const columnsOf = matchColumns(sheet);
   const rows = await readRows(sheet, columnsOf);
   const columns = Object.fromEntries(Object.entries(columnsOf).map(([field, [column]]) => [field, column]));
