@@ -7,7 +7,7 @@ export const listMessages = (db, reader, page) =>
     descending: true,
   });
 
-export const countUnread = (db, reader) =>
+export const unreadTotal = (db, reader) =>
   db
     .selectFrom('messages')
     .select(({ fn }) => fn.countAll().as('unread'))
@@ -24,5 +24,5 @@ export async function markRead({ db, clock }, reader, { ids }) {
     .where('readAt', 'is', null)
     .$if(ids != null, (all) => all.where('id', 'in', ids))
     .execute();
-  return countUnread(db, reader);
+  return unreadTotal(db, reader);
 }

@@ -1,7 +1,7 @@
 import { LARGEST_PAGE_SIZE } from '../../rules/paging.js';
 import * as s from '../http/schema.js';
 import { startMailRounds } from './mailRounds.js';
-import { countUnread, listMessages, markRead } from './messages.js';
+import { unreadTotal, listMessages, markRead } from './messages.js';
 
 const message = s.object({
   id: s.string,
@@ -34,7 +34,7 @@ export function inboxRoutes(api, parts) {
   api.get(
     '/inbox/unread',
     { schema: { summary: 'How many of one’s own messages are unread', response: { 200: unread } } },
-    ({ caller }) => countUnread(parts.db, caller),
+    ({ caller }) => unreadTotal(parts.db, caller),
   );
 
   api.post(

@@ -74,3 +74,17 @@ test('an address that the app would refuse is not printed', async (t) => {
       '422 invalid_field',
     );
 });
+
+test('printed codes sign in, and are only for active staff who never have', async (t) => {
+  const { hr, nobody } = await companyFor(t);
+  assert.equal(refusalOf(await hr.post('/employees/sign-in-codes')), '409 nobody_waiting');
+  await add(hr, 'Admin', { role: 'hr_admin' });
+  await add(hr, 'Left', { active: false });
+  for (const name of ['Ayu', 'Budi']) await add(hr, name);
+
+  const [page] = await print(hr);
+  assert.deepEqual(namesOn(page), ['ayu', 'budi']);
+  const [, code, email] = page.match(/(\w{4}(?:-\w{4}){3})\s+(\S+@\S+)/);
+  assert.equal((await nobody.post('/auth/otp/verify', { email, code })).status, 200);
+  assert.deepEqual((await print(hr)).map(namesOn), [['budi']]);
+});

@@ -33,7 +33,6 @@ export function rolloutRoutes(api, parts) {
     ({ query }) => describeRollout(parts, query),
   );
 
-  if (api.hasRoute({ method: 'POST', url: '/employees/sign-in-codes' })) return;
   api.post(
     '/employees/sign-in-codes',
     {

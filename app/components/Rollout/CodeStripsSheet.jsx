@@ -6,8 +6,7 @@ import { getServerAddress } from '../../services/api/client';
 import { SHEET_TIMEOUT_MS } from '../../services/api/sheets';
 import { Button, Form, Notice, Sheet, TextField } from '../common';
 
-/** Prints the strips of `location`, a `{value, label}` whose value is undefined for all. */
-export function CodeStripsSheet({ location, onClose }) {
+function AddressForm({ location, onClose }) {
   const { t } = useTranslation();
   const printing = useFileAction('print');
   const form = useForm({
@@ -21,6 +20,28 @@ export function CodeStripsSheet({ location, onClose }) {
   });
 
   return (
+    <Form form={form}>
+      <TextField
+        name="address"
+        label={t('rollout.codes.address')}
+        hint={t('rollout.codes.addressHint')}
+        icon="server-outline"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {isLoopback(tidyAddress(form.values.address)) && (
+        <Notice tone="warning" message={t('rollout.codes.loopback')} />
+      )}
+      <Button title={t('rollout.codes.confirm')} busy={printing.busy} onPress={form.submit} />
+    </Form>
+  );
+}
+
+/** Prints the strips of `location`, a `{value, label}` whose value is undefined for all. */
+export function CodeStripsSheet({ location, onClose }) {
+  const { t } = useTranslation();
+  return (
     <Sheet
       sticky
       visible
@@ -28,21 +49,7 @@ export function CodeStripsSheet({ location, onClose }) {
       subtitle={t('rollout.codes.about', { where: location.label })}
       onClose={onClose}
     >
-      <Form form={form}>
-        <TextField
-          name="address"
-          label={t('rollout.codes.address')}
-          hint={t('rollout.codes.addressHint')}
-          icon="server-outline"
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        {isLoopback(tidyAddress(form.values.address)) && (
-          <Notice tone="warning" message={t('rollout.codes.loopback')} />
-        )}
-        <Button title={t('rollout.codes.confirm')} busy={printing.busy} onPress={form.submit} />
-      </Form>
+      <AddressForm location={location} onClose={onClose} />
     </Sheet>
   );
 }
