@@ -106,6 +106,7 @@ test('a backup and its restore', async (t) => {
   const lost = await punch();
   expectSuccess(await hr.patch(`/employees/${dismissed.id}`, { active: false }));
   expectSuccess(await hr.post(`/sites/${site.id}/rotate`));
+  const { payload: posted } = expectSuccess(await hr.get(`/sites/${site.id}/qr`));
 
   await t.test('it holds no token key, session or unused code', async () => {
     const contents = await Promise.all(filesUnder(copy).map((file) => fs.readFile(file)));
@@ -162,6 +163,8 @@ test('a backup and its restore', async (t) => {
         [await statusOf(`/media/${kept.photoKey}`), await statusOf(`/attendance/${lost.id}`)],
         [200, 404],
       );
+
+      assert.equal((await hana.post('/sites/verify', { payload: posted })).status, 200);
 
       const { gap, administrators } = (await hana.get('/server/restore')).body;
       assert.ok(
