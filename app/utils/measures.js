@@ -23,4 +23,3 @@ export const formatCoordinates = (lat, lng) => `${lat.toFixed(5)}, ${lng.toFixed
 
 /** Cut, never rounded: 0.795 was flagged, so it must not read as 0.80. */
 export const formatScore = (score) => score.toFixed(10).slice(0, 4);
-export { formatMetres as formatDistance };

@@ -1,3 +1,5 @@
+import { readBlob } from './readBlob.js';
+
 /** A failed call. `message` is a sentence fit to show; `status` is 0 when our server gave no answer. */
 export class ApiError extends Error {
   constructor({ status = 0, code, message, fields, ...details }) {
@@ -28,20 +30,10 @@ export function unanswered(code) {
   return new ApiError({ code, message: MESSAGES[code] });
 }
 
-// React Native's Blob has no `text()`.
-function textOfBlob(blob) {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsText(blob);
-  });
-}
-
 /** A download that fails still carries its error as JSON, but in bytes. */
 async function readBody({ data }, { responseType }) {
   try {
-    if (responseType === 'blob') return JSON.parse(await textOfBlob(data));
+    if (responseType === 'blob') return JSON.parse(await readBlob(data, 'readAsText'));
     const isBytes = data instanceof ArrayBuffer || ArrayBuffer.isView(data);
     return isBytes ? JSON.parse(new TextDecoder().decode(data)) : data;
   } catch {

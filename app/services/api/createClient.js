@@ -29,11 +29,11 @@ export function createClient({ serverAddress, tokenStore, timekeeper, toUploadPa
   );
 
   async function exchange(config) {
-    const leftAt = timekeeper.read();
+    const departure = timekeeper.read();
     function noteReply(reply) {
       const serverTime = reply?.headers?.[SERVER_TIME_HEADER];
       if (!serverTime) return;
-      timekeeper.noteContact(leftAt, serverTime);
+      timekeeper.noteContact(departure, serverTime);
       replyListeners.forEach((listener) => listener());
     }
     try {
