@@ -8,11 +8,14 @@ import { refreshSlips } from '../queries/slips';
 import { uploadFile } from '../services/api/client';
 import { publishSlip } from '../services/api/slips';
 import { discardPicked, chooseFile } from '../services/device/chooseFile';
+import { toMonth } from '../utils/dates';
 import { messageOf } from '../utils/errors';
-import { currentPeriodOf } from '../utils/slipPeriod';
 import { showToast } from '../utils/toast';
 import { useNoScreenshots } from './useNoScreenshots';
 import { useScreenForm } from './useScreenForm';
+
+/** This month for pay, this year for a holiday bonus. */
+export const currentPeriodOf = (type) => (type === 'pay' ? toMonth() : toMonth().slice(0, 4));
 
 /** The net total as the typed amounts will be read, or null while one of them cannot be. */
 function netOf(values) {

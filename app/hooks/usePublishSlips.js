@@ -7,10 +7,10 @@ import { formatPeriod } from '../../rules/writtenDate.js';
 import { refreshSlips, useUsualCurrency } from '../queries/slips';
 import { sendPayrollSheet } from '../services/api/sheets';
 import { withdrawPeriod } from '../services/api/slips';
-import { currentPeriodOf } from '../utils/slipPeriod';
 import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
 import { useForm } from './useForm';
+import { currentPeriodOf } from './useNewSlip';
 import { useNoScreenshots } from './useNoScreenshots';
 import { useSheetImport } from './useSheetImport';
 

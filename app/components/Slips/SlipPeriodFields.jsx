@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { SLIP_TYPES } from '../../../rules/slipForm.js';
 import { useFormField } from '../../hooks/useFormField';
-import { currentPeriodOf } from '../../utils/slipPeriod';
+import { currentPeriodOf } from '../../hooks/useNewSlip';
 import { Captioned, MonthStepper, Segments, TextField } from '../common';
 
 export function SlipTypeSegments({ value, onChange }) {

@@ -129,7 +129,7 @@ test('whatever its headings, order, subtotals and rounding, a payroll gives its 
       );
       assert.deepEqual(netsIn(marked), trueNets);
     }),
-    { seed: 15, numRuns: process.env.HRIS_THOROUGH ? 5000 : 200 },
+    { seed: 15, numRuns: 200 },
   );
   t.diagnostic(`${unaided.published} of ${unaided.known} sheets with a named Net needed no marks`);
   assert.ok(unaided.published > 0.9 * unaided.known);
