@@ -1,1 +1,0 @@
-export { readyFaceCheck } from './gallerySync.js';
