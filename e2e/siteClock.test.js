@@ -165,7 +165,7 @@ test('clocking at a site', { skip: skipWithoutBrowser }, async (t) => {
     await desk.press('Active', 'switch');
     await desk.press('Save');
     await desk.see(/^Nobody can clock here/);
-    await scan(secondCode, REASON_MESSAGES.qr_invalid);
+    await scan(secondCode, /^This site is not active/);
     await desk.press('Back');
     await desk.find('button', /^=1\+1 <b>, .*version 2, Inactive$/).waitFor();
     await desk.shot('sites');

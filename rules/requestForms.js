@@ -16,7 +16,7 @@ const startDate = dateField('Choose the start date');
 const endDate = dateField('Choose the end date');
 const note = optionalText(1000).default('');
 
-const FIELDS = {
+const FIELDS_BY_TYPE = {
   // In the app, `attachmentKey` holds the chosen file until it is uploaded.
   sick: { startDate, endDate, note, attachmentKey: mixed().nullable() },
   leave: {
@@ -49,5 +49,5 @@ export function requestForm(type, { calendar, balance } = {}) {
       },
     }),
   });
-  return object(REQUEST_CHECKS[type].reduce(withCheck, FIELDS[type]));
+  return object(REQUEST_CHECKS[type].reduce(withCheck, FIELDS_BY_TYPE[type]));
 }

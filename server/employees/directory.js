@@ -6,7 +6,7 @@ import {
   countReports,
   presentEmployee,
   readEmployee,
-  selectEmployees,
+  selectWithNames,
   selectInactiveIds,
 } from './queries.js';
 
@@ -64,7 +64,7 @@ async function findMatches(db, viewer, q, page) {
 export async function searchDirectory({ db }, viewer, { q = '', ...page }) {
   const matches = await findMatches(db, viewer, q, page);
   if (!matches.items.length) return matches;
-  const rows = await selectEmployees(db).where('employees.id', 'in', matches.items).execute();
+  const rows = await selectWithNames(db).where('employees.id', 'in', matches.items).execute();
   const byId = new Map(rows.map((row) => [row.id, row]));
   const present = isHr(viewer) ? presentEmployee : directoryEntry;
   return mapPage(matches, (id) => present(byId.get(id)));

@@ -1,6 +1,9 @@
 import { wallClockIn } from '../../rules/localTime.js';
+import { listWorkingDays } from '../../rules/workingDays.js';
 import { formatDate } from '../../rules/writtenDate.js';
+import { readCalendar } from '../calendar/calendar.js';
 import { readCompany } from '../calendar/company.js';
+import { noteChangedDays } from '../exportLog/exportLog.js';
 import { refusedField } from '../http/refusal.js';
 
 /** Why a record's dates cannot both hold, or null. */
@@ -32,4 +35,27 @@ export async function withEmploymentDates(trx, now, entries) {
     const dates = employmentDates(entry.before, after, todayAt.get(after.locationId ?? null));
     return { ...entry, values: { ...entry.values, ...dates } };
   });
+}
+
+const employs = ({ joinedOn, leftOn }, date) => joinedOn <= date && (!leftOn || date <= leftOn);
+
+/** A new first or last day adds or removes absences, which payroll may already have been given. */
+export async function noteEmploymentChanges(trx, entries) {
+  const moved = entries.filter(
+    ({ before, values }) =>
+      before && (before.joinedOn !== values.joinedOn || before.leftOn !== values.leftOn),
+  );
+  if (!moved.length) return;
+  const { first, last } = await trx
+    .selectFrom('exports')
+    .select(({ fn }) => [fn.min('firstDate').as('first'), fn.max('lastDate').as('last')])
+    .executeTakeFirst();
+  if (!first) return;
+  const exported = listWorkingDays(first, last, await readCalendar(trx, first, last));
+  for (const { id, before, values } of moved)
+    await noteChangedDays(
+      trx,
+      id,
+      exported.filter((date) => employs(before, date) !== employs(values, date)),
+    );
 }

@@ -35,7 +35,7 @@ export async function countReports(db, supervisorId) {
 export const BY_NAME = { by: ['employees.searchText', 'employees.id'] };
 
 /** Employees with the names of their supervisor and location. */
-export const selectEmployees = (db) =>
+export const selectWithNames = (db) =>
   db
     .selectFrom('employees')
     .leftJoin('employees as supervisor', 'supervisor.id', 'employees.supervisorId')
@@ -52,5 +52,5 @@ export const presentEmployee = ({ passwordHash, ...row }) => ({
 
 export const readEmployee = async (db, id) =>
   presentEmployee(
-    found(await selectEmployees(db).where('employees.id', '=', id).executeTakeFirst(), 'employee'),
+    found(await selectWithNames(db).where('employees.id', '=', id).executeTakeFirst(), 'employee'),
   );

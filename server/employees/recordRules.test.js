@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../rules/localTime.js';
 import { employeeWarnings, findSupervisorLoops } from '../../rules/recordRules.js';
+import { describeChanges } from '../exportLog/exportLog.js';
 import { refusalOf } from '../testing/apiClient.js';
+import { exportOf } from '../testing/punching.js';
 import { companyFor } from '../testing/testCompany.js';
 
 async function recordsFor(t) {
@@ -89,4 +91,17 @@ test('people join when added and leave when deactivated, by their location’s d
   ]);
   assert.equal(refusalOf(await change(person, { leftOn: '2019-12-31' })), '422 left_before_joining');
   assert.deepEqual(await datesAfter({ active: true }), ['2020-01-06', null]);
+});
+
+test('a last day set back over exported days is noted as a change to them', async (t) => {
+  const { hr, hire, change, clock, parts } = await recordsFor(t);
+  const person = await hire();
+  clock.set('2027-03-09T03:00:00Z');
+  await exportOf(hr, 'month=2027-03');
+  await change(person, { active: false, leftOn: '2027-03-04' });
+  const { items } = await describeChanges(parts.db, '2027-03-01', '2027-03-31');
+  assert.deepEqual(
+    items.map(({ date }) => date.slice(8)),
+    ['05', '08', '09'],
+  );
 });

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { DAY_MS } from '../../rules/localTime.js';
 import { listWorkingDays } from '../../rules/workingDays.js';
 import { expectSuccess, refusalOf } from '../testing/apiClient.js';
+import { exportOf } from '../testing/punching.js';
 import { balanceOf, decide, leave, march, overtime, sick, submit, teamFor } from '../testing/requests.js';
 import { approvedTimeBetween } from './approvedTime.js';
 
@@ -23,6 +24,10 @@ async function leaveFor(t, fields) {
       expectSuccess(await decide(supervisor, await submit(report, request), 'approved')),
     charged: async () =>
       (await approvedDays()).filter(({ type }) => type === 'leave').map(({ date }) => +date.slice(8)),
+    exported: async () =>
+      (await exportOf(hr, 'month=2027-03'))
+        .filter((row) => row['Leave Days'])
+        .map((row) => +row.Date.slice(8)),
     view: async ({ id }) => expectSuccess(await hr.get(`/requests/${id}`)),
     addHoliday: async (day) => expectSuccess(await hr.post('/holidays', { date: march(day), name: 'Nyepi' })),
     withdraw: async ({ id }) => expectSuccess(await hr.patch(`/holidays/${id}`, { withdrawn: true })),
@@ -34,7 +39,7 @@ async function leaveFor(t, fields) {
 const clashesOf = ({ leaveDays }) => leaveDays.map(({ clash }) => clash);
 
 test('Friday to Monday stays 2 days when Saturday joins the week months later', async (t) => {
-  const { hr, report, clock, approve, charged, view } = await leaveFor(t);
+  const { hr, report, clock, approve, exported, view } = await leaveFor(t);
   const request = await approve(leave(5, 8));
   clock.advance(90 * DAY_MS);
   assert.equal(
@@ -42,7 +47,7 @@ test('Friday to Monday stays 2 days when Saturday joins the week months later', 
     '422 starts_in_past',
   );
   const calendar = (await hr.patch('/calendar', { workWeek: SIX_DAYS })).body;
-  assert.deepEqual([await charged(), (await view(request)).days, await balanceOf(report)], [[5, 8], 2, 10]);
+  assert.deepEqual([await exported(), (await view(request)).days, await balanceOf(report)], [[5, 8], 2, 10]);
   assert.deepEqual(listWorkingDays(march(5), march(8), calendar), [march(5), march(8)]);
   assert.deepEqual(listWorkingDays('2027-06-05', '2027-06-06', calendar), ['2027-06-05']);
 });
@@ -60,10 +65,10 @@ test('a Saturday added inside coming leave is put to HR, who may charge it', asy
 });
 
 test('a holiday inside approved leave is refunded and audited, and charged again when withdrawn', async (t) => {
-  const { hr, report, approve, charged, view, addHoliday, withdraw } = await leaveFor(t);
+  const { hr, report, approve, charged, exported, view, addHoliday, withdraw } = await leaveFor(t);
   const request = await approve(leave(8, 10));
   const holiday = await addHoliday(9);
-  assert.deepEqual([await charged(), (await view(request)).days, await balanceOf(report)], [[8, 10], 2, 10]);
+  assert.deepEqual([await exported(), (await view(request)).days, await balanceOf(report)], [[8, 10], 2, 10]);
   const [{ action, after, reason }] = (await hr.get(`/audit?entityId=${request.id}`)).body.items;
   assert.deepEqual(
     [action, after, reason],
