@@ -34,6 +34,17 @@ test(
       await phone.see(`Clocked in at ${record.localTime}`);
     });
 
+    await t.test('a slow person clocks in, guided by the lights, and four frames are kept', async () => {
+      const { person, phone } = await enrolled('010');
+      await phone.camera.follow(posesOf('010'), { reactionMs: 1700 });
+      await clockAtHeadOffice(phone);
+      await phone.page.getByTestId(/^light-(left|right)$/).waitFor();
+      await phone.page.getByTestId('light-front').waitFor();
+      await phone.see(/^Clocked in \d\d:\d\d$/);
+      const [{ status, liveness }] = await punchesOf(person);
+      assert.deepEqual([status, liveness.frameKeys.length], ['accepted', 3]);
+    });
+
     await t.test('acceptance check 3: Different person’s face', async () => {
       const { person, phone } = await enrolled('002');
       await phone.camera.follow(posesOf('004'));

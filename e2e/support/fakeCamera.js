@@ -5,7 +5,7 @@ export function installCamera(allowed) {
   // The blank page before the first navigation has no camera to replace.
   if (!navigator.mediaDevices) return;
   const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 640 });
-  const camera = { allowed, picture: null, byPrompt: [], streams: [] };
+  const camera = { allowed, picture: null, byPrompt: [], reactionMs: 0, streams: [] };
   window.testCamera = camera;
 
   camera.load = async (base64) => {
@@ -14,10 +14,17 @@ export function installCamera(allowed) {
     return picture;
   };
 
-  function paint() {
+  let followed = [];
+  function readPrompts() {
     const prompts = [...document.querySelectorAll('[role=heading]')].map((heading) => heading.textContent);
+    if (camera.reactionMs === 0) followed = prompts;
+    else setTimeout(() => (followed = prompts), camera.reactionMs);
+  }
+
+  function paint() {
+    readPrompts();
     const picture =
-      camera.byPrompt.find(({ words }) => prompts.some((prompt) => prompt.includes(words)))?.picture ??
+      camera.byPrompt.find(({ words }) => followed.some((prompt) => prompt.includes(words)))?.picture ??
       camera.picture;
     const context = canvas.getContext('2d');
     context.fillStyle = picture ? '#999' : '#000';
@@ -53,20 +60,21 @@ const encode = async (picture) =>
 
 /** What the page's camera sees. Pictures are image or SVG bytes. It sees black at first, and after a reload. */
 export function cameraOf(page) {
-  /** Shows `front`, and `left` or `right` for as long as a prompt asks for that turn. */
-  async function follow({ front, ...turns }) {
+  /** Shows `front`, and `left` or `right` for as long as a prompt asks for that turn, `reactionMs` behind. */
+  async function follow({ front, ...turns }, { reactionMs = 0 } = {}) {
     const encoded = await Promise.all(
       Object.entries(turns).map(async ([pose, picture]) => [PROMPT_WORDS[pose], await encode(picture)]),
     );
     await page.evaluate(
-      async ([still, turned]) => {
+      async ([still, turned, lateBy]) => {
         const camera = window.testCamera;
+        camera.reactionMs = lateBy;
         camera.picture = still && (await camera.load(still));
         camera.byPrompt = await Promise.all(
           turned.map(async ([words, base64]) => ({ words, picture: await camera.load(base64) })),
         );
       },
-      [front && (await encode(front)), encoded],
+      [front && (await encode(front)), encoded, reactionMs],
     );
   }
 

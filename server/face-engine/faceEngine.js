@@ -21,12 +21,12 @@ export async function startFaceEngine(threads) {
   });
 
   const engine = {
-    /** The detector alone, at a third of the cost: a rough `yaw`, null with no face, and the faces' `squares`. */
+    /** The detector alone, at under half the cost: a rough `yaw`, null with no face, and the faces' `squares`. */
     glance: (bytes) => pool.run({ bytes }, { name: 'glance' }),
 
     /**
      * `{ found, brightness }` for any bytes, and with a face: `sharpness`, `pixelsAcross`, `shareOfPicture`,
-     * `secondFace` (its prominence over the first's), `yaw`, `breadth`, `points` and `descriptor`.
+     * `secondFace` (its prominence over the first's), `yaw`, `breadth`, `points`, `shading` and `descriptor`.
      * A glance's `squares` save finding the face again.
      */
     measure: (bytes, { squares, deep } = {}) => pool.run({ bytes, squares, deep }),

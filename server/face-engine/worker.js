@@ -5,6 +5,7 @@ import { detectFaces } from './detector.js';
 import { findLandmarks } from './landmarks.js';
 import { decodePicture } from './picture.js';
 import { measurePose } from './pose.js';
+import { measureShading } from './shading.js';
 
 export { surveySelfie } from './selfie.js';
 
@@ -33,6 +34,7 @@ export async function measure({ bytes, squares, deep }) {
     found: true,
     brightness: measureBrightness(portrait),
     sharpness: measureSharpness(portrait),
+    shading: measureShading(portrait),
     pixelsAcross: square.side,
     shareOfPicture: square.side / Math.max(picture.width, picture.height),
     secondFace: second ? second.prominence / square.prominence : 0,

@@ -127,7 +127,7 @@ export function createFaceCheck(engine) {
       if (people.includes('other')) return { ...result, livenessPassed: false };
 
       const faces = [front, ...answers];
-      const fingerprint = fingerprintOf(faces.flatMap(({ descriptor }) => [...descriptor.quick]));
+      const fingerprint = fingerprintOf(faces);
       return {
         ...result,
         livenessPassed: true,
@@ -135,7 +135,7 @@ export function createFaceCheck(engine) {
           people.includes('doubt') || mayBeTiltedPrint(enrolled.width, front, steps, answers),
         used: faces.map(({ index }) => index),
         fingerprint,
-        repeatsEnrolment: repeatsEarlier(fingerprint, [fingerprintOf(enrolled.photos)]),
+        repeatsEnrolment: repeatsEarlier(fingerprint, [enrolled.fingerprint]),
       };
     },
 

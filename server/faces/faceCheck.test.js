@@ -95,6 +95,33 @@ describe('with real faces', { skip: skipWithoutFaces }, () => {
     for (const frames of cheats) assert.deepEqual(await reasons({ frames }), ['liveness_failed']);
   });
 
+  test('a raised chin in the first frame is not taken for a print', async () => {
+    const sitting = (number, poses) => poses.map((pose) => readFace(`pointing04/02/s${number}_${pose}.jpg`));
+    const enrolment = await check.enrol(sitting(1, ['front_level', 'left15_level', 'right15_level']));
+    const [front, ...frames] = sitting(2, ['front_up', 'left30_level', 'front_level', 'right30_level']);
+    assert.deepEqual(await reasons({ ...enrolment, front, frames }), []);
+  });
+
+  const burst = (person, poses) => doing(person, poses.split(' '));
+
+  test('a late burst passes, though its first frame is dark or blurred', async () => {
+    const frames = burst(ANA, 'front front front left left front right');
+    for (const front of [await dim(photo(ANA, 'front'), 0.1), await blur(photo(ANA, 'front'), 8)]) {
+      const result = await judge({ front, frames });
+      assert.deepEqual([faceReasons(result), result.used], [[], [1, 4, 6, 7]]);
+    }
+  });
+
+  test('a burst fails when it is still, skips front, turns every way or borrows its turns', async () => {
+    const cheats = [
+      burst(ANA, 'front front front front front'),
+      burst(ANA, 'front left left right right'),
+      burst(ANA, 'left front right front left front right'),
+      [...burst(BEA, 'left left'), photo(ANA, 'front'), ...burst(BEA, 'right right')],
+    ];
+    for (const frames of cheats) assert.deepEqual(await reasons({ frames }), ['liveness_failed']);
+  });
+
   test('a bent print is not accepted, whichever way it starts and turns', async () => {
     const views = await Promise.all(
       [0, 35, -35, 55, -55].map((degrees) =>
@@ -105,6 +132,14 @@ describe('with real faces', { skip: skipWithoutFaces }, () => {
       for (const turned of views.slice(1)) {
         for (const side of ['left', 'right'])
           assert.notDeepEqual(await reasons({ front, steps: [side], frames: [turned] }), []);
+      }
+      for (const [slightly, far] of [
+        [1, 3],
+        [2, 4],
+      ].map((pair) => pair.map((view) => views[view]))) {
+        const frames = [slightly, far, slightly, front, slightly, far];
+        for (const side of ['left', 'right'])
+          assert.notDeepEqual(await reasons({ front, steps: [side, 'front', side], frames }), []);
       }
     }
   });

@@ -1,46 +1,59 @@
-// A capture's fingerprint is the quick descriptor of each of its frames, a byte a number. The recogniser
-// aligns the face and ignores colour, so saving, cropping, tinting or rotating a picture hardly moves it.
+// A capture's fingerprint holds each frame's quick descriptor and shading, a byte a number. Both are taken
+// from the aligned face, so saving, cropping, tinting or rotating a picture hardly moves them.
 import { QUICK_LENGTH } from '../face-engine/descriptor.js';
+import { SHADING_LENGTH } from '../face-engine/shading.js';
 
-// A unit descriptor's numbers stay under 0.4.
+export const BYTES_PER_FRAME = QUICK_LENGTH + SHADING_LENGTH;
+
+// The numbers of these unit vectors seldom pass 0.4.
 const SCALE = 127 / 0.4;
 
-// Mean cosines over a capture's frames. One honest frame can come as close as a copy, but not all of them.
-// A long history holds a near twin of any frame by chance, so frames from several captures must be closer.
-const COPY_OF_ONE_CAPTURE = 0.996;
-const COPY_OF_SEVERAL = 0.9975;
+// Shading is easy to paint over, so it counts only so far: descriptors 0.003 apart are a copy by themselves.
+const SHADING = { weight: 0.3, most: 0.018 };
 
-/** `numbers` are the frames' quick descriptors, end to end. */
-export const fingerprintOf = (numbers) =>
-  Buffer.from(
-    Int8Array.from(numbers, (value) => Math.max(-127, Math.min(127, Math.round(value * SCALE)))).buffer,
+// Mean differences over a capture's frames. One honest frame can come as close as a copy, but not all of them.
+// A long history may hold a near twin of any frame, so frames from several captures must be closer.
+const COPY_OF_ONE_CAPTURE = 0.0085;
+const COPY_OF_SEVERAL = 0.005;
+
+const toByte = (value) => Math.max(-127, Math.min(127, Math.round(value * SCALE)));
+
+/** The fingerprint of measured faces. */
+export function fingerprintOf(faces) {
+  const numbers = faces.flatMap(({ descriptor, shading }) => [...descriptor.quick, ...shading]);
+  return Buffer.from(Int8Array.from(numbers, toByte).buffer);
+}
+
+const framesOf = ({ buffer, byteOffset, length }) =>
+  Array.from(
+    { length: length / BYTES_PER_FRAME },
+    (_, frame) => new Int8Array(buffer, byteOffset + frame * BYTES_PER_FRAME, BYTES_PER_FRAME),
   );
 
-const signed = ({ buffer, byteOffset, length }) => new Int8Array(buffer, byteOffset, length);
-
-/** The cosine between the frame at `at` of one fingerprint and the closest frame of another. */
-function closestFrame(frames, at, others) {
-  let least = Infinity;
-  for (let start = 0; start < others.length; start += QUICK_LENGTH) {
-    let squaredDistance = 0;
-    for (let index = 0; index < QUICK_LENGTH && squaredDistance < least; index++) {
-      squaredDistance += (frames[at + index] - others[start + index]) ** 2;
-    }
-    least = Math.min(least, squaredDistance);
+/** One less the cosine of the two frames' vectors between `start` and `end`. */
+function apart(frame, other, start, end) {
+  let squaredDistance = 0;
+  for (let index = start; index < end; index++) {
+    const step = frame[index] - other[index];
+    squaredDistance += step * step;
   }
-  return 1 - least / (2 * SCALE ** 2);
+  return squaredDistance / (2 * SCALE * SCALE);
 }
+
+const differenceOf = (frame, other) =>
+  apart(frame, other, 0, QUICK_LENGTH) +
+  SHADING.weight * Math.min(SHADING.most, apart(frame, other, QUICK_LENGTH, BYTES_PER_FRAME));
 
 const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** Whether a capture's frames, in any order, repeat those of the `earlier` fingerprints. */
 export function repeatsEarlier(fingerprint, earlier) {
-  const frames = signed(fingerprint);
-  const closest = Array(frames.length / QUICK_LENGTH).fill(0);
-  for (const others of earlier.map(signed)) {
-    const matches = closest.map((_, frame) => closestFrame(frames, frame * QUICK_LENGTH, others));
-    if (mean(matches) >= COPY_OF_ONE_CAPTURE) return true;
-    matches.forEach((match, frame) => (closest[frame] = Math.max(closest[frame], match)));
+  const frames = framesOf(fingerprint);
+  let closest = frames.map(() => Infinity);
+  for (const others of earlier.map(framesOf)) {
+    const differences = frames.map((frame) => Math.min(...others.map((other) => differenceOf(frame, other))));
+    if (mean(differences) <= COPY_OF_ONE_CAPTURE) return true;
+    closest = closest.map((least, frame) => Math.min(least, differences[frame]));
   }
-  return mean(closest) >= COPY_OF_SEVERAL;
+  return mean(closest) <= COPY_OF_SEVERAL;
 }

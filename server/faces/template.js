@@ -1,29 +1,30 @@
-// A template is what an enrolment leaves: a descriptor, the face's `width` for the liveness rule, and each
-// photo's own quick descriptor, by which a copy of it is known.
+// A template is what an enrolment leaves: a descriptor, the face's `width` for the liveness rule, and the
+// photos' `fingerprint`, by which a copy of them is known.
 import { straightWidth } from '../../rules/liveness.js';
 import { blend, DEEP_LENGTH, QUICK_LENGTH } from '../face-engine/descriptor.js';
+import { BYTES_PER_FRAME, fingerprintOf } from './fingerprint.js';
 
-const WIDTH_AT = QUICK_LENGTH + DEEP_LENGTH;
+const FINGERPRINT_AT = (QUICK_LENGTH + DEEP_LENGTH + 1) * Float32Array.BYTES_PER_ELEMENT;
 
 /** The bytes to store for the measured photos of one person. */
 export function writeTemplate(faces) {
   const { quick, deep } = blend(faces.map((face) => face.descriptor));
   // Honest turns are held against this, so the narrowest photo gives them the benefit of the doubt.
   const width = Math.min(...faces.map(straightWidth));
-  const photos = faces.flatMap(({ descriptor }) => [...descriptor.quick]);
-  return Buffer.from(Float32Array.of(...quick, ...deep, width, ...photos).buffer);
+  return Buffer.concat([Buffer.from(Float32Array.of(...quick, ...deep, width).buffer), fingerprintOf(faces)]);
 }
 
 export function readTemplate(bytes) {
-  const photoCount = (bytes.length / Float32Array.BYTES_PER_ELEMENT - WIDTH_AT - 1) / QUICK_LENGTH;
+  const { buffer } = new Uint8Array(bytes);
+  const photoCount = (bytes.length - FINGERPRINT_AT) / BYTES_PER_FRAME;
   if (!Number.isInteger(photoCount) || photoCount < 1) {
     throw new Error('This face template was made by another model version and must be recomputed.');
   }
-  const numbers = new Float32Array(new Uint8Array(bytes).buffer);
+  const numbers = new Float32Array(buffer, 0, FINGERPRINT_AT / Float32Array.BYTES_PER_ELEMENT);
   return {
     quick: numbers.subarray(0, QUICK_LENGTH),
-    deep: numbers.subarray(QUICK_LENGTH, WIDTH_AT),
-    width: numbers[WIDTH_AT],
-    photos: numbers.subarray(WIDTH_AT + 1),
+    deep: numbers.subarray(QUICK_LENGTH, -1),
+    width: numbers.at(-1),
+    fingerprint: Buffer.from(buffer, FINGERPRINT_AT),
   };
 }
