@@ -185,7 +185,7 @@ test('where the person is, and what they have allowed', { skip: skipWithoutBrows
 
     await phone.camera.allow();
     await phone.press('Retry');
-    await phone.see('Face the light, with the phone at eye level');
+    await phone.see('Keep the phone still, at eye level');
     await phone.shot('face-check');
   });
 });

@@ -85,6 +85,7 @@ describe('copied frames', () => {
     assert.equal(await clockInWith('a b c d'), 'accepted');
     assert.equal(await clockInWith('a e f g'), 'accepted');
     assert.equal(await clockInWith('c d a d'), 'flagged: frames_copied');
+    assert.equal(await clockInWith('a b c new'), 'flagged: frames_copied');
     assert.equal(await clockInWith('a b f g'), 'flagged: frames_copied');
   });
 

@@ -7,6 +7,7 @@ export const BYTES_PER_FRAME = QUICK_LENGTH + SHADING_LENGTH;
 
 // The numbers of these unit vectors seldom pass 0.4.
 const SCALE = 127 / 0.4;
+const SQUARED_DISTANCE_OF_ONE = 2 * SCALE ** 2;
 
 // Shading is easy to paint over, so it counts only so far: descriptors 0.003 apart are a copy by themselves.
 const SHADING = { weight: 0.3, most: 0.018 };
@@ -15,6 +16,8 @@ const SHADING = { weight: 0.3, most: 0.018 };
 // A long history may hold a near twin of any frame, so frames from several captures must be closer.
 const COPY_OF_ONE_CAPTURE = 0.0085;
 const COPY_OF_SEVERAL = 0.005;
+// No frame counts for more, so one fresh picture among copies does not hide them.
+const UNLIKE = 0.022;
 
 const toByte = (value) => Math.max(-127, Math.min(127, Math.round(value * SCALE)));
 
@@ -30,19 +33,27 @@ const framesOf = ({ buffer, byteOffset, length }) =>
     (_, frame) => new Int8Array(buffer, byteOffset + frame * BYTES_PER_FRAME, BYTES_PER_FRAME),
   );
 
-/** One less the cosine of the two frames' vectors between `start` and `end`. */
-function apart(frame, other, start, end) {
+/** One less the cosine of the two frames' vectors between `start` and `end`, or `most` as soon as it is more. */
+function apart(frame, other, start, end, most) {
+  const limit = most * SQUARED_DISTANCE_OF_ONE;
   let squaredDistance = 0;
   for (let index = start; index < end; index++) {
     const step = frame[index] - other[index];
     squaredDistance += step * step;
+    if (squaredDistance >= limit) return most;
   }
-  return squaredDistance / (2 * SCALE * SCALE);
+  return squaredDistance / SQUARED_DISTANCE_OF_ONE;
 }
 
-const differenceOf = (frame, other) =>
-  apart(frame, other, 0, QUICK_LENGTH) +
-  SHADING.weight * Math.min(SHADING.most, apart(frame, other, QUICK_LENGTH, BYTES_PER_FRAME));
+/** How far a frame is from the closest of `others`. */
+function differenceOf(frame, others) {
+  let least = UNLIKE;
+  for (const other of others) {
+    const shading = SHADING.weight * apart(frame, other, QUICK_LENGTH, BYTES_PER_FRAME, SHADING.most);
+    least = shading + apart(frame, other, 0, QUICK_LENGTH, least - shading);
+  }
+  return least;
+}
 
 const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
@@ -51,7 +62,7 @@ export function repeatsEarlier(fingerprint, earlier) {
   const frames = framesOf(fingerprint);
   let closest = frames.map(() => Infinity);
   for (const others of earlier.map(framesOf)) {
-    const differences = frames.map((frame) => Math.min(...others.map((other) => differenceOf(frame, other))));
+    const differences = frames.map((frame) => differenceOf(frame, others));
     if (mean(differences) <= COPY_OF_ONE_CAPTURE) return true;
     closest = closest.map((least, frame) => Math.min(least, differences[frame]));
   }

@@ -1,20 +1,28 @@
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 import { CORNER } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+
+const useNativeDriver = Platform.OS !== 'web';
 
 /** A bar that fills through a capture, moving on over each prompt's time. It is empty until there is a `prompt`. */
 export function PromptProgress({ prompt, label }) {
   const { colors, tones } = useTheme();
-  const share = useSharedValue(0);
+  const [share] = useState(() => new Animated.Value(0));
   const target = prompt?.shareAtEnd ?? 0;
   const duration = prompt?.ms ?? 0;
 
   useEffect(() => {
-    share.set(withTiming(target, { duration, easing: Easing.linear }));
+    const filling = Animated.timing(share, {
+      toValue: target,
+      duration,
+      easing: Easing.linear,
+      useNativeDriver,
+    });
+    filling.start();
+    return () => filling.stop();
   }, [share, target, duration]);
-  const filled = useAnimatedStyle(() => ({ width: `${share.get() * 100}%` }));
+  const filled = { transform: [{ scaleX: share }] };
 
   return (
     <View
@@ -33,5 +41,5 @@ export function PromptProgress({ prompt, label }) {
 
 const styles = StyleSheet.create({
   track: { height: 12, borderRadius: CORNER.round, overflow: 'hidden' },
-  bar: { flex: 1, borderRadius: CORNER.round },
+  bar: { flex: 1, transformOrigin: 'left' },
 });

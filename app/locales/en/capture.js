@@ -2,7 +2,7 @@ const HOLD_THE_TURN = 'Hold until the light changes';
 
 export default {
   title: 'Face check',
-  hint: 'Face the light, with the phone at eye level',
+  hint: 'Keep the phone still, at eye level',
   interrupted: 'The check was interrupted.',
   prompt: {
     first: 'Look at the camera',
