@@ -129,9 +129,11 @@ test('at a desk, forty ordinary entries take a handful of clicks and no typing',
     'The face match is uncertain, 40 entries',
     'Select all',
     'Accept 40',
-    'The pictures show this person',
   ];
   for (const click of clicks) await desk.press(click);
+  await desk.see('40 × The face match is uncertain');
+  await desk.shot('review-batch');
+  await desk.press('The pictures show this person');
   await desk.see('40 punches accepted');
   await desk.see('Nothing matches');
   const { items } = (await company.hr.get('/attendance/review')).body;

@@ -54,6 +54,11 @@ export function useFlagReview(firstChoices, pane) {
     const records = batch.entries.map(({ record }) => record);
     try {
       await decidePunches(records, STATUS_AFTER[batch.action], why);
+    } catch (error) {
+      if (error.code !== 'changed_meanwhile') throw error;
+      // Trying again would fail again. The others keep their ticks.
+      showToast({ tone: 'warning', title: error.message });
+      return;
     } finally {
       await refreshAttendance();
     }

@@ -4,7 +4,7 @@ import { useSpotChecks } from '../queries/review';
 import { toDay } from '../utils/dates';
 import { useIsDesk } from './usePane';
 
-const COLUMNS = { phone: 2, desk: 4 };
+const PAIRS_ACROSS = { phone: 2, desk: 4 };
 
 /** A date's accepted punches in rows, each as long as the wall is wide and filled up with nulls. */
 export function useSpotCheckWall() {
@@ -15,7 +15,7 @@ export function useSpotCheckWall() {
   const query = useSpotChecks({ date, locationId: location?.value });
   useLayoutEffect(() => navigation.setOptions({ wide: isDesk }), [navigation, isDesk]);
 
-  const columns = isDesk ? COLUMNS.desk : COLUMNS.phone;
+  const columns = isDesk ? PAIRS_ACROSS.desk : PAIRS_ACROSS.phone;
   const rows = Array.from({ length: Math.ceil(query.items.length / columns) }, (_, row) =>
     Array.from({ length: columns }, (__, column) => query.items[row * columns + column] ?? null),
   );

@@ -7,6 +7,7 @@ import { DayStepper } from '../components/Filters/DayBoxes';
 import { Filter } from '../components/Filters/Filter';
 import { PillRow } from '../components/Filters/Pill';
 import { useCompanyDay } from '../hooks/useCompanyDay';
+import { longDayOf } from '../utils/dates';
 import { AttendanceHistory } from './AttendanceHistory';
 
 const GROUPINGS = ['location', 'department'];
@@ -36,7 +37,11 @@ export function CompanyDay({ route }) {
         ))}
       </PillRow>
       {overview && (
-        <Panel rows>
+        <Panel
+          rows
+          title={longDayOf(overview.date)}
+          subtitle={t('desk.day.people', { count: overview.counts.total })}
+        >
           <StateCounts overview={overview} chosen={choices.state} onChoose={view.toggleState} />
         </Panel>
       )}

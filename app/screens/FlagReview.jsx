@@ -73,7 +73,7 @@ export function FlagReview({ navigation, route }) {
     label: [t(`review.parts.${value}`), counts?.[value]].filter(Boolean).join(' · '),
   }));
   const segments = (
-    <View style={[READABLE, { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm }]}>
+    <View style={[READABLE, { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs }]}>
       <Segments options={options} value={shown} onChange={setShown} />
     </View>
   );

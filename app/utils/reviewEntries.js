@@ -28,6 +28,18 @@ export function explainEntry({ type, record }) {
   return record.reasons.map(reasonInBrief).join(' · ');
 }
 
+/** "3 × The face match is uncertain", rarest first, so that one mock location is not lost among forty. */
+export function tallyReasons(entries) {
+  const reasons = entries.flatMap(({ record }) => record.reasons);
+  return [...new Set(reasons)]
+    .map((reason) => ({
+      reason: reasonInBrief(reason),
+      count: reasons.filter((other) => other === reason).length,
+    }))
+    .sort((one, other) => one.count - other.count)
+    .map((tally) => i18n.t('review.batch.tally', tally));
+}
+
 /** Whether accepting or rejecting its punch is all that an entry needs. */
 export const isSelectable = ({ type, record, mayDecide }) =>
   mayDecide && !isAboutTheDay(type) && record.status !== 'accepted';

@@ -43,7 +43,7 @@ export function StateCounts({ overview, chosen, onChoose }) {
             <Tappable
               key={state}
               label={`${name}, ${counts[state]}`}
-              aria-pressed={chosen === undefined ? undefined : state === chosen}
+              aria-selected={state === chosen}
               onPress={() => onChoose(state)}
               style={[
                 styles.count,

@@ -9,7 +9,13 @@ export function Pill({ title, label = title, chosen, icon, ...rest }) {
   const paint = chosen ? tones.accent : { fill: colors.card, border: colors.outline, text: colors.text };
   return (
     <Tappable label={label} style={styles.target} {...rest}>
-      <View style={[styles.pill, { backgroundColor: paint.fill, borderColor: paint.border }]}>
+      <View
+        style={[
+          styles.pill,
+          icon && styles.withIcon,
+          { backgroundColor: paint.fill, borderColor: paint.border },
+        ]}
+      >
         <AppText variant="detail" color={paint.text} numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
@@ -27,11 +33,12 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: CORNER.round,
     borderWidth: 1,
   },
+  // Four filters then fit across a small phone.
+  withIcon: { gap: 2, paddingStart: 10, paddingEnd: 6 },
   title: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { tallyReasons } from '../../utils/reviewEntries';
 import { Button, Notice, Stack } from '../common';
 import { ExportedNotice } from '../Export/ExportedNotice';
 import { DecisionSheet } from './DecisionSheet';
@@ -34,6 +35,7 @@ export function BatchSheet({ review: { batch, decide, cancel } }) {
 
   return (
     <DecisionSheet action={action} words={words} onSubmit={decide} onClose={cancel}>
+      {entries.length > 1 && <Notice tone="neutral" icon="flag" message={tallyReasons(entries).join('\n')} />}
       {overruled > 0 && <Notice tone="error" message={t('review.batch.overruled', { count: overruled })} />}
       {leftOut > 0 && <Notice message={t('review.batch.leftOut', { count: leftOut })} />}
       <ExportedNotice from={dates[0]} to={dates.at(-1)} />

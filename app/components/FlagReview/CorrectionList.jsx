@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SPACE } from '../../constants/theme';
 import { refreshAttendance } from '../../queries/attendance';
 import { usePendingCorrections } from '../../queries/review';
 import { decideCorrection } from '../../services/api/review';
@@ -41,7 +42,7 @@ function CorrectionCard({ correction, isOpen, onPress }) {
           {t('review.quoted', { words: reason })}
         </AppText>
       </Row>
-      <Stack gap="sm" style={{ padding: 12 }}>
+      <Stack gap="sm" style={{ padding: SPACE.md }}>
         <ExportedNotice from={date} />
         {error && !declining && <Notice tone="error" message={messageOf(error)} />}
         <Stack row gap="sm">

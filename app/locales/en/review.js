@@ -100,6 +100,7 @@ export default {
   batch: {
     accept: 'Accept {{count}}',
     reject: 'Reject {{count}}',
+    tally: '{{count}} × {{reason}}',
     overruled_one: 'One of these failed its checks and was rejected. You will overrule that.',
     overruled_other: '{{count}} of these failed their checks and were rejected. You will overrule that.',
     leftOut_one: 'One is left out, because it would replace another punch. Open it to see both.',
