@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { ConfirmProvider } from '../components/common/ConfirmProvider';
+import { SheetHost } from '../components/common/SheetFrame';
 import { Toasts } from '../components/common/Toasts';
 import { useTheme } from '../hooks/useTheme';
 
@@ -26,9 +26,9 @@ export function NavigationRoot({ children, ...container }) {
   return (
     <NavigationContainer theme={theme} documentTitle={{ formatter }} {...container}>
       <StatusBar style={dark ? 'light' : 'dark'} />
-      <BottomSheetModalProvider>
+      <SheetHost>
         <ConfirmProvider>{children}</ConfirmProvider>
-      </BottomSheetModalProvider>
+      </SheetHost>
       <Toasts />
     </NavigationContainer>
   );

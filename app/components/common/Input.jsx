@@ -1,9 +1,9 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useState } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { CORNER, ROW_HEIGHT, SPACE, TYPE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
+import { SheetTextInput } from './SheetFrame';
 
 /** True inside a sheet, whose own input keeps it above a phone's keyboard. */
 export const InSheet = createContext(false);
@@ -19,7 +19,7 @@ export function useBoxStyle({ invalid, focused } = {}) {
 export function Input({ icon, right, invalid, multiline, onBlur, style, ...rest }) {
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
-  const Control = useContext(InSheet) && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+  const Control = useContext(InSheet) ? SheetTextInput : TextInput;
 
   return (
     <View style={[useBoxStyle({ invalid, focused }), right && styles.withButton, style]}>

@@ -1,1 +1,1 @@
-export { FlashList as LongList } from '@shopify/flash-list';
+export { FlashList as LongList, useRecyclingState as useRowState } from '@shopify/flash-list';

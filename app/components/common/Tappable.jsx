@@ -1,4 +1,3 @@
-import { useReducedMotion } from 'react-native-reanimated';
 import { YieldingPressable } from './YieldingPressable';
 
 const PRESSED_OPACITY = 0.7;
@@ -20,14 +19,13 @@ function isSecondOfTwo({ nativeEvent: { detail, timestamp, pageX, pageY } = {} }
  * its second half lands on whatever the first brought there. `repeats` is for what is meant to be pressed in a run.
  */
 export function Tappable({ shrinkTo = 0.98, role = 'button', label, repeats, onPress, ...rest }) {
-  const scale = useReducedMotion() ? 1 : shrinkTo;
   const press = (event) => (!isSecondOfTwo(event) || repeats ? onPress?.(event) : undefined);
   return (
     <YieldingPressable
       role={role}
       aria-label={label}
       opacity={PRESSED_OPACITY}
-      scale={scale}
+      scale={shrinkTo}
       onPress={press}
       {...rest}
     />

@@ -13,6 +13,7 @@ export { Icon, IconTile } from './Icon';
 export { ListAndDetail } from './ListAndDetail';
 export { Loaded, LoadFailure } from './Loaded';
 export { LoadedScreen } from './LoadedScreen';
+export { useRowState } from './LongList';
 export { MediaPhoto } from './MediaPhoto';
 export { DateField, TimeField } from './MomentField';
 export { MomentInput } from './MomentInput';
