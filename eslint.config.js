@@ -3,6 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
 import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
+import { boundaries } from './scripts/boundaries.js';
 
 const APP = ['app/**/*.{js,jsx}'];
 
@@ -48,5 +49,6 @@ export default [
       'prefer-const': 'error',
     },
   },
+  ...boundaries,
   prettier,
 ];
