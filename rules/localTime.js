@@ -18,6 +18,8 @@ export function timeOfDay(instant, utcOffsetMinutes) {
   return `${twoDigits(onTheWall.getUTCHours())}:${twoDigits(onTheWall.getUTCMinutes())}`;
 }
 
+export const minuteOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
 /** The date and time on a wall clock that is `utcOffsetMinutes` ahead of UTC. */
 export function wallClock(instant, utcOffsetMinutes) {
   const date = shifted(instant, utcOffsetMinutes).toISOString().slice(0, 10);

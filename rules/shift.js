@@ -1,5 +1,5 @@
 // How punches make shifts. The server stores the result; the phone runs the same rule over what still waits.
-import { DAY_MS, HOUR_MS, wallClock } from './localTime.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, minuteOfDay, shiftDate, wallClock } from './localTime.js';
 
 /**
  * An accepted or flagged punch. On the phone its status can also be 'waiting'.
@@ -34,7 +34,7 @@ export const LONGEST_SHIFT_MS = DAY_MS;
 
 /** Two clock-ins further apart than this are not two tries at one arrival. */
 const SAME_ARRIVAL_MS = 12 * HOUR_MS;
-/** A longer day usually began with a clock-in that was meant as last night's clock-out. */
+/** A longer shift usually hides a forgotten punch, so HR looks at it. */
 const LONGEST_ORDINARY_MS = 16 * HOUR_MS;
 const SMALL_HOURS_MS = 4 * HOUR_MS;
 const LIKELY_SHIFT_MS = { ordinary: 13 * HOUR_MS, overnight: 16 * HOUR_MS, intoSmallHours: 20 * HOUR_MS };
@@ -67,6 +67,12 @@ export const isRunning = (shift, at) => !shift.clockOut && at < likelyEndOf(shif
 export const clockOutDueAt = (shift) =>
   shift.overnight ? startOf(shift) + LONGEST_SHIFT_MS : midnightOf(shift);
 
+/** The date of the shift that a clock-in begins. Where nights are worked, 00:10 is late for yesterday's 22:00. */
+export function dateOfShift({ date, time }, { overnight, startsAt } = {}) {
+  const sinceLastNightsStart = DAY_MS + (minuteOfDay(time) - minuteOfDay(startsAt ?? time)) * MINUTE_MS;
+  return overnight && sinceLastNightsStart <= SMALL_HOURS_MS ? shiftDate(date, -1) : date;
+}
+
 function placeClockIn({ date, overnight }, at, shifts) {
   const next = shifts.findIndex((shift) => startOf(shift) > at || (startOf(shift) === at && !shift.clockIn));
   const [before, after] = next < 0 ? [shifts.at(-1)] : [shifts[next - 1], shifts[next]];
@@ -74,7 +80,8 @@ function placeClockIn({ date, overnight }, at, shifts) {
   const isSameArrival = (shift) =>
     shift?.clockIn && shift.date === date && Math.abs(startOf(shift) - at) < SAME_ARRIVAL_MS;
   const rival = covers ? before : [!before?.clockOut && before, after].find(isSameArrival);
-  const joins = after && !after.clockIn && startOf(after) - at <= LONGEST_SHIFT_MS ? after : undefined;
+  const reachMs = after?.date === date ? LONGEST_SHIFT_MS : LONGEST_ORDINARY_MS;
+  const joins = after && !after.clockIn && startOf(after) - at <= reachMs ? after : undefined;
 
   let reason = null;
   if (rival || shifts.some((shift) => shift.clockIn && shift.date === date)) reason = 'already_clocked_in';
@@ -84,8 +91,7 @@ function placeClockIn({ date, overnight }, at, shifts) {
 }
 
 function doubtOnClosing(shift, at) {
-  if (shift.overnight) return null;
-  if (at >= midnightOf(shift)) return 'after_midnight';
+  if (at >= midnightOf(shift) && !shift.overnight) return 'after_midnight';
   return at - startOf(shift) > LONGEST_ORDINARY_MS ? 'long_shift' : null;
 }
 

@@ -1,5 +1,5 @@
 // What a date's shifts come to. History, Team and the export all show these figures.
-import { MINUTE_MS, timeOfDay } from './localTime.js';
+import { MINUTE_MS, minuteOfDay, timeOfDay } from './localTime.js';
 import { clockOutDueAt, instantOfEnd } from './shift.js';
 
 const DAY_MINUTES = 24 * 60;
@@ -10,8 +10,6 @@ export const toHours = (minutes) => (minutes == null ? null : Math.round((minute
 
 /** Seconds are dropped at both ends, as they are on every screen. */
 export const minutesBetween = (from, to) => Math.floor(to / MINUTE_MS) - Math.floor(from / MINUTE_MS);
-
-const minuteOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 /** Past the grace, the minutes count from the start time. With no start time, or on a day off, there are none. */
 export function minutesLate({ clockIn, workingDay, overnight, startsAt, graceMinutes }) {
@@ -68,8 +66,10 @@ export function describeDay(shifts, now) {
 }
 
 /** Why someone has no shift on a date: 'sick', 'leave', 'absent' or, when none was due, null. Today is not over. */
-export function absenceOn(date, { joinedOn, leftOn }, { isWorkingDay, today, approvedTypes }) {
+export function absenceOn(date, { joinedOn, leftOn, breaks = [] }, { isWorkingDay, today, approvedTypes }) {
   const excused = ['sick', 'leave'].find((type) => approvedTypes.includes(type));
-  const wasDue = isWorkingDay && date < today && date >= joinedOn && !(leftOn && date > leftOn);
+  const isInBreak = ({ firstDate, lastDate }) => firstDate <= date && date <= lastDate;
+  const wasEmployed = date >= joinedOn && !(leftOn && date > leftOn) && !breaks.some(isInBreak);
+  const wasDue = isWorkingDay && date < today && wasEmployed;
   return excused ?? (wasDue ? 'absent' : null);
 }

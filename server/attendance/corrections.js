@@ -7,13 +7,22 @@ import { formatDate } from '../../rules/writtenDate.js';
 import { recordAudit } from '../audit/audit.js';
 import { lockEmployee } from '../db/locks.js';
 import { readPage } from '../db/paging.js';
-import { iso, newId } from '../db/values.js';
+import { fromJson, iso, newId } from '../db/values.js';
 import { checkForm } from '../http/checkForm.js';
 import { conflict, found, refused } from '../http/refusal.js';
 import { tell } from '../inbox/tell.js';
 import { assertPast, decidePunch, enterPunch, locateNamedTime, lockForDecision } from './decisions.js';
+import { getPunch, wallClockOf } from './records.js';
 
 const MOST_PENDING = 20;
+const TIME_REASONS = [
+  'after_midnight',
+  'long_shift',
+  'zones_differ',
+  'server_clock',
+  'clock_drift',
+  'time_unverified',
+];
 
 const selectCorrections = (db) =>
   db
@@ -50,15 +59,38 @@ export function listCorrections({ db }, viewer, { status, ...page }) {
   return readPage(corrections, page, { by: ['corrections.id'] });
 }
 
+const pendingOf = (db, employee) =>
+  selectCorrections(db).where('employeeId', '=', employee.id).where('status', '=', 'pending').execute();
+
+/** The instant of a proposal, and the punch that it would move: none where it fills a gap or begins another shift. */
+async function targetOf(trx, employee, { kind, date, time }, pending) {
+  const { punch, place } = await locateNamedTime(trx, employee, { kind, date, time });
+  const standing = place.rival?.[END_OF[kind]];
+  const wallOf = (at) => `${at.date} ${at.time}`;
+  const endsFirst = (other) =>
+    other.kind === 'out' &&
+    wallOf({ date, time }) < wallOf(other) &&
+    wallOf(other) <= wallOf(wallClockOf(standing));
+  const moved = kind === 'in' && standing && pending.some(endsFirst) ? null : standing;
+  return { timestamp: punch.timestamp, movedId: moved?.id, replacesTime: clockTimeOf(moved) };
+}
+
+/** HR decides on what each proposal would replace, so that is kept current. */
+async function refreshTargets(trx, employee) {
+  const pending = await pendingOf(trx, employee);
+  for (const correction of pending) {
+    const { replacesTime } = await targetOf(trx, employee, correction, pending);
+    if (replacesTime === correction.replacesTime) continue;
+    await trx.updateTable('corrections').set({ replacesTime }).where('id', '=', correction.id).execute();
+  }
+}
+
 /** The same proposal sent twice is stored once. */
 export function proposeCorrection({ db, clock }, caller, fields) {
   const proposal = checkForm(punchEntryForm, fields);
   return db.transaction().execute(async (trx) => {
     const employee = await lockEmployee(trx, caller.id);
-    const pending = await selectCorrections(trx)
-      .where('employeeId', '=', employee.id)
-      .where('status', '=', 'pending')
-      .execute();
+    const pending = await pendingOf(trx, employee);
     const same = pending.find((other) =>
       ['kind', 'date', 'time'].every((field) => other[field] === proposal[field]),
     );
@@ -71,21 +103,19 @@ export function proposeCorrection({ db, clock }, caller, fields) {
     }
 
     const now = clock.now();
-    const { punch, place } = await locateNamedTime(trx, employee, proposal);
-    assertPast(punch, now);
+    assertPast(await targetOf(trx, employee, proposal, pending), now);
     const id = newId();
-    const replacesTime = clockTimeOf(place.rival?.[END_OF[proposal.kind]]);
     await trx
       .insertInto('corrections')
       .values({
         ...proposal,
         id,
         employeeId: employee.id,
-        replacesTime,
         status: 'pending',
         createdAt: iso(now),
       })
       .execute();
+    await refreshTargets(trx, employee);
     const { reason, ...after } = proposal;
     await recordAudit(
       trx,
@@ -96,49 +126,68 @@ export function proposeCorrection({ db, clock }, caller, fields) {
   });
 }
 
-/** Moves the punch that stands in the proposed one's place, or enters it where none does. */
-async function applyCorrection(trx, change, employee, { kind, date, time, reason }) {
-  const { punch, place } = await locateNamedTime(trx, employee, { kind, date, time });
+/** Moves the punch in the proposed one's place, or enters one. A doubt about more than its time stays for review. */
+async function applyCorrection(trx, change, { employeeId, kind, reason }, { timestamp, movedId }) {
   const edit = {
     ...change,
     reason: [`At the employee’s request: ${reason}`, change.reason].filter(Boolean).join('. '),
   };
-  const { timestamp } = punch;
-  return place.rivalId
-    ? decidePunch(trx, edit, place.rivalId, { status: 'accepted', timestamp })
-    : enterPunch(trx, edit, { employeeId: employee.id, kind, timestamp });
+  if (!movedId) return enterPunch(trx, edit, { employeeId, kind, timestamp });
+  const { reasons } = await getPunch(trx, movedId);
+  const settlesAll = fromJson(reasons).every((code) => TIME_REASONS.includes(code));
+  return decidePunch(trx, edit, movedId, { timestamp, ...(settlesAll && { status: 'accepted' }) });
 }
 
-export function decideCorrection({ db, clock }, actor, id, { status, reason: given }) {
+async function recordDecision(trx, change, correction, status, punch) {
+  const { id, employeeId, kind, time, date } = correction;
+  await trx
+    .updateTable('corrections')
+    .set({ status, decidedBy: change.actor.id, decisionReason: change.reason, punchId: punch?.id ?? null })
+    .where('id', '=', id)
+    .execute();
+  const entry = { entity: 'correction', entityId: id, action: status };
+  await recordAudit(trx, change, { ...entry, before: { status: 'pending' }, after: { status } });
+  // An approval is told as the punch that it made.
+  if (punch) return;
+  const title = `Your proposed clock-${kind} at ${time} on ${formatDate(date)} was rejected`;
+  await tell(trx, change.now, {
+    to: employeeId,
+    about: 'correction',
+    aboutId: id,
+    tone: 'error',
+    title,
+    text: change.reason,
+  });
+}
+
+export async function decideCorrection({ db, clock }, actor, id, { status, reason: given }) {
   const reason = given?.trim() ? checkForm(reasonForm, { reason: given }).reason : null;
-  return db.transaction().execute(async (trx) => {
+  const outcome = await db.transaction().execute(async (trx) => {
     const change = { actor, now: clock.now(), reason };
     const employee = await lockForDecision(trx, change, (await getCorrection(trx, id)).employeeId);
     const correction = await getCorrection(trx, id);
     if (correction.status !== 'pending')
       throw conflict('already_decided', `This correction is already ${correction.status}.`);
 
-    const punch = status === 'approved' ? await applyCorrection(trx, change, employee, correction) : null;
-    await trx
-      .updateTable('corrections')
-      .set({ status, decidedBy: actor.id, decisionReason: reason, punchId: punch?.id ?? null })
-      .where('id', '=', id)
-      .execute();
-    const entry = { entity: 'correction', entityId: id, action: status };
-    await recordAudit(trx, change, { ...entry, before: { status: 'pending' }, after: { status } });
-    // An approval is told as the punch that it made.
-    if (!punch) {
-      const { kind, time, date } = correction;
-      const title = `Your proposed clock-${kind} at ${time} on ${formatDate(date)} was rejected`;
-      await tell(trx, change.now, {
-        to: employee.id,
-        about: 'correction',
-        aboutId: id,
-        tone: 'error',
-        title,
-        text: reason,
-      });
-    }
+    const target = await targetOf(trx, employee, correction, await pendingOf(trx, employee));
+    if (status === 'rejected') await recordDecision(trx, change, correction, status, null);
+    else if (target.replacesTime === correction.replacesTime)
+      await recordDecision(
+        trx,
+        change,
+        correction,
+        status,
+        await applyCorrection(trx, change, correction, target),
+      );
+    await refreshTargets(trx, employee);
     return getCorrection(trx, id);
   });
+  if (outcome.status !== 'pending') return outcome;
+  const effect = outcome.replacesTime
+    ? `replace the clock-${outcome.kind} at ${outcome.replacesTime}`
+    : 'replace nothing';
+  throw conflict(
+    'changed_meanwhile',
+    `That day has changed: this would now ${effect}. Approve it again if that is right.`,
+  );
 }

@@ -3,7 +3,7 @@ import { reasonForm } from '../../rules/decisionForms.js';
 import { instantOf } from '../../rules/localTime.js';
 import { REASON_MESSAGES } from '../../rules/reasons.js';
 import { END_OF, instantOfEnd } from '../../rules/shift.js';
-import { clockTimeOf } from '../../rules/workDay.js';
+import { clockTimeOf, minutesBetween } from '../../rules/workDay.js';
 import { formatDate } from '../../rules/writtenDate.js';
 import { recordAudit } from '../audit/audit.js';
 import { assertNotOwnCase } from '../auth/access.js';
@@ -60,6 +60,10 @@ export async function locateNamedTime(db, employee, named) {
   const sheet = await Timesheet.open(db, employee.id, roughDateOf(named));
   const inZoneOf = ({ timeZone, locationId }) => {
     const punch = { kind: named.kind, timestamp: timestampIn(timeZone, named), timeZone, locationId };
+    // Screens show minutes, so a shift that begins in the minute in which another ended follows it.
+    const { clockOut } = (named.kind === 'in' && sheet.locate(punch).rival) || {};
+    const follows = clockOut && minutesBetween(instantOfEnd(punch), instantOfEnd(clockOut)) === 0;
+    if (follows) punch.timestamp = clockOut.timestamp;
     return { sheet, punch, place: sheet.locate(punch) };
   };
   for (const shift of sheet.shifts.toReversed()) {

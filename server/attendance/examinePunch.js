@@ -55,7 +55,6 @@ export async function examinePunch(parts, employee, punch, arrivedAt) {
 
   return {
     drifted: timing.drifted,
-    overnight: location?.overnight,
     inTransaction: proof.inTransaction,
     pictures: {
       sent: pictures.all,

@@ -7,7 +7,6 @@ import { fromJson, iso, toJson } from '../db/values.js';
 import { conflict } from '../http/refusal.js';
 import { allowanceDate, assertAllowanceLeft, countUse } from '../limits/allowances.js';
 import { findMedia } from '../media/attachments.js';
-import { findLocation } from '../places/locations.js';
 import { assertPast } from './decisions.js';
 import { openReceipt, sealReceipt } from './receipts.js';
 import { briefPunchesOn, findPunch, presentPunch, stands } from './records.js';
@@ -94,9 +93,8 @@ async function rowOfClaim(trx, employee, { id, kind, status, timestamp, reasons 
 async function storeAgain(trx, row, change) {
   const sheet = await Timesheet.open(trx, row.employeeId, row.date);
   const circumstances = { live: false, scannedBeforeRotation: true };
-  const { overnight } = (await findLocation(trx, row.locationId ?? null)) ?? {};
   const nearby = await briefPunchesOn(trx, row.employeeId, [row.date]);
-  const place = placeAmongTries(sheet, { row, overnight, circumstances }, nearby);
+  const place = placeAmongTries(sheet, { row, circumstances }, nearby);
   const verdict = stands(row)
     ? {
         ...decideVerdict([...row.reasons, place.reason], circumstances),

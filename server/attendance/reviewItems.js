@@ -4,6 +4,7 @@ import { insertAll } from '../db/batches.js';
 import { iso } from '../db/values.js';
 import { isBlockedOn, strikesOn } from './blocking.js';
 import { briefPunchesOn, hasReason, stands, wallClockOf } from './records.js';
+import { RETRY_WITHIN_MS } from './retries.js';
 
 /** Closer than this to the punch that stands, a refused one is the same punch made twice. */
 const SAME_PUNCH_MS = 2 * MINUTE_MS;
@@ -13,19 +14,19 @@ const midnightAfter = (punch) => iso(endOfDay(wallClockOf(punch).date, punch.tim
 
 /** Of one date's punches of one kind, the rejected ones that may be honest. */
 function worthALook(punches) {
-  const standing = punches.filter(stands);
   const undecided = (punch) => !stands(punch) && !punch.decidedBy;
-  if (!standing.length) {
-    // The last try stands for them all, and deciding it settles them.
-    const last = punches.reduce((a, b) => (b.receivedAt >= a.receivedAt ? b : a), punches[0]);
-    if (last && undecided(last)) return [last];
+  const within = (ms, punch) => (other) => Math.abs(instantOfEnd(other) - instantOfEnd(punch)) < ms;
+  const isRefusedForItsPlace = (punch) =>
+    !punch.strike && SEQUENCE_REASONS.some((reason) => hasReason(punch, reason));
+  if (!punches.some(stands)) {
+    // The last of a run of tries stands for them all, and deciding it settles them.
+    const isLast = (punch, index) => !punches.slice(index + 1).some(within(RETRY_WITHIN_MS, punch));
+    return punches.filter(isLast).filter(undecided);
   }
-  const repeats = (punch) => (other) => Math.abs(instantOfEnd(other) - instantOfEnd(punch)) < SAME_PUNCH_MS;
   const listed = [];
-  for (const punch of punches) {
-    const refusedForItsPlace = !punch.strike && SEQUENCE_REASONS.some((reason) => hasReason(punch, reason));
+  for (const punch of punches.filter(undecided).filter(isRefusedForItsPlace)) {
     const seen = [...punches.filter((other) => !undecided(other)), ...listed];
-    if (undecided(punch) && refusedForItsPlace && !seen.some(repeats(punch))) listed.push(punch);
+    if (!seen.some(within(SAME_PUNCH_MS, punch))) listed.push(punch);
   }
   return listed;
 }
@@ -73,3 +74,18 @@ export async function rebuildReviewItems(trx, employeeId, dates, shifts) {
     .execute();
   await insertAll(trx, 'reviewItems', items);
 }
+
+export const selectShownItems = (db, now) =>
+  db
+    .selectFrom('reviewItems')
+    .where((item) => item('shownFrom', 'is', null).or('shownFrom', '<=', iso(now)))
+    .where((item) => item('shownUntil', 'is', null).or('shownUntil', '>', iso(now)));
+
+/** `{employeeId, date}` for each entry that HR's review list shows at `now`. */
+export const datesInReview = (db, employeeIds, first, last, now) =>
+  selectShownItems(db, now)
+    .select(['employeeId', 'date'])
+    .where('employeeId', 'in', employeeIds)
+    .where('date', '>=', first)
+    .where('date', '<=', last)
+    .execute();

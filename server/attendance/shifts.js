@@ -43,7 +43,7 @@ const endColumns = (kind, end) => ({
 function toRows(shifts) {
   return shifts.map((shift) => {
     const { clockIn, clockOut, ...terms } = shift;
-    const isFirstOfDate = shift === shifts.find(({ date }) => date === shift.date);
+    const isFirstOfDate = shift === shifts.find((other) => other.clockIn && other.date === shift.date);
     return {
       ...terms,
       id: (clockIn ?? clockOut).id,

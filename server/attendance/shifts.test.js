@@ -127,6 +127,62 @@ test('at an overnight location, crossing midnight is ordinary', async (t) => {
   );
 });
 
+test('someone late for the night, after midnight, works that night and can still work the next', async (t) => {
+  const company = await headOfficeFor(t);
+  const { punchAt, hr, office, worker } = company;
+  await hr.patch(`/locations/${office.id}`, { overnight: true, startsAt: '22:00' });
+  for (const [when, kind] of [
+    ['02 00:10', 'in'],
+    ['02 06:00', 'out'],
+    ['02 21:55', 'in'],
+    ['03 06:00', 'out'],
+  ])
+    await punchAt(`2027-03-${when}`, kind);
+  assert.deepEqual(await paidShifts(company), [
+    '2027-03-01 00:10 06:00 5.83 completed',
+    '2027-03-02 21:55 06:00 8.08 completed',
+  ]);
+  assert.deepEqual((await worker.get('/attendance?month=2027-03')).body.absences, []);
+});
+
+test('a shift of over 16 hours awaits HR at an overnight location too', async (t) => {
+  const { punchAt, hr, office } = await headOfficeFor(t);
+  await hr.patch(`/locations/${office.id}`, { overnight: true });
+  await punchAt('2027-03-01 08:00', 'in');
+  assert.equal(verdictOf(await punchAt('2027-03-02 07:55', 'out')), 'flagged: long_shift');
+});
+
+test('a clock-in that HR enters does not take the next day’s lone clock-out', async (t) => {
+  const { punchAt, hr, worker, month } = await headOfficeFor(t);
+  await punchAt('2027-03-02 12:00', 'out', lateBy(1));
+  await enter(hr, worker, 'in', '2027-03-01 13:00');
+  await enter(hr, worker, 'out', '2027-03-01 17:00');
+  assert.deepEqual(
+    (await month()).map(({ hours, out }) => [hours, out]),
+    [
+      [null, '12:00'],
+      [4, '17:00'],
+    ],
+  );
+});
+
+test('HR can begin a shift in the minute in which another ended', async (t) => {
+  const { punchAt, hr, worker, month, clock } = await headOfficeFor(t);
+  await punchAt('2027-03-01 08:00', 'in');
+  await punchAt('2027-03-01 16:00:30', 'out');
+  clock.advance(4 * HOUR_MS);
+  await enter(hr, worker, 'in', '2027-03-01 16:00');
+  await enter(hr, worker, 'out', '2027-03-01 18:00');
+  assert.equal((await month())[0].hours, 10);
+});
+
+test('each run of rejected tries reaches HR as one entry', async (t) => {
+  const { punchAt, review } = await headOfficeFor(t);
+  for (const time of ['07:55', '07:57', '17:00'])
+    await punchAt(`2027-03-01 ${time}`, 'in', { accuracyM: 140 });
+  assert.deepEqual((await review()).map(({ record }) => record.localTime).sort(), ['07:57', '17:00']);
+});
+
 test('a night that gains an hour of daylight saving counts the hours really worked', async (t) => {
   const { hr, worker, office, clock, month } = await headOfficeFor(t);
   await hr.patch(`/locations/${office.id}`, { timeZone: 'Europe/London' });

@@ -1,5 +1,5 @@
 import { endOfDay, wallClockIn } from '../../rules/localTime.js';
-import { END_OF, placePunch, withoutPunch, withPunch } from '../../rules/shift.js';
+import { dateOfShift, END_OF, placePunch, withoutPunch, withPunch } from '../../rules/shift.js';
 import { countWorkingDays } from '../../rules/workingDays.js';
 import { recordAudit } from '../audit/audit.js';
 import { readCalendar } from '../calendar/calendar.js';
@@ -24,6 +24,7 @@ export class Timesheet {
   #trx;
   #employeeId;
   #stored;
+  #nightLocations;
   /** The dates whose punches or shifts have changed. */
   changedDates = new Set();
 
@@ -32,17 +33,25 @@ export class Timesheet {
     sheet.#trx = trx;
     sheet.#employeeId = employeeId;
     sheet.shifts = sheet.#stored = await shiftsAround(trx, employeeId, ...dates);
+    sheet.#nightLocations = await trx
+      .selectFrom('locations')
+      .select(['id', 'overnight', 'startsAt'])
+      .where('overnight', '=', 1)
+      .execute();
     return sheet;
   }
 
   /**
-   * The Placement of a punch `{id, kind, timestamp, timeZone, overnight?}`, leaving out itself and `ignoredId`.
+   * The Placement of a punch `{id, kind, timestamp, timeZone, locationId}`, leaving out itself and `ignoredId`.
    * Its `columns` are its date and time as they are stored: a clock-out is told in its shift's zone.
    */
   locate(punch, ignoredId) {
     const { id, kind, timestamp } = punch;
     const others = withoutPunch(withoutPunch(this.shifts, id), ignoredId);
-    const place = placePunch({ ...punch, date: wallClockIn(timestamp, punch.timeZone).date }, others);
+    const location = this.#nightLocations.find((each) => each.id === punch.locationId);
+    const wall = wallClockIn(timestamp, punch.timeZone);
+    const date = kind === 'in' ? dateOfShift(wall, location) : wall.date;
+    const place = placePunch({ kind, timestamp, date, overnight: Boolean(location) }, others);
     const { timeZone } = (kind === 'out' && (place.joins ?? place.rival)) || punch;
     const { utcOffsetMinutes } = wallClockIn(timestamp, timeZone);
     return {

@@ -124,3 +124,36 @@ test('nobody approves their own proposal, sees a colleague’s, or has more than
     expectSuccess(await propose(worker, 'in', `2027-01-${day + 10}`, '08:00'));
   assert.equal(refusalOf(await propose(worker, 'in', '2027-02-01', '08:00')), '422 too_many_pending');
 });
+
+test('two proposals make a second shift, and leave the clocked one alone', async (t) => {
+  const { punchAt, worker, hr, month } = await headOfficeFor(t);
+  await punchAt('2027-03-01 13:00', 'in');
+  await punchAt('2027-03-01 17:00', 'out');
+  const proposals = [
+    await propose(worker, 'in', '2027-03-01', '07:00'),
+    await propose(worker, 'out', '2027-03-01', '11:00'),
+  ];
+  for (const proposal of proposals) expectSuccess(await settle(hr, proposal, 'approved'));
+  assert.equal((await month())[0].hours, 8);
+});
+
+test('a proposal never replaces a punch that HR was not shown', async (t) => {
+  const { punchAt, worker, hr, month, clock } = await headOfficeFor(t);
+  await punchAt('2027-03-01 08:00', 'in');
+  clock.set(inJakarta('2027-03-01 20:00'));
+  const proposal = await propose(worker, 'out', '2027-03-01', '19:00');
+  await punchAt('2027-03-01 15:00', 'out', { offlineQueued: true, sentAfterMs: 6 * 3_600_000 });
+  assert.equal(refusalOf(await settle(hr, proposal, 'approved')), '409 changed_meanwhile');
+  const [{ replacesTime }] = (await hr.get('/attendance/corrections?status=pending')).body.items;
+  assert.deepEqual([replacesTime, (await month())[0].hours], ['15:00', 7]);
+});
+
+test('an approved time settles no doubt about the proof', async (t) => {
+  const { punchAt, worker, hr, review } = await headOfficeFor(t);
+  await punchAt('2027-03-01 08:00', 'in', { mocked: true });
+  expectSuccess(await settle(hr, await propose(worker, 'in', '2027-03-01', '07:59'), 'approved'));
+  assert.deepEqual(
+    (await review()).map(({ record }) => [record.localTime, verdictOf(record)]),
+    [['07:59', 'flagged: mock_location']],
+  );
+});

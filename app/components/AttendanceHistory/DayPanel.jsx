@@ -1,4 +1,3 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isRunning } from '../../../rules/shift.js';
@@ -7,7 +6,7 @@ import { SPACE } from '../../constants/theme';
 import { timekeeper } from '../../services/offline/timekeeper';
 import { shortDayOf } from '../../utils/dates';
 import { formatHours } from '../../utils/measures';
-import { AppText, Button, IconButton, Panel, Row } from '../common';
+import { AppText, Button, IconButton, Panel, Row, useRowState } from '../common';
 import { StatusChip } from '../Punch/StatusChip';
 import { MissingEndNotice } from './MissingEndNotice';
 
@@ -69,7 +68,7 @@ function summaryOf({ hours, hoursAwaitingReview, missingClockOut, lateMinutes },
 /** One day. Rejected attempts that a later punch made good are folded away. `onPropose` is given for one's own. */
 export function DayPanel({ day, corrections, onOpen, onPropose }) {
   const { t } = useTranslation();
-  const [unfolded, setUnfolded] = useRecyclingState(false, [day.date]);
+  const [unfolded, setUnfolded] = useRowState(false, [day.date]);
   const shown = day.records.filter(({ kind, status }) => unfolded || status !== 'rejected' || !day[kind]);
   const folded = day.records.length - shown.length;
   const title = shortDayOf(day.date);

@@ -83,5 +83,4 @@ export default {
   methods: { head_office: 'Location and face', operational: 'Site code and selfie', hr: 'Entered by HR' },
   platforms: { android: 'Android', ios: 'iPhone', web: 'Web browser' },
   sentAtOnce: 'At once',
-  sentLater: 'Later, from the queue',
 };

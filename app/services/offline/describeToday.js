@@ -1,5 +1,13 @@
 import { DAY_MS, MINUTE_MS } from '../../../rules/localTime.js';
-import { canClose, END_OF, instantOfEnd, placePunch, standingAt, withPunch } from '../../../rules/shift.js';
+import {
+  canClose,
+  dateOfShift,
+  END_OF,
+  instantOfEnd,
+  placePunch,
+  standingAt,
+  withPunch,
+} from '../../../rules/shift.js';
 import { wallClockAt } from './wallClock.js';
 
 const startOfDay = (date, utcOffsetMinutes) => Date.parse(date) - utcOffsetMinutes * MINUTE_MS;
@@ -9,6 +17,12 @@ function asPunch({ id, kind, at, date, localTime, state, message }) {
   const utcOffsetMinutes = Date.parse(`${date}T${localTime}:00Z`) / MINUTE_MS - Math.floor(at / MINUTE_MS);
   const timestamp = new Date(at).toISOString();
   return { id, kind, date, localTime, timestamp, utcOffsetMinutes, status: state, message, unsent: true };
+}
+
+function termsFor({ kind, date: ownDate, localTime, utcOffsetMinutes }, location) {
+  const date = kind === 'in' ? dateOfShift({ date: ownDate, time: localTime }, location) : ownDate;
+  const dayEndsAt = new Date(startOfDay(date, utcOffsetMinutes) + DAY_MS).toISOString();
+  return { date, dayEndsAt, overnight: Boolean(location.overnight) };
 }
 
 /**
@@ -25,8 +39,7 @@ function applyQueue(snapshot, entries) {
 
   const punches = [...records, ...queued].map((known) => {
     const punch = { utcOffsetMinutes: snapshot?.utcOffsetMinutes, ...known };
-    const dayEndsAt = new Date(startOfDay(punch.date, punch.utcOffsetMinutes) + DAY_MS).toISOString();
-    const terms = { date: punch.date, dayEndsAt, overnight: Boolean(snapshot?.location?.overnight) };
+    const terms = termsFor(punch, snapshot?.location ?? {});
     const isPlaced = shifts.some(({ clockIn, clockOut }) => [clockIn?.id, clockOut?.id].includes(punch.id));
     const { date, reason } = placePunch({ ...punch, ...terms }, shifts);
     const stands = !['rejected', 'refused'].includes(punch.status) && !reason?.startsWith('already_');

@@ -30,10 +30,10 @@ const daysWhere = (holds) => (lines) => new Set(lines.filter(holds).map(({ date 
 
 const TOTAL_COLUMNS = {
   'Days Worked': daysWhere((line) => line.worked),
-  'Days Absent': daysWhere((line) => line.status === 'absent'),
+  'Days Absent': daysWhere((line) => line.absent),
   Hours: (lines, decimal) => decimal(toHours(total(lines, 'minutes'))),
   'Hours Awaiting Review': (lines, decimal) => decimal(toHours(total(lines, 'minutesAwaitingReview'))),
-  'Days Awaiting Review': daysWhere((line) => line.status === 'flagged'),
+  'Days Awaiting Review': daysWhere((line) => line.awaitsReview),
   'Leave Days': (lines) => total(lines, 'leaveDays'),
   'Sick Days': (lines) => total(lines, 'sickDays'),
   'Overtime Hours': (lines, decimal) => decimal(total(lines, 'overtimeHours')),

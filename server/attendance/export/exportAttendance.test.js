@@ -206,3 +206,18 @@ test('a range must be whole, in order, and no longer than a year', async (t) => 
     '422 range_too_long',
   ]);
 });
+
+test('a day of only rejected punches says so, and counts as absent and as awaiting review', async (t) => {
+  const company = await teamFor(t);
+  const { hr, report, clock } = company;
+  await company.enrol(report);
+  await punch(company, report, 'in', '2027-03-01T08:02+07:00', { accuracyM: 140 });
+  clock.set('2027-03-02T08:00+07:00');
+  const theirs = async (query) =>
+    (await exportOf(hr, query)).filter((row) => row['Employee No'] === report.employeeNo);
+  assert.deepEqual(columns(await theirs('month=2027-03'), 'Status'), [['rejected']]);
+  assert.deepEqual(
+    columns(await theirs('month=2027-03&by=employee'), 'Days Absent', 'Days Awaiting Review'),
+    [['1', '1']],
+  );
+});

@@ -5,12 +5,14 @@ import { readCalendar } from '../../calendar/calendar.js';
 import { batches } from '../../db/batches.js';
 import { approvedTimeBetween } from '../../requests/approvedTime.js';
 import { rejectionDatesBetween } from '../records.js';
+import { datesInReview } from '../reviewItems.js';
 import { shiftsByEmployee } from '../shifts.js';
 import { readZones, selectWithUsualLocation } from '../workplace.js';
 
 /**
  * One shift, or one date without a shift that payroll must know of. A date's approved time is on its first line.
  * @typedef {ReturnType<typeof describeShift> & {date: string, isWorkingDay: boolean, worked: boolean,
+ *   absent?: boolean, awaitsReview?: boolean,
  *   leaveType?: string, leaveDays?: number, sickDays?: number, overtimeHours?: number, clash?: string}} PayrollLine
  */
 
@@ -40,7 +42,7 @@ function approvedTime(approved, worked) {
 }
 
 function* linesOf(employee, records, { dates, workingDays, today, now }) {
-  const [shiftsOn, approvedOn, rejectedOn] = records.map((rows) => groupBy(rows ?? NONE, 'date'));
+  const [shiftsOn, approvedOn, rejectedOn, listedOn] = records.map((rows) => groupBy(rows ?? NONE, 'date'));
   for (const date of dates) {
     const [shifts, approved] = [shiftsOn.get(date) ?? NONE, approvedOn.get(date) ?? NONE];
     const lines = shifts.map((shift) =>
@@ -49,12 +51,13 @@ function* linesOf(employee, records, { dates, workingDays, today, now }) {
     if (!lines.length) {
       const isWorkingDay = workingDays.has(date);
       const approvedTypes = approved.map(({ type }) => type);
-      const status =
-        absenceOn(date, employee, { isWorkingDay, today, approvedTypes }) ??
-        (rejectedOn.has(date) ? 'rejected' : approved.length && 'not_clocked');
-      if (status) lines.push({ date, isWorkingDay, status, worked: false });
+      const absence = absenceOn(date, employee, { isWorkingDay, today, approvedTypes });
+      const isRejected = rejectedOn.has(date) && (!absence || absence === 'absent');
+      const status = isRejected ? 'rejected' : (absence ?? (approved.length && 'not_clocked'));
+      if (status) lines.push({ date, isWorkingDay, status, worked: false, absent: absence === 'absent' });
     }
     if (approved.length) Object.assign(lines[0], approvedTime(approved, shifts.length > 0));
+    if (lines.length) lines[0].awaitsReview = listedOn.has(date);
     yield* lines;
   }
 }
@@ -75,8 +78,8 @@ export async function* readPayrollDays(db, first, last, now) {
   for (const employees of batches(everyone, EMPLOYEES_AT_A_TIME)) {
     const ids = employees.map(({ id }) => id);
     const [shifts, ...others] = await Promise.all(
-      [shiftsByEmployee, approvedTimeBetween, rejectionDatesBetween].map((read) =>
-        read(db, ids, first, last),
+      [shiftsByEmployee, approvedTimeBetween, rejectionDatesBetween, datesInReview].map((read) =>
+        read(db, ids, first, last, now),
       ),
     );
     const byEmployee = [shifts, ...others.map((rows) => groupBy(rows, 'employeeId'))];

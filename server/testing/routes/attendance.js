@@ -17,7 +17,10 @@ const newPunch = async ({ now, uploadProof }, person) => {
 export const addPunch = async (world) =>
   made(world.owner.post('/attendance', await newPunch(world, world.owner)));
 
-function newCorrection(world) {
+/** Pending ones are limited, so those of earlier calls are decided first. */
+async function newCorrection(world) {
+  const { items } = await made(world.hr.get('/attendance/corrections?status=pending'));
+  for (const { id } of items) await world.hr.patch(`/attendance/corrections/${id}`, { status: 'rejected' });
   const { employeeId, ...proposal } = newEntry(world);
   return proposal;
 }
@@ -25,19 +28,13 @@ function newCorrection(world) {
 export const SAMPLES = {
   'POST /attendance/corrections': [
     SIGNED_IN,
-    async (world) => {
-      // Pending ones are limited, so the last call's is decided first.
-      const { items } = await made(world.hr.get('/attendance/corrections?status=pending'));
-      for (const { id } of items)
-        await world.hr.patch(`/attendance/corrections/${id}`, { status: 'rejected' });
-      return { body: newCorrection(world) };
-    },
+    async (world) => ({ body: await newCorrection(world) }),
   ],
   'GET /attendance/corrections': [SIGNED_IN, () => ({ query: { status: 'pending' } })],
   'PATCH /attendance/corrections/{id}': [
     HR,
     async (world) => ({
-      id: (await made(world.owner.post('/attendance/corrections', newCorrection(world)))).id,
+      id: (await made(world.owner.post('/attendance/corrections', await newCorrection(world)))).id,
       body: { status: 'approved' },
     }),
   ],
