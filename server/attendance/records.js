@@ -42,8 +42,7 @@ export const findPunch = (db, id) => selectPunches(db).where('attendance.id', '=
 
 export const getPunch = async (db, id) => found(await findPunch(db, id), 'punch');
 
-const oldestFirst = (punches) =>
-  punches.orderBy('timestamp').orderBy('receivedAt').execute();
+const oldestFirst = (punches) => punches.orderBy('timestamp').orderBy('receivedAt').execute();
 
 /** An employee's punches in the shifts from `first` to `last`. */
 export const punchesBetween = (db, employeeId, first, last) =>

@@ -26,10 +26,7 @@ async function newCorrection(world) {
 }
 
 export const SAMPLES = {
-  'POST /attendance/corrections': [
-    SIGNED_IN,
-    async (world) => ({ body: await newCorrection(world) }),
-  ],
+  'POST /attendance/corrections': [SIGNED_IN, async (world) => ({ body: await newCorrection(world) })],
   'GET /attendance/corrections': [SIGNED_IN, () => ({ query: { status: 'pending' } })],
   'PATCH /attendance/corrections/{id}': [
     HR,
