@@ -32,6 +32,7 @@ const COSTS = {
 
 export const isLine = ({ role }) => role === 'earning' || role === 'deduction';
 
+const isHeadedSum = ({ key }) => Object.values(SUMS).some((sum) => sum.test(key));
 const namesOf = (columns) => columns.map(({ name }) => quoted(name)).join(', ');
 
 /** How a column's values enter the net in a role. A column of minuses is taken off by adding it. */
@@ -39,8 +40,7 @@ const signOf = ({ negative }, role) => ({ earning: 1, deduction: negative ? 1 : 
 const roleOf = ({ negative }, sign) => (sign ? (sign > 0 && !negative ? 'earning' : 'deduction') : 'ignore');
 
 function roleByLooks({ name, key, group, negative, parts, varies, amounts }, rows) {
-  if (NOT_PAY.test(name) || NET.test(key) || Object.values(SUMS).some((sum) => sum.test(key)))
-    return 'ignore';
+  if (NOT_PAY.test(name) || NET.test(key) || isHeadedSum({ key })) return 'ignore';
   if (parts && varies && /total|jumlah/.test(key)) return 'ignore';
   const words = `${group} ${name}`;
   if (negative || DEDUCTION.test(group) || (DEDUCTION.test(name) && !STILL_EARNING.test(words)))
@@ -106,7 +106,7 @@ function partsOf(sum, columns, rows) {
 
 const halvesOf = (rows) => [0, 1].map((half) => rows.filter((row, at) => at % 2 === half));
 
-/** Reads `columns` so that they give the Net. One wrong row must not hide the reading that suits the others. */
+/** Reads `columns` so that they give the Net, and says whether it could. One wrong row must not hide the reading that suits the others. */
 function followNet(net, columns, rows, leeway) {
   const asTheyLook = (column) => ({ [signOf(column, column.role)]: 0 });
   const attempts = [
@@ -116,6 +116,7 @@ function followNet(net, columns, rows, leeway) {
   ];
   const signs = attempts.reduce((found, attempt) => found ?? explain(net, columns, ...attempt), null);
   signs?.forEach((sign, at) => (columns[at].role = columns[at].marked ?? roleOf(columns[at], sign)));
+  return Boolean(signs);
 }
 
 /** Without a Net, a subtotal is all that can show a wrong mark. */
@@ -130,14 +131,14 @@ function checkSubtotal(sum, { headingRow, findings }) {
 
 /** A subtotal that disagrees with its parts would give the Net in their place, and hide the fault. */
 function checkStandIn(line, unused, rows, { headingRow, findings }) {
-  const isHeadedSum = Object.values(SUMS).some((sum) => sum.test(line.key));
   const mayBeParts = unused.filter(
     (column) => column.index < line.index && !column.marked && !column.remembered,
   );
   const parts =
     halvesOf(rows)
       .map((half) => partsOf(line, mayBeParts, half)?.map(([part]) => part))
-      .find(Boolean) ?? mayBeParts.filter((column) => isHeadedSum && roleByLooks(column, rows) === line.role);
+      .find(Boolean) ??
+    mayBeParts.filter((column) => isHeadedSum(line) && roleByLooks(column, rows) === line.role);
   if (parts.length)
     findings.doubt(
       headingRow,
@@ -206,19 +207,21 @@ export async function assignRoles(sheet, leewayIn) {
 
   const last = terms.findLast((column) => column.parts || isLine(column));
   if (!net && last?.parts && !last.marked && !last.remembered) net = Object.assign(last, { role: 'net' });
-  if (net)
-    followNet(
-      net,
-      terms.filter((column) => column !== net),
-      rows,
-      leewayIn(net),
-    );
+  const beside = terms.filter((column) => column !== net);
+  if (net && followNet(net, beside, rows, leewayIn(net)) && !beside.filter(isLine).some(isHeadedSum)) {
+    // The Net has no need of columns such as tax numbers and addresses, which only start like amounts.
+    for (const column of others.filter(
+      ({ isReadable, marked, remembered }) => !isReadable && !marked && !remembered,
+    ))
+      column.role = 'ignore';
+  }
 
   const unused = terms.filter(({ role }) => role === 'ignore');
   const unproven = terms.filter(
     (column) => net && isLine(column) && !column.parts && !column.marked && !column.remembered,
   );
-  await mapInSlices(unproven, (line) => checkStandIn(line, unused, rows, sheet));
+  if (others.filter(isLine).every(({ isReadable }) => isReadable))
+    await mapInSlices(unproven, (line) => checkStandIn(line, unused, rows, sheet));
 
   // "Net salary" less a loan may be what is really paid.
   const isInDoubt = named.length === 1 && !net.marked && !net.remembered;
