@@ -1,6 +1,6 @@
 import { adjustBalance } from '../../rules/workingDays.js';
-import { formatShortDay } from '../../rules/writtenDate.js';
 import { i18n } from '../locales';
+import { shortDayOf } from './dates';
 import { formatDays, requestPeriod, requestTitle } from './requestText';
 
 const say = (key, values) => i18n.t(`requests.findings.${key}`, values);
@@ -28,7 +28,7 @@ function shiftFindings({ type, status, shifts, leaveDays }) {
     icon,
     warns: type !== 'overtime',
     text: say('shift', {
-      date: formatShortDay(shift.date),
+      date: shortDayOf(shift.date),
       in: shift.in ?? say('noPunch'),
       out: shift.out ?? say('noPunch'),
     }),

@@ -1,8 +1,9 @@
-import { wallClockIn } from '../../rules/localTime.js';
+import { shiftDate, wallClockIn } from '../../rules/localTime.js';
 import { listWorkingDays } from '../../rules/workingDays.js';
 import { formatDate } from '../../rules/writtenDate.js';
 import { readCalendar } from '../calendar/calendar.js';
 import { readCompany } from '../calendar/company.js';
+import { insertAll } from '../db/batches.js';
 import { noteChangedDays } from '../exportLog/exportLog.js';
 import { refusedField } from '../http/refusal.js';
 
@@ -22,8 +23,15 @@ function employmentDates(before, after, today) {
   return { joinedOn, leftOn };
 }
 
+/** The days between someone's leaving and their reactivation today, if there are any. */
+function breakEndingToday(before, after, today) {
+  if (!before || before.active || !after.active || !before.leftOn) return null;
+  const [firstDate, lastDate] = [shiftDate(before.leftOn, 1), shiftDate(today, -1)];
+  return firstDate <= lastDate ? { firstDate, lastDate } : null;
+}
+
 /**
- * The entries with `joinedOn` and `leftOn` filled in. Unless HR says otherwise, people join on the day that they
+ * The entries with `joinedOn` and `leftOn` filled in, and any `endedBreak`. Unless HR says otherwise, people join on the day that they
  * are added and leave on the day that they are deactivated, by the clock at their location.
  */
 export async function withEmploymentDates(trx, now, entries) {
@@ -32,30 +40,62 @@ export async function withEmploymentDates(trx, now, entries) {
   const todayAt = new Map(places.map(({ id, timeZone }) => [id, wallClockIn(now, timeZone).date]));
   return entries.map((entry) => {
     const after = { ...entry.before, ...entry.values };
-    const dates = employmentDates(entry.before, after, todayAt.get(after.locationId ?? null));
-    return { ...entry, values: { ...entry.values, ...dates } };
+    const today = todayAt.get(after.locationId ?? null);
+    const values = { ...entry.values, ...employmentDates(entry.before, after, today) };
+    return { ...entry, values, endedBreak: breakEndingToday(entry.before, after, today) };
   });
+}
+
+/**
+ * The times between leaving and coming back, during which nobody is absent: lists of `{firstDate, lastDate}` by
+ * employee id, for these employees or, for null, everyone. Those who never had one are left out.
+ */
+export async function breaksOf(db, employeeIds) {
+  const breaks = new Map();
+  if (employeeIds?.length === 0) return breaks;
+  const rows = await db
+    .selectFrom('employmentBreaks')
+    .selectAll()
+    .$if(employeeIds != null, (all) => all.where('employeeId', 'in', employeeIds))
+    .execute();
+  for (const { employeeId, ...dates } of rows)
+    breaks.set(employeeId, [...(breaks.get(employeeId) ?? []), dates]);
+  return breaks;
 }
 
 const employs = ({ joinedOn, leftOn }, date) => joinedOn <= date && (!leftOn || date <= leftOn);
 
-/** A new first or last day adds or removes absences, which payroll may already have been given. */
-export async function noteEmploymentChanges(trx, entries) {
+/**
+ * Keeps the past true as `withEmploymentDates`' entries are written. Breaks are stored, and a new first or last day
+ * is noted where it adds or removes absences that payroll already has.
+ */
+export async function recordEmploymentChanges(trx, entries) {
   const moved = entries.filter(
     ({ before, values }) =>
       before && (before.joinedOn !== values.joinedOn || before.leftOn !== values.leftOn),
   );
   if (!moved.length) return;
+  const ended = moved.filter(({ endedBreak }) => endedBreak);
+  await insertAll(
+    trx,
+    'employmentBreaks',
+    ended.map(({ id, endedBreak }) => ({ employeeId: id, ...endedBreak })),
+  );
+
   const { first, last } = await trx
     .selectFrom('exports')
     .select(({ fn }) => [fn.min('firstDate').as('first'), fn.max('lastDate').as('last')])
     .executeTakeFirst();
   if (!first) return;
   const exported = listWorkingDays(first, last, await readCalendar(trx, first, last));
-  for (const { id, before, values } of moved)
+  const breaks = await breaksOf(trx, null);
+  for (const { id, before, values } of moved) {
+    const inBreak = (date) =>
+      breaks.get(id)?.some(({ firstDate, lastDate }) => firstDate <= date && date <= lastDate);
     await noteChangedDays(
       trx,
       id,
-      exported.filter((date) => employs(before, date) !== employs(values, date)),
+      exported.filter((date) => employs(before, date) !== employs(values, date) && !inBreak(date)),
     );
+  }
 }

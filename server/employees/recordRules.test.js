@@ -6,6 +6,7 @@ import { describeChanges } from '../exportLog/exportLog.js';
 import { refusalOf } from '../testing/apiClient.js';
 import { exportOf } from '../testing/punching.js';
 import { companyFor } from '../testing/testCompany.js';
+import { breaksOf } from './employment.js';
 
 async function recordsFor(t) {
   const company = await companyFor(t);
@@ -104,4 +105,16 @@ test('a last day set back over exported days is noted as a change to them', asyn
     items.map(({ date }) => date.slice(8)),
     ['05', '08', '09'],
   );
+});
+
+test('coming back keeps the time away as a break, and changes no exported day', async (t) => {
+  const { hr, hire, change, clock, parts } = await recordsFor(t);
+  const person = await hire();
+  for (const active of [false, true, false]) await change(person, { active });
+  clock.set('2027-06-01T03:00:00Z');
+  await exportOf(hr, 'month=2027-04');
+  await change(person, { active: true });
+  const breaks = await breaksOf(parts.db, [person.id]);
+  assert.deepEqual(breaks.get(person.id), [{ firstDate: '2027-03-02', lastDate: '2027-05-31' }]);
+  assert.equal((await describeChanges(parts.db, '2027-04-01', '2027-04-30')).count, 0);
 });

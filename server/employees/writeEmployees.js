@@ -7,7 +7,7 @@ import { iso, toFlag } from '../db/values.js';
 import { noteGalleryChanges } from '../faces/gallerySync.js';
 import { conflict, forbidden } from '../http/refusal.js';
 import { searchTextOf } from './directory.js';
-import { noteEmploymentChanges, withEmploymentDates } from './employment.js';
+import { recordEmploymentChanges, withEmploymentDates } from './employment.js';
 
 export const lastAdministrator = () =>
   conflict('last_administrator', 'The last active administrator cannot be deactivated or demoted.');
@@ -77,7 +77,7 @@ export async function writeEmployees(trx, change, given) {
   if (edited.some(({ before }) => isHr(before)) && (await activeAdministrators(trx)).length === 0) {
     throw lastAdministrator();
   }
-  await noteEmploymentChanges(trx, entries);
+  await recordEmploymentChanges(trx, entries);
   const switched = edited.filter(({ difference }) => 'active' in difference.after);
   const leaverIds = switched.filter(({ before }) => before.active).map(({ before }) => before.id);
   if (leaverIds.length) await change.onLeaving(trx, change, leaverIds);

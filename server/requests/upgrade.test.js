@@ -6,6 +6,7 @@ import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { openDatabase } from '../db/database.js';
 import { newId } from '../db/values.js';
+import { breaksOf } from '../employees/employment.js';
 import { FIXTURES } from '../testing/releaseFixtures.js';
 import { approvedTimeBetween } from './approvedTime.js';
 
@@ -38,6 +39,8 @@ function addHistory(file) {
   request('flu', 'sick', '2027-03-13', '2027-03-14', 2);
   audit('holiday', 'late', 'created', { date: '2027-03-09' });
   audit('calendar', 'workWeek', 'updated', { workWeek: [1, 2, 3, 4, 5, 6] });
+  audit('employee', employeeId, 'updated', { active: false }, '2027-01-04T03:00:00.000Z');
+  audit('employee', employeeId, 'updated', { active: true }, '2027-02-01T03:00:00.000Z');
   audit('employee', employeeId, 'updated', { active: false }, '2027-03-31T18:00:00.000Z');
   old
     .prepare("update employees set active = 0, fullName = 'O’Brien', department = '' where id = ?")
@@ -62,6 +65,10 @@ test('0.1.0’s leave keeps the dates that it was charged for, and its leavers a
     '13 sick',
     '14 sick',
   ]);
+  assert.deepEqual(
+    [...(await breaksOf(db, null))],
+    [[id, [{ firstDate: '2027-01-05', lastDate: '2027-01-31' }]]],
+  );
   const leaver = await db.selectFrom('employees').selectAll().where('id', '=', id).executeTakeFirst();
   assert.deepEqual(
     [leaver.joinedOn, leaver.leftOn, leaver.searchText],

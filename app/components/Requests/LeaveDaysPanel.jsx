@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatShortDay } from '../../../rules/writtenDate.js';
+import { shortDayOf } from '../../utils/dates';
 import { AppText, Button, Panel, Row } from '../common';
 
 function stateOf({ charged, workingDay, clash }) {
@@ -15,7 +15,7 @@ export function LeaveDaysPanel({ request, onChange }) {
   if (!mayChangeDays && leaveDays.every((day) => stateOf(day) === 'charged')) return null;
 
   const renderDay = (day) => {
-    const date = formatShortDay(day.date);
+    const date = shortDayOf(day.date);
     const action = t(`requests.leaveDays.${day.charged ? 'giveBack' : 'charge'}.action`);
     const button = mayChangeDays && (day.charged || day.workingDay) && (
       <Button

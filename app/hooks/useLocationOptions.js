@@ -1,1 +1,0 @@
-export { useLocationOptions } from '../queries/places';
