@@ -29,7 +29,10 @@ export function useCompanyDay(firstState = null) {
     toggleState: (pressed) => choose({ state: pressed === state ? null : pressed }),
     // Those "not in yet" today are "absent" on a past day, so neither choice carries over.
     setDay: (chosen) =>
-      choose({ date: chosen, ...(['absent', 'notInYet', 'off'].includes(state) && { state: null }) }),
+      choose({
+        date: chosen,
+        ...(['stillIn', 'absent', 'notInYet', 'off'].includes(state) && { state: null }),
+      }),
     open: ({ id, fullName }) => pane.open({ employeeId: id, name: fullName, month: day.slice(0, 7) }),
   };
 }

@@ -3,6 +3,7 @@ import { i18n } from '../locales';
 export const STATE_TONES = {
   present: 'success',
   late: 'warning',
+  stillIn: 'success',
   absent: 'error',
   notInYet: 'neutral',
   leave: 'accent',
@@ -10,10 +11,12 @@ export const STATE_TONES = {
   off: 'neutral',
 };
 
-/** The counts worth showing. Of the three for people with no shift and no excuse, a date mostly has one. */
+/** The counts worth showing. Of those for people with no shift and no excuse, a date mostly has one. */
 export function statesToShow({ date, today, isWorkingDay, counts }) {
   const usual = isWorkingDay ? (date < today ? 'absent' : 'notInYet') : 'off';
-  const missing = ['absent', 'notInYet', 'off'].filter((state) => state === usual || counts[state] > 0);
+  const missing = ['stillIn', 'absent', 'notInYet', 'off'].filter(
+    (state) => state === usual || counts[state] > 0,
+  );
   return ['present', 'late', ...missing, 'leave', 'sick'];
 }
 

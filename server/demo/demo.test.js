@@ -19,7 +19,8 @@ test('even on a Sunday, after the clocks have changed, each of HR’s screens ha
   const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'hris-test-'));
   const clock = createTestClock('2027-04-04T10:00:00+01:00');
   const parts = {
-    ...(await openDataFolder({ dataDir, timeZone: 'Europe/London' }, clock)),
+    ...(await openDataFolder({ dataDir, timeZone: 'Europe/London' })),
+    clock,
     log: createLog(),
   };
   t.after(() => parts.db.destroy().then(() => fs.rm(dataDir, { recursive: true })));

@@ -3,6 +3,8 @@ import { formatDate } from '../../rules/writtenDate.js';
 import { decidePunch, inDecision, lockForDecision } from '../attendance/decisions.js';
 import { conflict, notFound, Refusal } from '../http/refusal.js';
 
+const RIVALS = 'Another of these punches would replace it. Accept only one of the two.';
+
 /** By employee, so that two batches take their locks in one order, and by time, so that a shift begins before it ends. */
 const readInOrder = (trx, ids) =>
   trx
@@ -17,6 +19,7 @@ const readInOrder = (trx, ids) =>
       'timestamp',
       'utcOffsetMinutes',
       'revision',
+      'status',
     ])
     .where('attendance.id', 'in', ids)
     .orderBy('employeeId')
@@ -57,6 +60,9 @@ export function decideMany(parts, actor, body) {
     await forEachPunch(punches, async ({ id }) =>
       items.push(await decidePunch(trx, change, id, { status, keepStanding })),
     );
+    await forEachPunch(await readInOrder(trx, ids), (punch) => {
+      if (punch.status !== status) throw conflict(`already_clocked_${punch.kind}`, RIVALS);
+    });
     return { items };
   });
 }

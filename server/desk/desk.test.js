@@ -26,7 +26,13 @@ async function deskFor(t) {
     async punch(person, { faceScore = 0.93, ...fields } = {}) {
       faceCheck.answer({ faceScore });
       return ok(
-        person.post('/attendance', honestPunch(clock.now(), { ...(await uploadCapture(person)), ...fields })),
+        person.post(
+          '/attendance',
+          honestPunch(clock.now() - (fields.sentAfterMs ?? 0), {
+            ...(await uploadCapture(person)),
+            ...fields,
+          }),
+        ),
       );
     },
     enter: ({ id }, kind, date, time) =>
@@ -134,6 +140,47 @@ test('with keepStanding, a batch replaces no punch, and what it had decided is u
   assert.deepEqual(await statuses(), ['accepted', 'rejected', 'accepted']);
 });
 
+test('a batch that holds two rival punches is refused, since one would undo the other', async (t) => {
+  const { at, read, worker, punch, decide } = await deskFor(t);
+  const ani = await worker('Ani');
+  at('01', '11:00');
+  const later = await punch(ani, { faceScore: 0.7 });
+  const earlier = await punch(ani, { offlineQueued: true, sentAfterMs: 3 * 3_600_000 });
+
+  assert.equal(refusalOf(await decide([earlier, later], 'accepted')), '409 already_clocked_in');
+  assert.deepEqual(
+    [(await read(`/${earlier.id}`)).status, (await read(`/${later.id}`)).status],
+    ['rejected', 'flagged'],
+  );
+});
+
+test('a roaming night worker is still in after midnight, and stays where they clocked that day', async (t) => {
+  const { hr, hire, clock, at, read } = await deskFor(t);
+  const roamer = await hire({ workMode: 'operational', locationId: null });
+  async function clockInAt(name) {
+    const { id: locationId } = await ok(hr.post('/locations', { ...OFFICE, name, overnight: true }));
+    const site = await ok(hr.post('/sites', { name, locationId }));
+    const { payload: qrPayload } = await ok(hr.get(`/sites/${site.id}/qr`));
+    const { photoKey } = await uploadCapture(roamer);
+    await ok(roamer.post('/attendance', honestPunch(clock.now(), { qrPayload, photoKey })));
+  }
+  async function seenOn(date) {
+    const { items, counts } = await read(`/overview?date=${date}`);
+    const { state, locationName } = items.find(({ employee }) => employee.id === roamer.id);
+    return [state, locationName, counts.stillIn];
+  }
+  at('01', '22:00');
+  await clockInAt('Quarry');
+  assert.deepEqual(await seenOn('2027-03-02'), ['notInYet', 'Quarry', 0]);
+  at('02', '02:00');
+  assert.deepEqual(await seenOn('2027-03-02'), ['stillIn', 'Quarry', 1]);
+  at('02', '21:00');
+  assert.deepEqual(await seenOn('2027-03-02'), ['notInYet', 'Quarry', 0]);
+  await clockInAt('Harbour');
+  assert.deepEqual(await seenOn('2027-03-01'), ['present', 'Quarry', 0]);
+  assert.deepEqual(await seenOn('2027-03-02'), ['present', 'Harbour', 0]);
+});
+
 test('the overview counts a day by location, department and team', async (t) => {
   const { hr, office, hire, at, read, enter, approve } = await deskFor(t);
   await ok(hr.patch(`/locations/${office.id}`, { startsAt: '08:00', graceMinutes: 10 }));
@@ -152,7 +199,7 @@ test('the overview counts a day by location, department and team', async (t) => 
   await approve(away, 'leave', '2027-03-01');
   await approve(ill, 'sick', '2027-03-01');
 
-  const shared = { present: 2, late: 1, leave: 1, sick: 1, off: 0 };
+  const shared = { present: 2, late: 1, leave: 1, sick: 1, off: 0, stillIn: 0 };
   assert.deepEqual((await read('/overview')).counts, { ...shared, absent: 0, notInYet: 2, total: 6 });
   assert.deepEqual((await read('/overview', lead)).counts, { ...shared, absent: 0, notInYet: 0, total: 4 });
   assert.deepEqual(namesIn(await read('/overview?state=present')), ['Ani', 'Budi']);
@@ -227,7 +274,7 @@ test('the overview agrees with the export and History on every day, in every zon
         const exported = row?.In ? (row['Late Minutes'] ? 'late' : 'present') : row?.Status;
         const { state } = items.find(({ employee }) => employee.id === id) ?? {};
         assert.equal(
-          ['off', 'notInYet'].includes(state) ? undefined : state,
+          ['off', 'notInYet', 'stillIn'].includes(state) ? undefined : state,
           exported,
           `${employeeNo} ${date} ${time}`,
         );

@@ -2,7 +2,8 @@
 // rows into memory. They follow `absenceOn` in rules/workDay.js, and a test holds the two together.
 import { sql } from 'kysely';
 import { isHr } from '../../rules/access.js';
-import { wallClockIn } from '../../rules/localTime.js';
+import { shiftDate, wallClockIn } from '../../rules/localTime.js';
+import { isRunning } from '../../rules/shift.js';
 import { describeDay } from '../../rules/workDay.js';
 import { countWorkingDays } from '../../rules/workingDays.js';
 import { shiftsByEmployee } from '../attendance/shifts.js';
@@ -10,9 +11,10 @@ import { selectWithUsualLocation } from '../attendance/workplace.js';
 import { readCalendar } from '../calendar/calendar.js';
 import { companyToday } from '../calendar/company.js';
 import { mapPage, readPage } from '../db/paging.js';
+import { iso } from '../db/values.js';
 import { forbidden } from '../http/refusal.js';
 
-const STATES_WITHOUT_SHIFT = ['absent', 'notInYet', 'leave', 'sick', 'off'];
+const STATES_WITHOUT_SHIFT = ['stillIn', 'absent', 'notInYet', 'leave', 'sick', 'off'];
 
 /** A person has one of these on a date. Whoever is `late` is also counted, and listed, as `present`. */
 export const STATES = ['present', 'late', ...STATES_WITHOUT_SHIFT];
@@ -21,6 +23,22 @@ async function assertLeads(db, viewer) {
   if (isHr(viewer) || viewer.role === 'supervisor') return;
   const reports = db.selectFrom('employees').select('id').where('supervisorId', '=', viewer.id);
   if (!(await reports.limit(1).executeTakeFirst())) throw forbidden();
+}
+
+/** Whose shift of the day before `date` has passed its midnight and is running now. */
+async function findStillIn(db, date, now) {
+  const eve = shiftDate(date, -1);
+  const open = await db
+    .selectFrom('shifts')
+    .select('employeeId')
+    .where('date', '=', eve)
+    .where('outId', 'is', null)
+    .where('dayEndsAt', '<=', iso(now))
+    .execute();
+  if (open.length === 0) return [];
+  const ids = open.map(({ employeeId }) => employeeId);
+  const shifts = await shiftsByEmployee(db, ids, eve, eve);
+  return ids.filter((id) => isRunning(shifts.get(id).at(-1), now));
 }
 
 /** The date asked for, or the company's today, with what is true of it for everyone. */
@@ -32,11 +50,13 @@ async function readDay({ db, clock }, asked) {
   ]);
   const date = asked ?? today;
   const isOver = date < today;
+  const [calendar, stillIn] = await Promise.all([readCalendar(db, date, date), findStillIn(db, date, now)]);
   return {
     date,
     today,
     isOver,
-    isWorkingDay: countWorkingDays(date, date, await readCalendar(db, date, date)) > 0,
+    stillIn,
+    isWorkingDay: countWorkingDays(date, date, calendar) > 0,
     locationNames: new Map(locations.map(({ id, name }) => [id, name])),
     // Where the date is over though the company's is not, or the other way round.
     outOfStep: locations.filter(({ timeZone }) => date < wallClockIn(now, timeZone).date !== isOver),
@@ -71,6 +91,7 @@ const isApproved = ({ date }, type) =>
 const stateWithoutShift = (day) => sql`case
   when ${isApproved(day, 'sick')} then 'sick'
   when ${isApproved(day, 'leave')} then 'leave'
+  ${day.stillIn.length > 0 ? sql`when "staff"."id" in (${sql.join(day.stillIn)}) then 'stillIn'` : sql``}
   when "joinedOn" <= ${day.date} and coalesce("leftOn", ${day.date}) >= ${day.date} then ${stateWithoutExcuse(day)}
 end`;
 
@@ -83,18 +104,32 @@ function isIn(state, day) {
   return ['sick', 'leave'].includes(state) ? sql`${isApproved(day, state)} and ${isThatState}` : isThatState;
 }
 
-/** The company for HR, and their reports for anyone else. People belong to their usual location. */
-function selectStaff(db, viewer, { locationId, department }) {
+const lastClockedBy = (row, date) =>
+  row
+    .selectFrom('shifts')
+    .select('shifts.locationId')
+    .whereRef('shifts.employeeId', '=', 'employees.id')
+    .where('shifts.date', '<=', date)
+    .where('shifts.locationId', 'is not', null)
+    .orderBy('shifts.date', 'desc')
+    .limit(1);
+
+/**
+ * The company for HR, and their reports for anyone else. `placeId` is a person's own location, else the one where
+ * they had last clocked by that date.
+ */
+function selectStaff(db, viewer, { date }, { locationId, department }) {
   const staff = selectWithUsualLocation(db)
     .select(['id', 'searchText', 'fullName', 'employeeNo', 'department', 'position', 'joinedOn', 'leftOn'])
-    .select('locationId')
+    .select((row) => [
+      'locationId',
+      row.fn.coalesce('employees.locationId', lastClockedBy(row, date)).as('placeId'),
+    ])
     .$if(!isHr(viewer), (all) => all.where('supervisorId', '=', viewer.id))
     .$if(department != null, (all) => all.where('department', '=', department));
   // Longer than it need be, so that PostgreSQL can tell how many people to expect.
   const isThere = (eb) =>
-    eb('locationId', '=', locationId).or(
-      eb('locationId', 'is', null).and('usualLocationId', '=', locationId),
-    );
+    eb('locationId', '=', locationId).or(eb('locationId', 'is', null).and('placeId', '=', locationId));
   return db.selectFrom(staff.as('staff')).$if(locationId != null, (all) => all.where(isThere));
 }
 
@@ -137,7 +172,7 @@ async function listPeople({ db, clock }, staff, day, { state, cursor, limit }) {
     return {
       employee,
       state: worked ? (worked.lateMinutes > 0 ? 'late' : 'present') : employee.state,
-      locationName: day.locationNames.get(employee.usualLocationId) ?? null,
+      locationName: day.locationNames.get(employee.placeId) ?? null,
       day: worked,
     };
   });
@@ -147,7 +182,7 @@ async function listPeople({ db, clock }, staff, day, { state, cursor, limit }) {
 export async function describeOverview(parts, viewer, query) {
   await assertLeads(parts.db, viewer);
   const day = await readDay(parts, query.date);
-  const staff = selectStaff(parts.db, viewer, query);
+  const staff = selectStaff(parts.db, viewer, day, query);
   const [rows, page] = await Promise.all([countByState(staff, day), listPeople(parts, staff, day, query)]);
   return {
     date: day.date,
@@ -162,8 +197,8 @@ export async function describeOverview(parts, viewer, query) {
 export async function describeGroups(parts, viewer, { by, ...query }) {
   await assertLeads(parts.db, viewer);
   const day = await readDay(parts, query.date);
-  const column = by === 'location' ? 'usualLocationId' : 'department';
-  const rows = await countByState(selectStaff(parts.db, viewer, query), day, column);
+  const column = by === 'location' ? 'placeId' : 'department';
+  const rows = await countByState(selectStaff(parts.db, viewer, day, query), day, column);
   const groups = [...new Set(rows.map(({ value }) => value))].map((value) => ({
     value,
     name: (by === 'location' ? day.locationNames.get(value) : value) || null,

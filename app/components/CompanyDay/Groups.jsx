@@ -3,7 +3,7 @@ import { useCompanyGroups } from '../../queries/companyDay';
 import { Loaded, Panel, Row } from '../common';
 import { FilterChoices } from '../Filters/Filter';
 
-const WORTH_NAMING = ['late', 'absent', 'notInYet', 'leave', 'sick'];
+const WORTH_NAMING = ['late', 'stillIn', 'absent', 'notInYet', 'leave', 'sick'];
 
 /** Each location or department as a choice, with its counts in words. The other filter applies, and its own does not. */
 function useGroups(by, { date, locationId, department }) {

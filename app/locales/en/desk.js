@@ -30,6 +30,7 @@ export default {
     states: {
       present: 'Present',
       late: 'Late',
+      stillIn: 'On night shift',
       absent: 'Absent',
       notInYet: 'Not in yet',
       leave: 'On leave',

@@ -15,4 +15,7 @@ export async function createExportLog({ createTable, createIndex, refuse }) {
     employeeId: 'text references employees (id)',
   });
   await createIndex('changesSinceExport', ['date', 'employeeId']);
+
+  // For the overview, which asks who is still in from last night.
+  await createIndex('shifts', ['date', 'employeeId'], { where: '"outId" is null' });
 }
