@@ -27,9 +27,10 @@ export async function startFaceEngine(threads) {
     /**
      * `{ found, brightness }` for any bytes, and with a face: `sharpness`, `pixelsAcross`, `shareOfPicture`,
      * `secondFace` (its prominence over the first's), `yaw`, `breadth`, `points`, `shading` and `descriptor`.
-     * A glance's `squares` save finding the face again.
+     * Options: `deep` for the full descriptor, `poseOnly` for just `yaw` and `breadth`, and a glance's
+     * `squares`, which save finding the face again.
      */
-    measure: (bytes, { squares, deep } = {}) => pool.run({ bytes, squares, deep }),
+    measure: (bytes, options) => pool.run({ bytes, ...options }),
 
     /** The full descriptor of a face that was measured without its deep part. */
     async deepen(bytes, { points, descriptor }) {

@@ -21,12 +21,13 @@ export async function glance({ bytes }) {
   return { yaw: squares[0]?.roughYaw ?? null, squares };
 }
 
-export async function measure({ bytes, squares, deep }) {
+export async function measure({ bytes, squares, deep, poseOnly }) {
   const picture = await decodePicture(bytes);
   if (!picture) return { found: false, brightness: null };
   const [square, ...others] = squares ?? (await detectFaces(picture));
   const points = square && (await findLandmarks(picture, square));
   if (!points) return { found: false, brightness: measureBrightness(picture) };
+  if (poseOnly) return { found: true, ...measurePose(points) };
 
   const portrait = portraitOf(picture, points);
   const second = others.find(({ confidence }) => confidence >= SURE_FACE);

@@ -18,8 +18,12 @@ import { readTemplate, writeTemplate } from './template.js';
 // About a second of work.
 const MAX_WAITING_PICTURES_PER_THREAD = 80;
 
-// The other half of the cores decodes pictures and answers requests.
-const defaultThreads = () => Math.min(8, Math.ceil(availableParallelism() / 2));
+// The other half of the cores decodes pictures and answers requests. A small machine still gets two threads,
+// so that a burst's frames are measured side by side.
+function defaultThreads() {
+  const cores = availableParallelism();
+  return Math.min(8, cores, Math.max(2, Math.ceil(cores / 2)));
+}
 
 export async function startFaceCheck({ threads = defaultThreads() } = {}) {
   return createFaceCheck(await startFaceEngine(threads));
@@ -104,7 +108,7 @@ export function createFaceCheck(engine) {
     async judge({ employeeId, template, front: firstFrame, steps, frames }) {
       const enrolled = readTemplate(template);
       const pictures = [firstFrame, ...frames];
-      const { front, candidates, strayed } = await measureCapture(lanes.open(), steps, pictures);
+      const { front, candidates, strayed, describe } = await measureCapture(lanes.open(), steps, pictures);
       const problem = faceProblem(front);
       const faceScore = problem ? null : score(employeeId, enrolled, front.descriptor);
       const result = {
@@ -115,8 +119,9 @@ export function createFaceCheck(engine) {
         used: [front, ...candidates.map(([best]) => best)].map(({ index }) => index),
       };
       if (problem || steps.length === 0) return result;
-      const answers = !strayed && answerPrompts({ front, steps, candidates, enrolledWidth: enrolled.width });
-      if (!answers) return { ...result, livenessPassed: false };
+      const posed = !strayed && answerPrompts({ front, steps, candidates, enrolledWidth: enrolled.width });
+      if (!posed) return { ...result, livenessPassed: false };
+      const answers = await Promise.all(posed.map(describe));
 
       // The front frame shares the others' light and hair; the template adds other days and angles.
       const references =

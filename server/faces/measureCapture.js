@@ -16,7 +16,8 @@ async function measureFront(fronts, measure) {
 
 /**
  * `pictures` are the first frame and all that follow. Gives `{ front, candidates, strayed }` as `planBurst`
- * describes them, but as measured faces, each with its `index` in `pictures`.
+ * describes them, but as measured faces, each with its `index` in `pictures`. `describe(face)` makes sure of
+ * a candidate's descriptor.
  */
 export async function measureCapture(engine, steps, pictures) {
   const glances = isBurst(steps, pictures.slice(1))
@@ -35,7 +36,11 @@ export async function measureCapture(engine, steps, pictures) {
   });
   const [front, ...candidates] = await Promise.all([
     measureFront(plan.fronts, measure),
-    ...plan.candidates.map((indexes) => Promise.all(indexes.map((index) => measure(index)))),
+    ...plan.candidates.map((indexes) =>
+      Promise.all(indexes.map((index, place) => measure(index, { poseOnly: place > 0 }))),
+    ),
   ]);
-  return { front, candidates, strayed: plan.strayed };
+  // A second candidate seldom answers its step, so it is described only if it does.
+  const describe = (face) => (face.descriptor ? face : measure(face.index));
+  return { front, candidates, strayed: plan.strayed, describe };
 }
