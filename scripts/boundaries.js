@@ -18,7 +18,7 @@ const SERVER_FOLDERS = {
   phones: ['phones'],
   faces: ['faceReferences', 'galleryChanges', 'captureFingerprints'],
   places: ['locations', 'sites', 'retiredSiteCodes'],
-  employees: ['employees'],
+  employees: ['employees', 'employmentBreaks'],
   'sign-in': [],
   requests: ['requests', 'approvedDays'],
   slips: ['slips'],

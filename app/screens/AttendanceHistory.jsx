@@ -16,6 +16,7 @@ export function AttendanceHistory({ route }) {
       <PagedList
         query={query}
         items={days}
+        cardsInView={4}
         keyOf={(day) => day.date}
         renderItem={(day) => (
           <DayPanel day={day} corrections={corrections} onOpen={openPunch} onPropose={propose} />

@@ -21,7 +21,7 @@ export function daysOfMonth({ items = [], absences = [], corrections = [] }, uns
       records: [...day.records, punch],
     });
   }
-  return [...byDate.values()].sort((a, b) => b.date.localeCompare(a.date));
+  return [...byDate.values()].sort((a, b) => (a.date < b.date ? 1 : -1));
 }
 
 export const totalsOf = (days) => ({

@@ -3,6 +3,7 @@ import { shiftDate, wallClockIn } from '../../rules/localTime.js';
 import { absenceOn, clockTimeOf, describeDay } from '../../rules/workDay.js';
 import { listDates, listWorkingDays } from '../../rules/workingDays.js';
 import { readCalendar } from '../calendar/calendar.js';
+import { breaksOf } from '../employees/employment.js';
 import { getVisibleEmployee } from '../employees/queries.js';
 import { getReference } from '../faces/references.js';
 import { findOtherOwner, findPhoneOf } from '../phones/phones.js';
@@ -32,12 +33,13 @@ export const lastDateOf = (month) => shiftDate(`${shiftDate(`${month}-28`, 4).sl
 async function listAbsences(db, employee, [first, last], { today, shifts }) {
   const workingDays = listWorkingDays(first, last, await readCalendar(db, first, last));
   const approved = await approvedTimeBetween(db, [employee.id], first, last);
+  const employment = { ...employee, breaks: (await breaksOf(db, [employee.id])).get(employee.id) };
   return listDates(first, last)
     .filter((date) => !on(date, shifts).length)
     .map((date) => {
       const approvedTypes = on(date, approved).map(({ type }) => type);
       const isWorkingDay = workingDays.includes(date);
-      return { date, status: absenceOn(date, employee, { isWorkingDay, today, approvedTypes }) };
+      return { date, status: absenceOn(date, employment, { isWorkingDay, today, approvedTypes }) };
     })
     .filter(({ status }) => status);
 }

@@ -221,3 +221,19 @@ test('a day of only rejected punches says so, and counts as absent and as awaiti
     [['1', '1']],
   );
 });
+
+test('the time between leaving and coming back is no absence', async (t) => {
+  const { hr, report, clock } = await teamFor(t);
+  await hr.patch(`/employees/${report.id}`, { active: false });
+  clock.set('2027-03-05T09:00+07:00');
+  await hr.patch(`/employees/${report.id}`, { active: true });
+  clock.set('2027-03-08T09:00+07:00');
+  const rows = (await exportOf(hr, 'month=2027-03')).filter(
+    (row) => row['Employee No'] === report.employeeNo,
+  );
+  const { absences } = (await hr.get(`/attendance?month=2027-03&employeeId=${report.id}`)).body;
+  assert.deepEqual(
+    [columns(rows, 'Date').flat(), absences.map(({ date }) => date)],
+    Array(2).fill(['2027-03-01', '2027-03-05']),
+  );
+});

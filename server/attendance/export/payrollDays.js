@@ -3,6 +3,7 @@ import { absenceOn, describeShift, sumOf } from '../../../rules/workDay.js';
 import { listDates, listWorkingDays } from '../../../rules/workingDays.js';
 import { readCalendar } from '../../calendar/calendar.js';
 import { batches } from '../../db/batches.js';
+import { breaksOf } from '../../employees/employment.js';
 import { approvedTimeBetween } from '../../requests/approvedTime.js';
 import { rejectionDatesBetween } from '../records.js';
 import { datesInReview } from '../reviewItems.js';
@@ -70,6 +71,7 @@ export async function* readPayrollDays(db, first, last, now) {
     workingDays: new Set(listWorkingDays(first, last, await readCalendar(db, first, last))),
   };
   const zoneOf = await readZones(db);
+  const breaks = await breaksOf(db, null);
   const everyone = await selectWithUsualLocation(db)
     .select(['id', 'employeeNo', 'fullName', 'department', 'joinedOn', 'leftOn'])
     .orderBy('employeeNo')
@@ -83,7 +85,8 @@ export async function* readPayrollDays(db, first, last, now) {
       ),
     );
     const byEmployee = [shifts, ...others.map((rows) => groupBy(rows, 'employeeId'))];
-    yield employees.map((employee) => {
+    yield employees.map((row) => {
+      const employee = { ...row, breaks: breaks.get(row.id) };
       const today = wallClockIn(now, zoneOf(employee.usualLocationId)).date;
       const records = byEmployee.map((groups) => groups.get(employee.id));
       return { employee, lines: [...linesOf(employee, records, { ...range, today })] };
