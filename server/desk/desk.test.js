@@ -257,6 +257,9 @@ test('the overview agrees with the export and History on every day, in every zon
   await approve(people[0], 'leave', '2027-03-04', '2027-03-08');
   await approve(people[0], 'sick', '2027-03-05');
   await approve(people[1], 'sick', '2027-03-06');
+  await ok(hr.patch(`/employees/${people[2].id}`, { active: false, leftOn: '2027-03-03' }));
+  at('08', '12:00');
+  await ok(hr.patch(`/employees/${people[2].id}`, { active: true }));
   at('09', '06:00');
   await enter(people[0], 'in', '2027-03-04', '08:30');
   await enter(people[2], 'in', '2027-03-01', '07:00');

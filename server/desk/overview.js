@@ -87,12 +87,16 @@ const isApproved = ({ date }, type) =>
   sql`"staff"."id" in (select "employeeId" from "approvedDays"
     where "date" = ${date} and "type" = ${sql.lit(type)} and "releasedAs" is null)`;
 
+const isEmployed = ({ date }) =>
+  sql`"joinedOn" <= ${date} and coalesce("leftOn", ${date}) >= ${date} and "staff"."id" not in (
+    select "employeeId" from "employmentBreaks" where "firstDate" <= ${date} and "lastDate" >= ${date})`;
+
 /** The state of someone with no shift. Null when they were not employed that day. */
 const stateWithoutShift = (day) => sql`case
   when ${isApproved(day, 'sick')} then 'sick'
   when ${isApproved(day, 'leave')} then 'leave'
   ${day.stillIn.length > 0 ? sql`when "staff"."id" in (${sql.join(day.stillIn)}) then 'stillIn'` : sql``}
-  when "joinedOn" <= ${day.date} and coalesce("leftOn", ${day.date}) >= ${day.date} then ${stateWithoutExcuse(day)}
+  when ${isEmployed(day)} then ${stateWithoutExcuse(day)}
 end`;
 
 /** Each state has a condition of its own, from which the databases can start: one CASE would be tried on everyone. */
