@@ -132,7 +132,7 @@ test('clocking with no connection', { skip: skipWithoutBrowser }, async (t) => {
     await phone.find('button', 'Sign in').waitFor();
     await phone.press(/^1 punch was not recorded/);
     await phone.see(`Clock-in ${time} · Mon 1 Mar`);
-    await phone.see(/^Account not active, contact HR.*Show this to HR/);
+    await phone.see(/^Account not active, contact HR.*HR can enter the time/);
     await phone.see('Sari Wulandari');
     await phone.seeNo('Remove from this phone');
     await phone.shot('offline-refused');

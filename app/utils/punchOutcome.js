@@ -37,26 +37,27 @@ function flagNotices(record, t) {
   });
 }
 
-function describeRejection(record, keptAt, t) {
-  const { kind, reasons, message, blocked } = record;
+function headingOfRejection(record, keptAt, t) {
+  const { kind } = record;
   if (isDuplicate(record)) {
     const title = t(`clock.result.duplicate.${kind}`);
     return { tone: 'info', icon: 'checkmark-done', title, message: t('clock.result.duplicate.message') };
   }
-  const heading = keptAt
-    ? {
-        title: t('clock.result.notReplaced.title'),
-        message: t('clock.result.notReplaced.message', { time: keptAt }),
-      }
-    : { title: t(`clock.result.notDone.${kind}`) };
-  const rejected = { tone: 'error', icon: 'close', ...heading };
-  if (!blocked && !reasons.includes('blocked'))
-    return { ...rejected, notices: [noticeOf(reasons[0], message, t)] };
+  if (!keptAt) return { title: t(`clock.result.notDone.${kind}`) };
   return {
-    message: reasons[0] === 'blocked' ? null : message,
-    ...rejected,
-    notices: [{ title: t('clock.result.blocked.title'), message: t('clock.result.blocked.message') }],
+    title: t('clock.result.notReplaced.title'),
+    message: t('clock.result.notReplaced.message', { time: keptAt }),
   };
+}
+
+function describeRejection(record, keptAt, t) {
+  const { reasons, message } = record;
+  const rejected = { tone: 'error', icon: 'close', ...headingOfRejection(record, keptAt, t) };
+  if (record.blocked || reasons.includes('blocked')) {
+    const block = { title: t('clock.result.blocked.title'), message: t('clock.result.blocked.message') };
+    return { message: reasons[0] === 'blocked' ? null : message, ...rejected, notices: [block] };
+  }
+  return isDuplicate(record) ? rejected : { ...rejected, notices: [noticeOf(reasons[0], message, t)] };
 }
 
 function describeVerdict(record, keptAt, t) {

@@ -79,7 +79,8 @@ export default {
     duplicate: {
       in: 'Already clocked in',
       out: 'Already clocked out',
-      message: 'Your earlier time stands. There is nothing more to do.',
+      message:
+        'The time already recorded stands. If it is wrong, propose another from that day in Attendance.',
     },
     blocked: {
       title: 'Clocking is blocked for today',

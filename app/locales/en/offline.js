@@ -15,8 +15,8 @@ export default {
   advice: {
     rejected: 'If you were at work, tell HR, who can put it right.',
     refused: 'Show this to HR, who can enter the time for you.',
-    duplicate: 'Your earlier time stands.',
-    signedOut: 'Show this to HR, who can enter the time, then sign in on this phone to remove it.',
+    duplicate: 'If that time is wrong, propose another from that day in Attendance.',
+    signedOut: 'HR can enter the time, and remove this by signing in on this phone.',
     forHr:
       'It is sent if the account is active again and signs in here. Otherwise enter the time, then remove it.',
     unreadable:
@@ -46,7 +46,7 @@ export default {
     duplicate: {
       title_one: '1 punch was already recorded',
       title_other: '{{count}} punches were already recorded',
-      message: 'Your earlier time stands.',
+      message: 'The time already recorded stands.',
     },
     sent: {
       title_one: '1 punch sent',
