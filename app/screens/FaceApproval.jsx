@@ -11,6 +11,7 @@ export function FaceApproval() {
     <Screen scroll={false}>
       <PagedList
         query={query}
+        cardsInView={2}
         header={query.items.length > 0 && <Notice message={t('faces.approval.intro')} />}
         renderItem={(reference) => (
           <EnrolmentPanel

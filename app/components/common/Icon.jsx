@@ -1,14 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 import { CORNER, ICON_SIZE } from '../../constants/theme';
 import { useInk } from '../../hooks/useInk';
 import { useTheme } from '../../hooks/useTheme';
+import { Glyph } from './Glyph';
 
 /** Icons are decoration: what they mean is always also in words. */
 export function Icon({ name, size = 'md', color = 'text', style }) {
-  return (
-    <Ionicons aria-hidden name={name} size={ICON_SIZE[size] ?? size} color={useInk(color)} style={style} />
-  );
+  return <Glyph name={name} size={ICON_SIZE[size] ?? size} color={useInk(color)} style={style} />;
 }
 
 /** An icon on a tinted square. */

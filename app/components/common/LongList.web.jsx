@@ -7,6 +7,8 @@ const CARDS_ON_A_PHONE = 6;
 export const useRowState = (initial) => useState(initial);
 
 /** In a browser FlashList lays the page out again for every few rows, before it shows the first. */
-export const LongList = ({ maintainVisibleContentPosition, ...list }) => (
-  <FlatList initialNumToRender={CARDS_ON_A_PHONE} maxToRenderPerBatch={4} windowSize={5} {...list} />
-);
+export const LongList = ({
+  maintainVisibleContentPosition,
+  initialNumToRender = CARDS_ON_A_PHONE,
+  ...list
+}) => <FlatList initialNumToRender={initialNumToRender} maxToRenderPerBatch={4} windowSize={5} {...list} />;

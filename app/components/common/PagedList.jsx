@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { DESK, READABLE, SPACE } from '../../constants/theme';
@@ -12,10 +13,15 @@ import { LoadingRows } from './Skeleton';
 
 const idOf = (item) => item.id;
 
+// A list draws all its rows again each time that it measures or adds some.
+const Slot = memo(function Slot({ item, renderItem, wide, whileSettling }) {
+  return <View style={[styles.slot, wide && styles.wide, whileSettling]}>{renderItem(item)}</View>;
+});
+
 /**
  * A long list fed by `usePagedQuery`, with its loading, empty and failed states. `renderItem(item)` draws one
  * card, `empty` is a Placeholder's props, and `items` replaces the query's own when the caller adds to them.
- * `wide` uses a desk's whole width.
+ * `wide` uses a desk's whole width. `cardsInView` is how many fill a phone's screen, where that is fewer than six.
  */
 export function PagedList({
   query,
@@ -26,6 +32,7 @@ export function PagedList({
   footer,
   empty,
   wide,
+  cardsInView,
 }) {
   const { t } = useTranslation();
   const bottom = useBottomInset();
@@ -49,8 +56,9 @@ export function PagedList({
   return (
     <LongList
       data={items}
+      initialNumToRender={cardsInView}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={[slot, whileSettling]}>{renderItem(item)}</View>}
+      renderItem={({ item }) => <Slot {...{ item, renderItem, wide, whileSettling }} />}
       // Otherwise a row added at the top would arrive out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,0 +1,3 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+export const Glyph = (props) => <Ionicons aria-hidden {...props} />;
