@@ -73,7 +73,8 @@ export function giveRole(columns, role, fit) {
 
 export async function rememberMarks(trx, sheet, columns) {
   const made = columns
-    .filter(({ marked }) => marked)
+    // A column that is empty this month may hold pay the next.
+    .filter(({ marked, amounts, hasNumbers }) => marked && !(marked === 'ignore' && amounts && !hasNumbers))
     .map((column) => [memoryKey(column, columns), column.marked]);
   if (!made.length) return;
   const marks = toJson({ ...(await readMarks(trx, sheet)), ...Object.fromEntries(made) });

@@ -73,15 +73,18 @@ export function roundingLeeway(amounts, sum) {
 }
 
 /**
- * Gives a Net's leeway in a sheet that rounds every Net to a whole amount, a hundred or a thousand.
- * A formula must say so, or three rows show it.
+ * Gives a Net's leeway in a sheet that rounds every Net to a whole amount, a hundred, five hundred or a thousand.
+ * A formula must say so, or three rows show it with a step that is a thousandth of the largest Net at most.
  */
 export function netLeewayIn(nets) {
-  const isShown = nets.length > 2 || nets.every(({ isRounded }) => isRounded);
-  const steps = [1000, 100, 1].filter(
-    (step) =>
-      isShown && nets.every(({ minor, unit, major }) => unit === major && minor % (step * major) === 0),
+  const byFormula = nets.every(({ isRounded }) => isRounded);
+  const largest = nets.reduce((most, { minor, major }) => Math.max(most, Math.abs(minor) / major), 0);
+  const isPlausible = (step) => step === 1 || step * (byFormula ? 100 : 1000) <= largest;
+  const step = [1000, 500, 100, 1].find(
+    (each) =>
+      (byFormula || nets.length > 2) &&
+      isPlausible(each) &&
+      nets.every(({ minor, unit, major }) => unit === major && minor % (each * major) === 0),
   );
-  return ({ minor, major }) =>
-    (steps.find((step) => step === 1 || step * major * 1000 <= Math.abs(minor)) ?? 0) * major - 1;
+  return ({ major }) => (step ?? 0) * major - 1;
 }

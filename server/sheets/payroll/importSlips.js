@@ -6,7 +6,7 @@ import { markWithdrawn, storedLines, writeSlips } from '../../slips/publishing.j
 import { selectCurrentSlips } from '../../slips/queries.js';
 import { indexByNumber, onceOnly } from '../employeeNumbers.js';
 import { giveRole } from '../marks.js';
-import { nameChecker, wordsOf } from '../names.js';
+import { nameChecker } from '../names.js';
 import { mapInSlices } from '../pacing.js';
 import { quoted, textOf } from '../reader/cells.js';
 import { startImport, runImport, SAMPLE_ROWS } from '../runImport.js';
@@ -17,7 +17,7 @@ import { assignRoles, isLine } from './roles.js';
 
 const HEADINGS = {
   fullName: /^((full|first|middle|last|sur|employee|staff)?name|nama(lengkap|karyawan|pegawai)?)$/,
-  period: /^((pay|payroll)?(period|month)|year|periode?(gaji)?|bulan|tahun)$/,
+  period: /^((pay|payroll|salary)?(period|month)|year|periode?(gaji)?|bulan(gaji)?|tahun)$/,
   currency: /^(currency|matauang)$/,
 };
 
@@ -29,11 +29,11 @@ const readEmployees = (db) =>
 
 /** Under a heading that we do not know, the names are in the first column that mostly holds employees' names. */
 async function findNames(db, { columns, rows }) {
-  const known = new Set((await readEmployees(db)).map(({ fullName }) => wordsOf(fullName).join(' ')));
+  const checkName = nameChecker(await readEmployees(db));
+  const isSomeones = (text) => /\p{L}/u.test(text) && checkName(text, { fullName: '' }).rival;
   const first = rows.slice(0, 50).filter(({ isTotal }) => !isTotal);
   const holdsNames = ({ index }) =>
-    2 * first.filter(({ cells }) => known.has(wordsOf(textOf(cells[index])).join(' '))).length >=
-    (first.length || 1);
+    2 * first.filter(({ cells }) => isSomeones(textOf(cells[index]))).length >= (first.length || 1);
   const found = columns.find((column) => !column.role && holdsNames(column));
   giveRole(columns, 'fullName', (column) => column === found);
 }

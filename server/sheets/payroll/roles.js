@@ -9,16 +9,19 @@ import { findSigns, roundingLeeway } from './arithmetic.js';
 const whole = (words) => new RegExp(`^(${words.trim().split(/\s+/).join('|')})$`);
 
 // Headings in English and Indonesian. Apart from the Net's, they only choose among readings that add up.
-const NET = whole(`nett? nett?(pay|salary|total|amount|bonus) totalnet takehome(pay)? thp
-  (gaji|total|jumlah|thr)(bersih|diterima)`);
+const NET =
+  whole(`nett?o? (total)?nett?(pay(able)?|salary|wages?|total|amount|bonus) totalnet (total)?takehome(pay)? thp
+  (gaji|total|jumlah|thr)(bersih|nett?o|(yang)?diterima) (gaji|total)?dibulatkan`);
 export const SUMS = {
   earnings: whole('(total)?gross(pay|salary|total)? total(earnings?|income|pendapatan) (gaji)?bruto'),
   deductions: whole('totaldeductions? (total|jumlah)potongan'),
 };
 const NOT_PAY =
-  /^((sub|grand)?total|jumlah|ytd.*)$|(%|\b(no|number|id|code|account|days|hours|rate|ytd|year))\W*$/i;
-const DEDUCTION = /\b(tax|deductions?|loan|pph ?\d*|bpjs|pot(ongan)?|pinjaman|kasbon|pajak)\b/i;
-const STILL_EARNING = /\b(allowances?|refund|earnings?|tunjangan|pendapatan)\b/i;
+  /^((sub|grand)?total|jumlah|ytd.*)$|\b(employer|company|perusahaan|balance|sisa|saldo)\b|(\D%|^%|\b(no|number|id|code|account|days|hours|rate|ytd|year))\W*$/i;
+const DEDUCTION =
+  /\b(tax|deductions?|loan|pension|dues|pph ?\d*|bpjs|jht|jp|iuran|koperasi|pot(ongan)?|pinjaman|kasbon|pajak)\b/i;
+const STILL_EARNING = /\b(allowances?|refund|earnings?|tunj(angan)?|pendapatan)\b/i;
+const EARNING = /\b(overtime|bonus|commission|lembur|insentif)\b/i;
 
 const SPARE_ROWS = 20;
 const MOST_DAYS = 31;
@@ -39,14 +42,58 @@ const namesOf = (columns) => columns.map(({ name }) => quoted(name)).join(', ');
 const signOf = ({ negative }, role) => ({ earning: 1, deduction: negative ? 1 : -1 })[role] ?? 0;
 const roleOf = ({ negative }, sign) => (sign ? (sign > 0 && !negative ? 'earning' : 'deduction') : 'ignore');
 
-function roleByLooks({ name, key, group, negative, parts, varies, amounts }, rows) {
+const isCount = ({ amounts }, rows) =>
+  rows.every((row) => Math.abs(amounts[row].minor) <= MOST_DAYS * amounts[row].major);
+
+function roleByLooks(column, rows) {
+  const { name, key, group, negative, parts, varies } = column;
   if (NOT_PAY.test(name) || NET.test(key) || isHeadedSum({ key })) return 'ignore';
   if (parts && varies && /total|jumlah/.test(key)) return 'ignore';
   const words = `${group} ${name}`;
   if (negative || DEDUCTION.test(group) || (DEDUCTION.test(name) && !STILL_EARNING.test(words)))
     return 'deduction';
-  const isCount = rows.every((row) => Math.abs(amounts[row].minor) <= MOST_DAYS * amounts[row].major);
-  return isCount || (parts && varies) ? 'ignore' : 'earning';
+  return isCount(column, rows) || (parts && varies) ? 'ignore' : 'earning';
+}
+
+/** What a column is known to be from last month or from its heading, if anything. */
+function expectedRole(column) {
+  const { remembered, name, looks } = column;
+  const isNamed =
+    looks === 'deduction' || (looks === 'earning' && (STILL_EARNING.test(name) || EARNING.test(name)));
+  return remembered ?? (isNamed && !isHeadedSum(column) ? looks : null);
+}
+
+const AS_READ = { earning: 'adds', deduction: 'takes off', ignore: 'leaves out' };
+
+/** A wrong Net can add up too, by forgetting a loan, and of two equal columns it cannot say which it means. */
+function checkReading(column, terms, rows, { headingRow, findings }) {
+  const expected = expectedRole(column);
+  const isSummed = terms.some((sum) => isLine(sum) && sum.parts?.some(([part]) => part === column));
+  if (column.marked || (column.role === 'ignore' && (isSummed || (column.parts && column.varies)))) return;
+  const isTwin = (line) =>
+    isLine(line) && rows.every((row) => line.amounts[row].minor === column.amounts[row].minor);
+  const twin =
+    column.role === 'ignore' && !column.remembered && column.looks !== 'ignore' && terms.find(isTwin);
+  if (twin)
+    findings.doubt(
+      headingRow,
+      column,
+      `This column equals ${quoted(twin.name)}, and the Net counts only one. Mark which`,
+    );
+  else if (expected && expected !== column.role) {
+    const since = column.remembered
+      ? 'was marked otherwise before'
+      : `looks like ${expected === 'earning' ? 'an' : 'a'} ${expected}`;
+    // Row after row of sums outweighs a heading, but says nothing for a column that they never use.
+    const rowsAtWork = rows.filter((row) => column.amounts[row].minor).length;
+    const isProven =
+      !column.remembered && (isLine(column) ? rowsAtWork > 1 || rows.length === 1 : isCount(column, rows));
+    findings[isProven ? 'warn' : 'doubt'](
+      headingRow,
+      column,
+      `The Net ${AS_READ[column.role]} this column, which ${since}. Check the Net, or mark the column`,
+    );
+  }
 }
 
 function costsOf(column, net) {
@@ -58,7 +105,8 @@ function costsOf(column, net) {
   // Of two equal columns the first is the line, and what follows the Net is more often how it is paid.
   const late = column.index / 10_000 + Number(column.index > net.index);
   if (negative) return { 0: costs[0], 1: costs[remembered ? 1 : -1] + late };
-  return { 0: costs[0], 1: costs[1] + late, [-1]: costs[-1] + late };
+  // Of two that cancel out, the later is the deduction.
+  return { 0: costs[0], 1: costs[1] + late, [-1]: costs[-1] + late * 0.99 };
 }
 
 /** The first rows, and enough further ones to show each column at work. Totals and bad cells would mislead. */
@@ -137,8 +185,7 @@ function checkStandIn(line, unused, rows, { headingRow, findings }) {
   const parts =
     halvesOf(rows)
       .map((half) => partsOf(line, mayBeParts, half)?.map(([part]) => part))
-      .find(Boolean) ??
-    mayBeParts.filter((column) => isHeadedSum(line) && roleByLooks(column, rows) === line.role);
+      .find(Boolean) ?? mayBeParts.filter((column) => isHeadedSum(line) && column.looks === line.role);
   if (parts.length)
     findings.doubt(
       headingRow,
@@ -187,7 +234,7 @@ function checkRoles(sheet, net) {
  */
 export async function assignRoles(sheet, leewayIn) {
   const columns = sheet.columns.filter(({ amounts }) => amounts);
-  const named = giveRole(columns, 'net', ({ key }) => NET.test(key));
+  const named = giveRole(columns, 'net', ({ key }) => NET.test(key.replace(/(idr|rp|usd|eur)$/, '')));
   for (const spare of named.slice(0, -1).filter(({ marked }) => !marked)) delete spare.role;
   let net = named.at(-1);
   const others = columns.filter(({ role }) => !role);
@@ -201,7 +248,8 @@ export async function assignRoles(sheet, leewayIn) {
   });
   for (const column of others) {
     const remembered = column.remembered?.match(/^(earning|deduction|ignore)$/)?.[0];
-    column.role = column.marked ?? remembered ?? (column.hasNumbers ? roleByLooks(column, rows) : 'ignore');
+    column.looks = column.hasNumbers ? roleByLooks(column, rows) : 'ignore';
+    column.role = column.marked ?? remembered ?? column.looks;
     column.remembered = remembered;
   }
 
@@ -232,6 +280,7 @@ export async function assignRoles(sheet, leewayIn) {
     column.isProposal =
       !isKnown && (column === net ? !net.marked : column.hasNumbers && !column.marked && !column.remembered);
   }
+  if (isKnown) for (const column of beside) checkReading(column, terms, rows, sheet);
   checkRoles(sheet, net);
   return net;
 }

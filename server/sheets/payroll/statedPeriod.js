@@ -1,8 +1,9 @@
+import { folded } from '../../employees/directory.js';
 import { textOf } from '../reader/cells.js';
 
 const MONTHS = [
   'jan',
-  'feb|peb',
+  'fe[bv]|peb',
   'mar',
   'apr',
   'may|mei',
@@ -17,7 +18,10 @@ const MONTHS = [
 
 /** Whether a cell such as "2027-02", "Februari 2027", "02/27" or a date speaks of another period than `period`. */
 export function namesAnotherPeriod(cell, period) {
-  const text = (cell?.date?.slice(0, 7) ?? textOf(cell)).replace(/^(20\d\d)(\d\d)$/, '$1-$2');
+  const text = folded(cell?.date ?? textOf(cell))
+    .replace(/^(20\d\d)(\d\d)$/, '$1-$2')
+    .replace(/^(20\d\d-\d\d)-\d\d$/, '$1')
+    .replace(/^(\p{L}+|\d\d)[-/ ](\d\d)$/u, '$1 20$2');
   const [year, month] = period.split('-').map(Number);
   const numbers = (text.match(/\d+/g) ?? []).map(Number);
   const years = numbers.filter((number) => number >= 2000);

@@ -2,7 +2,7 @@ import { employeeWarnings, findSupervisorLoops, SUPERVISOR_LOOP } from '../../..
 import { batches } from '../../db/batches.js';
 import { fromJson } from '../../db/values.js';
 import { employmentProblem } from '../../employees/employment.js';
-import { nameChecker } from '../names.js';
+import { nameChecker, wordsOf } from '../names.js';
 import { quoted } from '../reader/cells.js';
 import { IMPORT_REASON } from '../runImport.js';
 
@@ -31,11 +31,14 @@ export function checkAsTheFormDoes(entries, afterwards, { columns, findings }) {
 export function checkSamePeople(entries, employees, { columns, findings }) {
   const renamed = entries.filter(({ changed }) => changed?.fullName);
   const checkName = renamed.length && nameChecker(employees);
-  for (const { number, before, changed } of renamed) {
+  for (const { number, before, values, changed } of renamed) {
     const { rival } = checkName(changed.fullName, before);
-    const how = changed.email
-      ? 'with another email address'
-      : rival && `which fits ${rival.fullName} (${rival.employeeNo})`;
+    const isStranger =
+      !values.email && !wordsOf(changed.fullName).some((word) => wordsOf(before.fullName).includes(word));
+    const how =
+      (changed.email && 'with another email address') ||
+      (rival && `which fits ${rival.fullName} (${rival.employeeNo})`) ||
+      (isStranger && 'which shares no word with it');
     if (!how) continue;
     const change = `This number is ${before.fullName}’s, and would become ${quoted(changed.fullName)}, ${how}`;
     findings.doubt(

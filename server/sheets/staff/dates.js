@@ -9,9 +9,11 @@ const FORMATS = ['yyyy M d', DAY_FIRST, MONTH_FIRST, 'd MMMM yyyy', 'MMMM d yyyy
 
 function dayIn(text, pattern) {
   const words = text.replace(/[ T]\d\d?:\d\d.*/, '').replace(/[-/., ]+/g, ' ');
+  // A two-digit year is the nearest to 2000. In 24-01-15 it could stand first, so that form is refused.
+  const isShort = /^\S+ \S+ \d\d$/.test(words) && /[\p{L}/.]/u.test(text) && pattern.endsWith('yyyy');
   const locales = pattern.includes('MMMM') ? [enGB, id] : [enGB];
   const day = locales
-    .map((locale) => parse(words, pattern, 0, { locale }))
+    .map((locale) => parse(words, isShort ? pattern.slice(0, -2) : pattern, new Date(2000, 0), { locale }))
     .find((date) => date.getFullYear() > 1900);
   return day && format(day, 'yyyy-MM-dd');
 }
