@@ -4,6 +4,23 @@ import { expectSuccess, refusalOf } from './testing/apiClient.js';
 import { ACCESS, requestFor, ROUTE_SAMPLES, routesWithoutSample } from './testing/routeSamples.js';
 import { sampleWorldFor } from './testing/sampleWorld.js';
 
+const firstId = ({ items }) => items[0].id;
+const ownersId = (reply, owner) => owner.id;
+
+/** Lists that anyone may ask for: who sees the owner's record in one, and what marks it. */
+const LISTS = [
+  ['/team/pending', 'supervisor', ownersId],
+  ['/team/today', 'supervisor', ownersId],
+  ['/attendance/overview', 'supervisor', ownersId],
+  ['/requests', 'owner', firstId],
+  ['/slips', 'owner', firstId],
+  ['/slips/latest', 'owner', ({ slip }) => slip.id],
+  ['/inbox', 'owner', firstId],
+  ['/attendance', 'owner', ({ items }) => items[0].records[0].id],
+  ['/attendance/today', 'owner', ({ day }) => day.records[0].id],
+  ['/attendance/corrections', 'owner', firstId],
+];
+
 const REFUSALS = { nobody: /^401 invalid_token$/, deactivated: /^403 account_inactive$/ };
 
 test('every route, as every kind of caller', async (t) => {
@@ -34,19 +51,14 @@ test('every route, as every kind of caller', async (t) => {
     });
   }
 
-  await t.test('lists that anyone may ask for hold the owner only for their supervisor', async () => {
-    for (const url of [
-      '/team/pending',
-      '/team/today',
-      '/requests',
-      '/slips',
-      '/slips/latest',
-      '/attendance',
-    ]) {
-      for (const kind of ['colleague', 'otherSupervisor', 'supervisor']) {
-        const shown = (await callers[kind].get(url)).bytes.includes(world.owner.id);
-        assert.equal(shown, kind === 'supervisor' && url.startsWith('/team'), `${url} as ${kind}`);
+  await ROUTE_SAMPLES['PATCH /attendance/corrections/{id}'](world);
+  // Each mark is first found in the reply to someone who may see it, so that its absence elsewhere means something.
+  for (const [url, entitled, markOf] of LISTS) {
+    await t.test(`${url} shows the owner’s record to the ${entitled}, and to no colleague`, async () => {
+      const mark = markOf(expectSuccess(await callers[entitled].get(url)), world.owner);
+      for (const kind of ['owner', 'colleague', 'otherSupervisor', 'supervisor']) {
+        assert.equal((await callers[kind].get(url)).bytes.includes(mark), kind === entitled, `as ${kind}`);
       }
-    }
-  });
+    });
+  }
 });
