@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { READABLE, SPACE } from '../../constants/theme';
-import { useDirectory } from '../../hooks/useDirectory';
+import { useSearch } from '../../hooks/useSearch';
+import { useEmployeePages } from '../../queries/employees';
 import { PagedList, SearchBox } from '../common';
 import { DirectoryCard } from './DirectoryCard';
 
 /** Everyone in the company under a search box. With `onChoose(employee)` the rows can be tapped. */
 export function PeopleList({ onChoose, chosenId, Card = DirectoryCard }) {
   const { t } = useTranslation();
-  const { search, query } = useDirectory();
+  const search = useSearch();
+  const query = useEmployeePages({ q: search.term || undefined });
 
   return (
     <>
