@@ -6,7 +6,7 @@ import { QUICK_LENGTH, unit } from '../face-engine/descriptor.js';
 import { SHADING_LENGTH } from '../face-engine/shading.js';
 import { CAPTURES_REMEMBERED } from '../faces/earlierCaptures.js';
 import { startFaceCheck } from '../faces/faceCheck.js';
-import { fingerprintOf } from '../faces/fingerprint.js';
+import { fingerprintOf, reflectionOf } from '../faces/fingerprint.js';
 import { DISGUISES } from '../testing/alteredPictures.js';
 import { readFace, skipWithoutFaces } from '../testing/faces.js';
 import { headOfficeFor, verdictOf } from '../testing/punching.js';
@@ -67,6 +67,7 @@ describe('copied frames', () => {
   const frame = (name) => ({
     descriptor: { quick: vector(name, QUICK_LENGTH) },
     shading: vector(name, SHADING_LENGTH),
+    mirroredShading: vector(`mirrored ${name}`, SHADING_LENGTH),
   });
 
   async function historyFor(t) {
@@ -74,7 +75,10 @@ describe('copied frames', () => {
     /** Clocks in on the next day with these frames. */
     function clockInWith(names) {
       company.clock.advance(DAY_MS);
-      company.faceCheck.answer({ fingerprint: fingerprintOf(names.split(' ').map(frame)) });
+      const faces = names.split(' ').map(frame);
+      company.faceCheck.answer({
+        marks: { fingerprint: fingerprintOf(faces), reflection: reflectionOf(faces) },
+      });
       return company.punch().then(verdictOf);
     }
     return { ...company, clockInWith };
@@ -140,9 +144,9 @@ describe('with real faces', { skip: skipWithoutFaces }, () => {
     }
   });
 
-  test('so are the enrolment’s photos', async (t) => {
+  test('so are the enrolment’s photos, even mirrored', async (t) => {
     const { worker, punch } = await enrolledFor(t);
-    const copies = await Promise.all(photos('neutral', 'front left front right').map(DISGUISES.tinted));
+    const copies = await Promise.all(photos('neutral', 'front right front left').map(DISGUISES.mirrored));
     assert.equal(verdictOf(await punch(await uploadCapture(worker, copies))), 'flagged: frames_copied');
   });
 });

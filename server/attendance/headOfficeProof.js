@@ -18,10 +18,10 @@ async function readCapture(files, { photo, frames }, liveness) {
 }
 
 /** Flags a copy of an earlier capture or the enrolment, and remembers any other capture. */
-async function checkForCopy(db, { repeatsEnrolment, fingerprint }, owner) {
-  if (!fingerprint) return {};
-  const capture = { ...owner, fingerprint };
-  if (repeatsEnrolment || (await repeatsEarlierCapture(db, capture))) return { reason: 'frames_copied' };
+async function checkForCopy(db, { repeatsEnrolment, marks }, owner) {
+  if (!marks) return {};
+  if (repeatsEnrolment || (await repeatsEarlierCapture(db, owner, marks))) return { reason: 'frames_copied' };
+  const capture = { ...owner, fingerprint: marks.fingerprint };
   return { inTransaction: (trx, punchId) => rememberCapture(trx, punchId, capture) };
 }
 

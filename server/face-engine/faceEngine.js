@@ -26,7 +26,8 @@ export async function startFaceEngine(threads) {
 
     /**
      * `{ found, brightness }` for any bytes, and with a face: `sharpness`, `pixelsAcross`, `shareOfPicture`,
-     * `secondFace` (its prominence over the first's), `yaw`, `breadth`, `points`, `shading` and `descriptor`.
+     * `secondFace` (its prominence over the first's), `yaw`, `breadth`, `points`, `shading`,
+     * `mirroredShading` and `descriptor`.
      * Options: `deep` for the full descriptor, `poseOnly` for just `yaw` and `breadth`, and a glance's
      * `squares`, which save finding the face again.
      */

@@ -36,6 +36,7 @@ export async function measure({ bytes, squares, deep, poseOnly }) {
     brightness: measureBrightness(portrait),
     sharpness: measureSharpness(portrait),
     shading: measureShading(portrait),
+    mirroredShading: measureShading(portrait, { mirrored: true }),
     pixelsAcross: square.side,
     shareOfPicture: square.side / Math.max(picture.width, picture.height),
     secondFace: second ? second.prominence / square.prominence : 0,

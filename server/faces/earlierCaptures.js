@@ -4,7 +4,7 @@ import { repeatsEarlier } from './fingerprint.js';
 /** Two years of working days. It bounds what a punch costs, however long the employee has served. */
 export const CAPTURES_REMEMBERED = 1000;
 
-export async function repeatsEarlierCapture(db, { employeeId, modelVersion, fingerprint }) {
+export async function repeatsEarlierCapture(db, { employeeId, modelVersion }, marks) {
   const earlier = await db
     .selectFrom('captureFingerprints')
     .select('fingerprint')
@@ -12,7 +12,7 @@ export async function repeatsEarlierCapture(db, { employeeId, modelVersion, fing
     .where('modelVersion', '=', modelVersion)
     .execute();
   return repeatsEarlier(
-    fingerprint,
+    marks,
     earlier.map((row) => row.fingerprint),
   );
 }

@@ -10,7 +10,7 @@ import { answerPrompts, isSurelySamePerson, mayBeTiltedPrint, personInFrame } fr
 import { blend, similarity } from '../face-engine/descriptor.js';
 import { MODEL_VERSION, startFaceEngine } from '../face-engine/faceEngine.js';
 import { createCaptureLanes } from './captureLanes.js';
-import { fingerprintOf, repeatsEarlier } from './fingerprint.js';
+import { fingerprintOf, reflectionOf, repeatsEarlier } from './fingerprint.js';
 import { Gallery } from './gallery.js';
 import { measureCapture } from './measureCapture.js';
 import { readTemplate, writeTemplate } from './template.js';
@@ -36,7 +36,7 @@ export async function startFaceCheck({ threads = defaultThreads() } = {}) {
  * @property {boolean | null} livenessPassed
  * @property {boolean} turnedFaceInDoubt
  * @property {number[]} used The front picture, then one for each step, by place in `[front, ...frames]`
- * @property {Buffer} [fingerprint] Of those pictures, when liveness passed
+ * @property {{fingerprint: Buffer, reflection: Buffer}} [marks] Of those pictures, when liveness passed
  * @property {boolean} [repeatsEnrolment]
  */
 
@@ -132,15 +132,15 @@ export function createFaceCheck(engine) {
       if (people.includes('other')) return { ...result, livenessPassed: false };
 
       const faces = [front, ...answers];
-      const fingerprint = fingerprintOf(faces);
+      const marks = { fingerprint: fingerprintOf(faces), reflection: reflectionOf(faces) };
       return {
         ...result,
         livenessPassed: true,
         turnedFaceInDoubt:
           people.includes('doubt') || mayBeTiltedPrint(enrolled.width, front, steps, answers),
         used: faces.map(({ index }) => index),
-        fingerprint,
-        repeatsEnrolment: repeatsEarlier(fingerprint, [enrolled.fingerprint]),
+        marks,
+        repeatsEnrolment: repeatsEarlier(marks, [enrolled.fingerprint]),
       };
     },
 

@@ -19,6 +19,9 @@ const COPY_OF_SEVERAL = 0.005;
 // No frame counts for more, so one fresh picture among copies does not hide them.
 const UNLIKE = 0.022;
 
+// A mirror moves the descriptor as far as an honest shot does, so a mirrored copy is known by its shading alone.
+const MIRRORED = { copy: 0.025, most: 0.06 };
+
 const toByte = (value) => Math.max(-127, Math.min(127, Math.round(value * SCALE)));
 
 /** The fingerprint of measured faces. */
@@ -26,6 +29,10 @@ export function fingerprintOf(faces) {
   const numbers = faces.flatMap(({ descriptor, shading }) => [...descriptor.quick, ...shading]);
   return Buffer.from(Int8Array.from(numbers, toByte).buffer);
 }
+
+/** The fingerprint whose shading is that of the faces' mirror images. */
+export const reflectionOf = (faces) =>
+  fingerprintOf(faces.map((face) => ({ ...face, shading: face.mirroredShading })));
 
 const framesOf = ({ buffer, byteOffset, length }) =>
   Array.from(
@@ -57,13 +64,17 @@ function differenceOf(frame, others) {
 
 const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
-/** Whether a capture's frames, in any order, repeat those of the `earlier` fingerprints. */
-export function repeatsEarlier(fingerprint, earlier) {
-  const frames = framesOf(fingerprint);
+const shadingApart = (frame, others) =>
+  others.reduce((least, other) => apart(frame, other, QUICK_LENGTH, BYTES_PER_FRAME, least), MIRRORED.most);
+
+/** Whether a capture's frames, in any order or mirrored, repeat those of the `earlier` fingerprints. */
+export function repeatsEarlier({ fingerprint, reflection }, earlier) {
+  const [frames, mirrored] = [fingerprint, reflection].map(framesOf);
   let closest = frames.map(() => Infinity);
   for (const others of earlier.map(framesOf)) {
     const differences = frames.map((frame) => differenceOf(frame, others));
     if (mean(differences) <= COPY_OF_ONE_CAPTURE) return true;
+    if (mean(mirrored.map((frame) => shadingApart(frame, others))) <= MIRRORED.copy) return true;
     closest = closest.map((least, frame) => Math.min(least, differences[frame]));
   }
   return mean(closest) <= COPY_OF_SEVERAL;

@@ -109,6 +109,7 @@ export const DISGUISES = {
     return toJpeg(sharp(jpeg).extract({ left, top, ...size }));
   },
   tinted: (jpeg) => toJpeg(sharp(jpeg).linear([1.1, 1, 0.88], [4, 4, 4])),
+  mirrored: (jpeg) => toJpeg(sharp(jpeg).flop()),
   'rotated 4°': (jpeg) => tilt(jpeg, 4),
 };
 
