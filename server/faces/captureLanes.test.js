@@ -20,3 +20,16 @@ test('a short capture does not wait for all of a long one, whose pictures still 
   await short;
   assert.deepEqual([given.join(''), lanes.waitingPerThread()], ['abXYcdZefgh', 0]);
 });
+
+test('large pictures are given one at a time', async () => {
+  const atOnce = [];
+  let running = 0;
+  async function measure() {
+    atOnce.push((running += 1));
+    await nextTurn();
+    running -= 1;
+  }
+  const lane = createCaptureLanes({ threads: 2, measure }).open();
+  await Promise.all([1e6, 1e6, 1e4, 1e4].map((size) => lane.measure(Buffer.alloc(size))));
+  assert.deepEqual(atOnce, [1, 1, 1, 2]);
+});

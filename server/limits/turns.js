@@ -30,14 +30,27 @@ export function createAccountLines(length = 48) {
 
 const joinFaceCheckLine = createAccountLines();
 
+// After a check that was slow, or refused and so not counted, the account leaves the engine to others for a while.
+const REST = { afterMs: 1000, timesExcess: 3, quickRefusalMs: 100, timesRefused: 20, mostMs: 5000 };
+
 /**
  * Runs `check` once the account's earlier face checks on this server have ended, if its allowance of `measure`,
  * 'punches' or 'enrolments', is not used up by then. Whatever `check` stores, it counts with `countUse`.
  */
 export const inFaceCheckTurn = (parts, account, measure, check) =>
   joinFaceCheckLine(account.id, (inTurn) =>
-    inTurn(async () => {
+    inTurn(async (restAfter) => {
       await assertAllowanceLeft(parts, account, measure);
-      return check();
+      const startedAt = performance.now();
+      const rest = (times, freeMs) =>
+        restAfter(Math.min(REST.mostMs, times * (performance.now() - startedAt - freeMs)));
+      try {
+        const outcome = await check();
+        rest(REST.timesExcess, REST.afterMs);
+        return outcome;
+      } catch (error) {
+        rest(REST.timesRefused, REST.quickRefusalMs);
+        throw error;
+      }
     }),
   );
