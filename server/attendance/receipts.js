@@ -1,5 +1,5 @@
 // A receipt is a punch's row, sealed so that the phone which keeps it can neither read nor change it.
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHmac } from 'node:crypto';
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
@@ -19,9 +19,12 @@ const labelOf = ({ employeeId, id }) => Buffer.from(`${employeeId}:${id}`);
 
 /** @param {import('./records.js').Punch} punch */
 export async function sealReceipt(db, { locationName, siteName, photoKey, liveness, ...punch }) {
-  const nonce = randomBytes(NONCE_BYTES);
-  const cipher = createCipheriv(CIPHER, await readKey(db), nonce).setAAD(labelOf(punch));
+  const key = await readKey(db);
   const text = JSON.stringify(punch, (_, value) => value ?? undefined);
+  // The nonce comes from the text, so that a punch sent again gets the very same reply.
+  const nonceKey = createHmac('sha256', key).update('nonce').digest();
+  const nonce = createHmac('sha256', nonceKey).update(text).digest().subarray(0, NONCE_BYTES);
+  const cipher = createCipheriv(CIPHER, key, nonce).setAAD(labelOf(punch));
   const sealed = Buffer.concat([cipher.update(text), cipher.final()]);
   return Buffer.concat([nonce, cipher.getAuthTag(), sealed]).toString('base64url');
 }
