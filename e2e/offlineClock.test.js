@@ -112,13 +112,13 @@ test('clocking with no connection', { skip: skipWithoutBrowser }, async (t) => {
     await phone.setOffline(true);
     await clockOffline(phone);
     await second.getByText('1 punch saved on this phone').waitFor();
-    const [uploads, frameCount] = [[], await framesKept(phone)];
-    phone.context.on('response', (reply) => reply.url().endsWith('/media') && uploads.push(reply.status()));
+    const uploads = [];
+    phone.context.on('response', (reply) => reply.url().includes('/media') && uploads.push(reply.status()));
     await phone.setOffline(false);
     await second.getByText('1 punch saved on this phone').waitFor({ state: 'detached' });
     await phone.seeNo(/Waiting to send|Sending 1 punch/);
 
-    assert.deepEqual(uploads, Array(frameCount).fill(201));
+    assert.deepEqual(uploads, [201]);
     assert.equal((await records()).length, 1);
   });
 

@@ -2,7 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { isChallenge } from '../../rules/challenge.js';
 import { readDeviceId } from '../services/device/deviceId';
-import { UPLOADS_AT_ONCE } from '../services/offline/createPunchSender';
 import { camera, files, location, network, press, pressBackKey, renderScreen, type, server } from './support';
 import { scriptToday, scriptVerdict } from './support/attendance';
 
@@ -191,7 +190,7 @@ describe('the face check', () => {
     expect(screen.getByText('The phone reported a mock location')).toBeOnTheScreen();
     const { steps, frameKeys } = sent()[0].liveness;
     expect(isChallenge(steps)).toBe(true);
-    expect(frameKeys.length).toBeGreaterThan(UPLOADS_AT_ONCE);
+    expect(frameKeys.length).toBeGreaterThan(steps.length);
     expect(frameKeys).toEqual(frameKeys.map((_, index) => `key-${index + 2}`));
     expect(sent()).toMatchObject([
       {
@@ -304,7 +303,7 @@ describe('the face check', () => {
     await interrupt();
     await pass(9000);
     expect(screen.getByText(words)).toBeOnTheScreen();
-    expect(server.calls('POST /media')).toEqual([]);
+    expect(server.calls('POST /media/frames')).toEqual([]);
     expect([...files.keys()]).toEqual([]);
   });
 

@@ -51,7 +51,7 @@ test('a half-sent punch uploads its frames again', async (t) => {
   await backups.restore();
   await reconnect();
   const [record] = await records();
-  assert.deepEqual([record.status, requests('/media').length], ['accepted', 8]);
+  assert.deepEqual([record.status, requests('/media/frames').length], ['accepted', 2]);
   assert.ok(await holdsPictures(company.hr, record, pictures));
 });
 

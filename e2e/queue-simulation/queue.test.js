@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { UPLOADS_AT_ONCE } from '../../app/services/offline/createPunchSender.js';
 import { BAD_ANSWERS } from './network.js';
 import { capture, holdsPictures } from './staff.js';
 import { HOUR, MINUTE, workplaceFor } from './workplace.js';
@@ -39,7 +38,7 @@ test('a lost reply gives one record, one strike, and no frame is sent twice', as
 
   assert.deepEqual(outline(await records()), ['in 08:00 rejected']);
   assert.equal(entries()[0].record.message, 'Face not recognised');
-  assert.deepEqual([requests('/attendance').length, requests('/media').length], [4, 4]);
+  assert.deepEqual([requests('/attendance').length, requests('/media/frames').length], [4, 1]);
   const { items } = (await company.hr.get('/attendance/review')).body;
   assert.deepEqual(
     items.map(({ type, employee }) => [type, employee.id]),
@@ -47,29 +46,28 @@ test('a lost reply gives one record, one strike, and no frame is sent twice', as
   );
 });
 
-test('a burst goes up five frames at a time and keeps its order; after a failure only the rest go up', async (t) => {
-  const { company, world, network, phone, queue, requests } = await workplaceFor(t);
-  const { adapter } = network;
-  const uploads = { now: 0, most: 0 };
-  network.adapter = async (config) => {
-    uploads.most = Math.max(uploads.most, (uploads.now += config.url === '/media'));
-    // The later a frame leaves, the sooner it arrives.
-    await new Promise((resolve) => world.setTimer(resolve, 100 - 10 * uploads.now));
-    return adapter(config).finally(() => (uploads.now -= config.url === '/media'));
-  };
-  phone.kill();
-  await phone.launch();
-  const { draft, bytes } = capture(phone.disk, { pictures: Array.from({ length: 17 }) });
-  network.faults = [...Array(7).fill('none'), 'dropped', ...onPost('http422')];
-  await queue().save(draft);
-  await world.pass(4000);
+for (const [how, faults, uploads] of [
+  ['in one call', ['dropped'], [2, 0]],
+  [
+    'one by one if that call is refused, and after a failure only the rest go up',
+    ['http415', ...Array(7).fill('none'), 'dropped', 'http415'],
+    [2, 18],
+  ],
+]) {
+  test(`a burst keeps its order, and goes up ${how}`, async (t) => {
+    const { company, world, network, phone, queue, requests } = await workplaceFor(t);
+    const { draft, bytes } = capture(phone.disk, { pictures: Array.from({ length: 17 }) });
+    network.faults = [...faults, ...onPost('http422')];
+    await queue().save(draft);
+    await world.pass(4000);
 
-  assert.deepEqual([uploads.most, requests('/media').length], [UPLOADS_AT_ONCE, 18]);
-  // The post was refused, so the server has not thinned the burst.
-  const { photoKey, liveness } = JSON.parse(requests('/attendance')[0].data);
-  const keys = [photoKey, ...liveness.frameKeys];
-  assert.deepEqual(await Promise.all(keys.map(company.parts.files.read)), bytes);
-});
+    assert.deepEqual([requests('/media/frames').length, requests('/media').length], uploads);
+    // The post was refused, so the server has not thinned the burst.
+    const { photoKey, liveness } = JSON.parse(requests('/attendance')[0].data);
+    const keys = [photoKey, ...liveness.frameKeys];
+    assert.deepEqual(await Promise.all(keys.map(company.parts.files.read)), bytes);
+  });
+}
 
 test('killed at any step, a saved punch arrives once with its frames, and nothing is left behind', async (t) => {
   const { company, world, phone, queue, reconnect, records } = await workplaceFor(t);
@@ -160,7 +158,7 @@ test('an entry that is backing off holds those behind it', async (t) => {
 
 test('a frame that is refused or gone is left out, and the punch is flagged', async (t) => {
   const { network, phone, punch, reconnect, records } = await workplaceFor(t);
-  network.faults = [{ name: 'http415', url: '/media' }];
+  network.faults = ['/media/frames', '/media'].map((url) => ({ name: 'http415', url }));
   await punch('in');
   network.online = false;
   await punch('out');

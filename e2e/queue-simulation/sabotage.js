@@ -62,7 +62,11 @@ export const SABOTAGES = [
     fault: 'wrong person',
     tamper({ client, ...parts }) {
       const api = { get: (url) => client.api.get(url), post: (url, body) => client.api.post(url, body) };
-      return { ...parts, client: { ...client, api, uploadFile: (file) => client.uploadFile(file) } };
+      const [uploadFile, uploadFrames] = [
+        (file) => client.uploadFile(file),
+        (files) => client.uploadFrames(files),
+      ];
+      return { ...parts, client: { ...client, api, uploadFile, uploadFrames } };
     },
   },
   {

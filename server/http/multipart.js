@@ -35,3 +35,21 @@ export async function receiveFile(request, largestBytes) {
   }
   return { filename: plainName(part.filename), fields: part.fields, chunks: chunks() };
 }
+
+/** The bytes of each of the request's files, of which there are at most `most`, and `largestBytes` in all. */
+export async function receiveFiles(request, { most, largestBytes }) {
+  if (request.headers['content-length'] > largestBytes) throw tooLarge(largestBytes);
+  const files = [];
+  let size = 0;
+  try {
+    for await (const part of request.files({ limits: { files: most, fileSize: largestBytes } })) {
+      files.push(await part.toBuffer());
+      size += files.at(-1).length;
+      if (size > largestBytes) throw tooLarge(largestBytes);
+    }
+  } catch (error) {
+    throw error instanceof Refusal || error.statusCode ? error : unreadable();
+  }
+  if (!files.length) throw malformed('Choose a file.');
+  return files;
+}

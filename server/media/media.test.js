@@ -126,3 +126,28 @@ test('after 60 days an unused upload is removed, and a punch’s pictures are no
   clock.advance(2 * 86_400_000);
   assert.deepEqual([await statuses(), await parts.files.read(keys[0])], [[404, 200], null]);
 });
+
+test('a burst’s frames are stored together and in order, or not at all', async (t) => {
+  const { hr, parts } = await companyFor(t);
+  const frames = Array.from({ length: 17 }, () => freshPicture());
+  const refusals = [];
+  for (const bad of [
+    [...frames, freshPicture()],
+    [frames[0], samplePdf()],
+    [frames[0], frames[1].subarray(0, 20)],
+    [Buffer.concat([frames[0]], 1024 * 1024 + 1)],
+    [],
+  ])
+    refusals.push((await hr.postFrames(bad)).status);
+  assert.deepEqual(
+    [refusals, await parts.db.selectFrom('media').selectAll().execute()],
+    [[413, 415, 422, 413, 400], []],
+  );
+
+  const { keys } = (await hr.postFrames(frames)).body;
+  const replies = await Promise.all(keys.map((key) => hr.get(`/media/${key}`)));
+  assert.deepEqual(
+    replies.map(({ bytes }) => bytes),
+    frames,
+  );
+});

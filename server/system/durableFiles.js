@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { StartError } from './startError.js';
 
 export const nullIfMissing = (error) => (error.code === 'ENOENT' ? null : Promise.reject(error));
@@ -35,6 +37,21 @@ export async function writeDurably(file, content) {
   } finally {
     await handle.close();
   }
+  await flushFolder(folder);
+}
+
+// Unlike its promised twin, it makes no file handle, which costs more than a small write.
+const writeSmallFile = promisify(writeFile);
+
+/** Writes `[name, bytes]` as new private files in one folder, which is flushed once for them all. */
+export async function writeAllDurably(folder, files) {
+  if (await makePrivateFolder(folder)) await flushFolder(path.dirname(folder));
+  const options = { flag: 'wx', mode: 0o600, flush: true };
+  const writes = await Promise.allSettled(
+    files.map(([name, bytes]) => writeSmallFile(path.join(folder, name), bytes, options)),
+  );
+  const failure = writes.find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
   await flushFolder(folder);
 }
 

@@ -58,6 +58,12 @@ export function createApiClient(send, getToken = () => null) {
     post: (url, body) => call('POST', url, body),
     patch: (url, body) => call('PATCH', url, body),
     put: (url, body) => call('PUT', url, body),
+    /** As the app sends a burst. Gives the reply. */
+    postFrames(frames) {
+      const form = new FormData();
+      for (const bytes of frames) form.append('file', new Blob([bytes]), 'frame.jpg');
+      return call('POST', '/media/frames', form);
+    },
     /** Returns the file's key. */
     upload: async (bytes) => expectSuccess(await call('POST', '/media', formWithFile(bytes))).key,
   };

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { scriptFrames } from '../support/attendance';
 import { files } from '../support/fakes/files';
 import { network } from '../support/fakes/network';
 import { secrets } from '../support/fakes/secureStore';
@@ -48,7 +49,7 @@ test('a cold start in airplane mode reaches Home, clocks in, and sends on reconn
   expect([...files.keys()]).toEqual(queuedFrames());
   const pictureCount = queuedFrames().length;
 
-  server.on('POST /media', () => ({ key: `key-${server.calls('POST /media').length}` }));
+  scriptFrames();
   server.on('POST /attendance', ({ body }) => ({
     ...body,
     status: 'accepted',

@@ -34,8 +34,15 @@ export const punchRecord = (fields) => ({
   ...fields,
 });
 
-/** Scripts uploads, which get keys in turn, and the verdict on each punch. */
+/** A burst's frames get keys in turn. */
+export const scriptFrames = () =>
+  server.on('POST /media/frames', ({ body }) =>
+    reply(201, { keys: body.getParts().map((_, index) => `key-${index + 1}`) }),
+  );
+
+/** Scripts uploads, and the verdict on each punch. */
 export function scriptVerdict(verdict) {
+  scriptFrames();
   server.on('POST /media', () => reply(201, { key: `key-${server.calls('POST /media').length}` }));
   server.on('POST /attendance', ({ body: { id, kind } }) =>
     reply(201, punchRecord({ id, kind, ...verdict })),

@@ -87,6 +87,15 @@ export function createClient({ serverAddress, tokenStore, timekeeper, toUploadPa
     return key;
   }
 
+  /** A burst in one call, which spares the link its round trips and the server most of its work. */
+  async function uploadFrames(files, config) {
+    const form = new FormData();
+    for (const file of files) form.append('file', await toUploadPart(file), file.name);
+    const { keys } = (await api.post('/media/frames', form, config)).data;
+    if (keys?.length !== files.length) throw unanswered('unexpected_reply');
+    return keys;
+  }
+
   /** Works offline: the tokens are forgotten at once, and the server is told if it can be. */
   async function signOut() {
     const tokens = await session.forget();
@@ -99,5 +108,5 @@ export function createClient({ serverAddress, tokenStore, timekeeper, toUploadPa
     return () => replyListeners.delete(listener);
   }
 
-  return { api, session, postFile, uploadFile, signOut, onReply };
+  return { api, session, postFile, uploadFile, uploadFrames, signOut, onReply };
 }

@@ -2,9 +2,6 @@ import { unanswered } from '../api/ApiError.js';
 import { SERVER_TIME_HEADER } from '../api/createClient.js';
 import { receiptOf, toRequestBody } from './punchEntry.js';
 
-/** As many calls as Android makes to one host at a time. In series, round trips would be most of the wait. */
-export const UPLOADS_AT_ONCE = 5;
-
 const VERDICTS = ['accepted', 'flagged', 'rejected'];
 
 /** The server's last word on a call. An expired token is not one. */
@@ -18,35 +15,30 @@ export function verdictOn(entry, { data }) {
 
 /** Takes one entry as far as its verdict or refusal, or throws if it must be tried again. Safe to repeat. */
 export function createPunchSender({ client, store, frames, timekeeper, readDeviceId, resendLost }) {
-  async function upload(entry, frame) {
-    const file = await frames.find(frame.name);
-    if (!file) return null;
-    try {
-      return await client.uploadFile(file, { asEmployee: entry.employeeId });
-    } catch (error) {
-      if (isRefusal(error) && error.code !== 'account_inactive') return null;
-      throw error;
-    }
-  }
+  /** A picture that the server will never take must not hold the punch back. */
+  const nullIfRefused = (error) =>
+    isRefusal(error) && error.code !== 'account_inactive' ? null : Promise.reject(error);
 
   const withKeys = (keys) => (stored) => ({
     frames: stored.frames.map((frame, index) => ({ ...frame, key: keys[index] ?? null })),
   });
 
-  /** The frames' keys, in order. After a failure no more are begun, and those that arrived are remembered. */
+  /** The frames' keys, in order. They go together; if that is refused, one by one, so that a bad one is lost alone. */
   async function uploadFrames(entry) {
+    const config = { asEmployee: entry.employeeId };
     const keys = entry.frames.map(({ key }) => key);
-    const unsent = [...keys.keys()].filter((index) => !keys[index]);
-    const failures = [];
-    async function takeTurns() {
-      while (unsent.length > 0 && failures.length === 0) {
-        const index = unsent.shift();
-        keys[index] = await upload(entry, entry.frames[index]).catch((error) => void failures.push(error));
-      }
+    const files = await Promise.all(entry.frames.map(({ key, name }) => (key ? null : frames.find(name))));
+    const unsent = [...files.keys()].filter((index) => files[index]);
+    const together =
+      unsent.length > 1 && (await client.uploadFrames(files.filter(Boolean), config).catch(nullIfRefused));
+    try {
+      for (const [place, index] of unsent.entries())
+        keys[index] = together
+          ? together[place]
+          : await client.uploadFile(files[index], config).catch(nullIfRefused);
+    } finally {
+      await store.update(entry, withKeys(keys));
     }
-    await Promise.all(Array.from({ length: UPLOADS_AT_ONCE }, takeTurns));
-    await store.update(entry, withKeys(keys));
-    if (failures.length > 0) throw failures[0];
     return keys;
   }
 

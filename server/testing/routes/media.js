@@ -8,6 +8,7 @@ import { addSlip } from './slips.js';
 
 export const SAMPLES = {
   'POST /media': [SIGNED_IN, ({ faces }) => ({ body: formWithFile(freshPicture(faces?.[0])) })],
+  'POST /media/frames': [SIGNED_IN, ({ faces }) => ({ body: formWithFile(freshPicture(faces?.[0])) })],
   'GET /media/{key} unattached': [OWNER, async ({ owner }) => ({ id: await owner.upload(freshPicture()) })],
   'GET /media/{key} of a punch': [
     OWNER_AND_SUPERIORS,
