@@ -21,17 +21,20 @@ export async function startFaceEngine(threads) {
   });
 
   const engine = {
-    /** The detector alone, at under half the cost: a rough `yaw`, null with no face, and the faces' `squares`. */
-    glance: (bytes) => pool.run({ bytes }, { name: 'glance' }),
+    /**
+     * The detector alone, at under half the cost: a rough `yaw`, null with no face, and the faces' `squares`.
+     * Given a shared `canvas`, it leaves the picture's pixels there, and gives their `size`.
+     */
+    glance: (bytes, canvas) => pool.run({ bytes, canvas }, { name: 'glance' }),
 
     /**
      * `{ found, brightness }` for any bytes, and with a face: `sharpness`, `pixelsAcross`, `shareOfPicture`,
      * `secondFace` (its prominence over the first's), `yaw`, `breadth`, `points`, `shading`,
      * `mirroredShading` and `descriptor`.
      * Options: `deep` for the full descriptor, `poseOnly` for just `yaw` and `breadth`, and a glance's
-     * `squares`, which save finding the face again.
+     * `squares` and `decoded` canvas, which save finding the face and decoding again.
      */
-    measure: (bytes, options) => pool.run({ bytes, ...options }),
+    measure: (bytes, options) => pool.run({ bytes: options?.decoded ? null : bytes, ...options }),
 
     /** The full descriptor of a face that was measured without its deep part. */
     async deepen(bytes, { points, descriptor }) {

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { MOST_MEGAPIXELS } from '../../rules/documents.js';
 
 const LONG_SIDE = 640;
+export const LARGEST_DECODED_BYTES = LONG_SIDE * LONG_SIDE * 3;
 
 /** Upright RGB pixels, at most 640 on the long side; null when the bytes are not a readable picture. */
 export async function decodePicture(bytes) {

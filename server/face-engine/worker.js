@@ -15,14 +15,23 @@ sharp.cache(false);
 
 const SURE_FACE = 0.7;
 
-export async function glance({ bytes }) {
+export async function glance({ bytes, canvas }) {
   const picture = await decodePicture(bytes);
   const squares = picture ? await detectFaces(picture) : [];
-  return { yaw: squares[0]?.roughYaw ?? null, squares };
+  const isKept = Boolean(picture && canvas);
+  if (isKept) canvas.set(picture.pixels);
+  const size = isKept ? { width: picture.width, height: picture.height } : null;
+  return { yaw: squares[0]?.roughYaw ?? null, squares, size };
 }
 
-export async function measure({ bytes, squares, deep, poseOnly }) {
-  const picture = await decodePicture(bytes);
+const onCanvas = ({ pixels, width, height }) => ({
+  pixels: Buffer.from(pixels.buffer, 0, width * height * 3),
+  width,
+  height,
+});
+
+export async function measure({ bytes, decoded, squares, deep, poseOnly }) {
+  const picture = decoded ? onCanvas(decoded) : await decodePicture(bytes);
   if (!picture) return { found: false, brightness: null };
   const [square, ...others] = squares ?? (await detectFaces(picture));
   const points = square && (await findLandmarks(picture, square));

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createCaptureLanes } from './captureLanes.js';
 
-test('a short capture does not wait for all of a long one, whose pictures still count as waiting', async () => {
+test('the oldest capture goes first, whatever fails, and pictures held back count as waiting', async () => {
   const given = [];
   async function glance(picture) {
     given.push(picture);
@@ -12,24 +12,42 @@ test('a short capture does not wait for all of a long one, whose pictures still 
     return picture;
   }
   const lanes = createCaptureLanes({ threads: 1, glance, waitingPerThread: () => 0 });
-  const glanceAt = (pictures) => Promise.allSettled([...pictures].map(lanes.open().glance));
+  const glanceAt = (pictures) => lanes.run((lane) => Promise.allSettled([...pictures].map(lane.glance)));
   const [long, short] = [glanceAt('abcdefgh'), glanceAt('XYZ')];
-  assert.equal(lanes.waitingPerThread(), 7);
+  assert.equal(lanes.waitingPerThread(), 9);
 
   assert.equal((await long).map(({ value = '!' }) => value).join(''), 'a!cdefgh');
   await short;
-  assert.deepEqual([given.join(''), lanes.waitingPerThread()], ['abXYcdZefgh', 0]);
+  assert.deepEqual([given.join(''), lanes.waitingPerThread()], ['abcdefghXYZ', 0]);
 });
 
-test('large pictures are given one at a time', async () => {
-  const atOnce = [];
-  let running = 0;
-  async function measure() {
-    atOnce.push((running += 1));
+test('a capture’s large pictures are given one at a time, and hold no other capture up', async () => {
+  const given = [];
+  async function measure({ length }) {
+    given.push(length);
     await nextTurn();
-    running -= 1;
   }
-  const lane = createCaptureLanes({ threads: 2, measure }).open();
-  await Promise.all([1e6, 1e6, 1e4, 1e4].map((size) => lane.measure(Buffer.alloc(size))));
-  assert.deepEqual(atOnce, [1, 1, 1, 2]);
+  const lanes = createCaptureLanes({ threads: 1, measure });
+  const measureAll = (...sizes) =>
+    lanes.run((lane) => Promise.all(sizes.map((size) => lane.measure(Buffer.alloc(size)))));
+  await Promise.all([measureAll(1e6, 2e6, 3e6), measureAll(1, 2)]);
+  assert.deepEqual(given, [1e6, 1, 2e6, 2, 3e6]);
+});
+
+test('a picture that was glanced at is measured from its own pixels, also when canvases are used again', async () => {
+  async function glance(picture, canvas) {
+    canvas[0] = picture.charCodeAt(0);
+    return { size: { width: 1, height: 1 } };
+  }
+  const measure = async (picture, { decoded }) => (decoded ? String.fromCharCode(decoded.pixels[0]) : '?');
+  const lanes = createCaptureLanes({ threads: 1, glance, measure });
+  const look = (pictures) =>
+    lanes.run(async (lane) => {
+      await Promise.all([...pictures].map(lane.glance));
+      return (await Promise.all([...pictures, 'new'].map((picture) => lane.measure(picture)))).join('');
+    });
+  assert.deepEqual(
+    [await look('abc'), ...(await Promise.all([look('de'), look('fg')]))],
+    ['abc?', 'de?', 'fg?'],
+  );
 });

@@ -71,6 +71,48 @@ export function createFaceCheck(engine) {
     return personInFrame(match(await engine.deepen(frame, face)));
   }
 
+  /**
+   * `frames` holds one picture for each of `steps`, or a longer burst. With no steps, liveness is unknown.
+   * @returns {Promise<FaceResult>}
+   */
+  async function judge(lane, { employeeId, template, front: firstFrame, steps, frames }) {
+    const enrolled = readTemplate(template);
+    const pictures = [firstFrame, ...frames];
+    const { front, candidates, strayed, describe } = await measureCapture(lane, steps, pictures);
+    const problem = faceProblem(front);
+    const faceScore = problem ? null : score(employeeId, enrolled, front.descriptor);
+    const result = {
+      problem,
+      faceScore,
+      livenessPassed: null,
+      turnedFaceInDoubt: false,
+      used: [front, ...candidates.map(([best]) => best)].map(({ index }) => index),
+    };
+    if (problem || steps.length === 0) return result;
+    const posed = !strayed && answerPrompts({ front, steps, candidates, enrolledWidth: enrolled.width });
+    if (!posed) return { ...result, livenessPassed: false };
+    const answers = await Promise.all(posed.map(describe));
+
+    // The front frame shares the others' light and hair; the template adds other days and angles.
+    const references =
+      faceScore >= DOUBT_SCORE ? [blend([enrolled, front.descriptor]), enrolled] : [front.descriptor];
+    const people = await Promise.all(
+      answers.map((answer) => identify({ employeeId, references, front }, pictures[answer.index], answer)),
+    );
+    if (people.includes('other')) return { ...result, livenessPassed: false };
+
+    const faces = [front, ...answers];
+    const marks = { fingerprint: fingerprintOf(faces), reflection: reflectionOf(faces) };
+    return {
+      ...result,
+      livenessPassed: true,
+      turnedFaceInDoubt: people.includes('doubt') || mayBeTiltedPrint(enrolled.width, front, steps, answers),
+      used: faces.map(({ index }) => index),
+      marks,
+      repeatsEnrolment: repeatsEarlier(marks, [enrolled.fingerprint]),
+    };
+  }
+
   return {
     modelVersion: MODEL_VERSION,
 
@@ -101,49 +143,7 @@ export function createFaceCheck(engine) {
       return gallery.closestColleague(employeeId, readTemplate(template), LOOK_ALIKE_SIMILARITY)?.id ?? null;
     },
 
-    /**
-     * `frames` holds one picture for each of `steps`, or a longer burst. With no steps, liveness is unknown.
-     * @returns {Promise<FaceResult>}
-     */
-    async judge({ employeeId, template, front: firstFrame, steps, frames }) {
-      const enrolled = readTemplate(template);
-      const pictures = [firstFrame, ...frames];
-      const { front, candidates, strayed, describe } = await measureCapture(lanes.open(), steps, pictures);
-      const problem = faceProblem(front);
-      const faceScore = problem ? null : score(employeeId, enrolled, front.descriptor);
-      const result = {
-        problem,
-        faceScore,
-        livenessPassed: null,
-        turnedFaceInDoubt: false,
-        used: [front, ...candidates.map(([best]) => best)].map(({ index }) => index),
-      };
-      if (problem || steps.length === 0) return result;
-      const posed = !strayed && answerPrompts({ front, steps, candidates, enrolledWidth: enrolled.width });
-      if (!posed) return { ...result, livenessPassed: false };
-      const answers = await Promise.all(posed.map(describe));
-
-      // The front frame shares the others' light and hair; the template adds other days and angles.
-      const references =
-        faceScore >= DOUBT_SCORE ? [blend([enrolled, front.descriptor]), enrolled] : [front.descriptor];
-      const people = await Promise.all(
-        answers.map((answer) => identify({ employeeId, references, front }, pictures[answer.index], answer)),
-      );
-      if (people.includes('other')) return { ...result, livenessPassed: false };
-
-      const faces = [front, ...answers];
-      const marks = { fingerprint: fingerprintOf(faces), reflection: reflectionOf(faces) };
-      return {
-        ...result,
-        livenessPassed: true,
-        turnedFaceInDoubt:
-          people.includes('doubt') || mayBeTiltedPrint(enrolled.width, front, steps, answers),
-        used: faces.map(({ index }) => index),
-        marks,
-        repeatsEnrolment: repeatsEarlier(marks, [enrolled.fingerprint]),
-      };
-    },
-
+    judge: (capture) => lanes.run((lane) => judge(lane, capture)),
     surveySelfie: (picture) => engine.surveySelfie(picture),
     isBusy: () => lanes.waitingPerThread() >= MAX_WAITING_PICTURES_PER_THREAD,
     close: () => engine.close(),
