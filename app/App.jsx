@@ -1,11 +1,11 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { AppProviders } from './components/AppProviders';
-import { useEmployee } from './hooks/useEmployee';
-import { useKnownSites } from './hooks/useKnownSites';
-import { useQueueRunner } from './hooks/useQueueRunner';
-import { useSessionLifecycle } from './hooks/useSession';
-import { useSystemChrome } from './hooks/useSystemChrome';
+import { useEmployee } from './hooks/common/useEmployee';
+import { useKnownSites } from './hooks/clock/useKnownSites';
+import { useQueueRunner } from './hooks/attendance/useQueueRunner';
+import { useSessionLifecycle } from './hooks/session/useSession';
+import { useSystemChrome } from './hooks/common/useSystemChrome';
 import { RootNavigator } from './navigation/RootNavigator';
 import { sweepSharedFiles } from './services/device/shareFile';
 

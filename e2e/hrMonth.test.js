@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { DEFAULT_WORK_WEEK, listWorkingDays } from '../rules/workingDays.js';
 import { expectSuccess } from '../server/testing/apiClient.js';
 import { AT_A_DESK, staffOf } from './support/desk.js';
-import { downloadBy } from './support/download.js';
+import { downloadBy } from './support/steps.js';
 import { companyInBrowser, skipWithoutBrowser } from './support/index.js';
 
 // Payroll runs from 21 February to 20 March. Everyone joins on Monday 1 March, which leaves 15 working days. The office

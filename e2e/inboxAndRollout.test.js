@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { expectSuccess } from '../server/testing/apiClient.js';
 import { readPdf } from '../server/testing/readPdf.js';
 import { OFFICE } from '../server/testing/samples.js';
-import { downloadBy } from './support/download.js';
+import { downloadBy } from './support/steps.js';
 import { companyInBrowser, signInWithCode, skipWithoutBrowser } from './support/index.js';
 
 const DESK = { width: 1280, height: 800 };

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { balanceOf, decide, leave, overtime, sick, submit } from '../server/testing/requests.js';
 import { samplePdf } from '../server/testing/samples.js';
-import { downloadBy } from './support/download.js';
+import { downloadBy } from './support/steps.js';
 import { companyInBrowser, skipWithoutBrowser as skip } from './support/index.js';
 
 const requestsOf = async (person) => (await person.get('/requests')).body.items;

@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { expectSuccess } from '../server/testing/apiClient.js';
 import { decide, sick, submit } from '../server/testing/requests.js';
 import { workbook } from '../server/testing/sheets.js';
-import { downloadBy } from './support/download.js';
+import { downloadBy } from './support/steps.js';
 import { companyInBrowser, skipWithoutBrowser } from './support/index.js';
 
 const STAFF = `Staff list 2027

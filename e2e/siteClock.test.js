@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { REASON_MESSAGES } from '../rules/reasons.js';
 import { expectSuccess } from '../server/testing/apiClient.js';
 import { readPdf } from '../server/testing/readPdf.js';
-import { downloadBy } from './support/download.js';
+import { downloadBy } from './support/steps.js';
 import { companyInBrowser, punchesOf, skipWithoutBrowser } from './support/index.js';
 import { printOf, takeSiteSelfie } from './support/sites.js';
 

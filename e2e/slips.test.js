@@ -4,7 +4,7 @@ import { expectSuccess } from '../server/testing/apiClient.js';
 import { readPdf } from '../server/testing/readPdf.js';
 import { samplePdf } from '../server/testing/samples.js';
 import { companyInBrowser, PASSWORD, skipWithoutBrowser } from './support/index.js';
-import { downloadBy } from './support/download.js';
+import { downloadBy } from './support/steps.js';
 
 const NET = 'USD 1,400.35';
 const LINES = [

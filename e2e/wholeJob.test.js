@@ -131,9 +131,11 @@ test(
     });
     await enrolFace(hana);
 
-    await hana.press('Face approval, 1 waiting');
+    await hana.press('Face approval, 2 waiting');
+    await hana.see('Hana Rahman');
+    // Hers is the newer of the two.
     await hana.press('Approve');
-    await hana.see('No faces to approve');
+    await hana.seeNo('Hana Rahman');
     await hana.press('Back');
 
     await hana.press('Locations');
@@ -146,10 +148,9 @@ test(
 
     await hana.camera.follow(posesOf('001'));
     await clockAtHeadOffice(hana);
-    await hana.see(/^Clocked in \d\d:\d\d$/);
+    const time = (await hana.see(/^Clocked in \d\d:\d\d$/)).slice(-5);
     await hana.press('Done');
     await hana.openTab('Attendance');
-    assert.ok(await hana.find('button', /^Clock in, .*Accepted$/).elementHandle());
-    await hana.seeNo('Flagged');
+    await hana.find('button', `Clock in, ${time}, Accepted`).waitFor();
   },
 );

@@ -1,6 +1,6 @@
 import { array, number, object, string } from 'yup';
 import { optionalText, requiredText, textOrNull } from './formFields.js';
-import { shiftDate } from './localTime.js';
+import { plusDays } from './localTime.js';
 import { WEEKDAYS } from './workingDays.js';
 
 export const FIRST_DATE = '2000-01-01';
@@ -8,7 +8,7 @@ export const LAST_DATE = '2099-12-31';
 
 /** `Date` reads 30 February as a day in March, so a real date is one that reads back the same. */
 export const isCalendarDate = (date) =>
-  /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(date) && shiftDate(date, 0) === date;
+  /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(date) && plusDays(date, 0) === date;
 
 const inCalendar = {
   message: 'Choose a date from 2000 to 2099',

@@ -36,9 +36,9 @@ export function instantOf(date, time, timeZone) {
   return new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime();
 }
 
-export const shiftDate = (date, days) => wallClock(Date.parse(date) + days * DAY_MS, 0).date;
+export const plusDays = (date, days) => wallClock(Date.parse(date) + days * DAY_MS, 0).date;
 
-export const endOfDay = (date, timeZone) => instantOf(shiftDate(date, 1), '00:00', timeZone);
+export const endOfDay = (date, timeZone) => instantOf(plusDays(date, 1), '00:00', timeZone);
 
 export function isTimeZone(timeZone) {
   try {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { endOfDay, instantOf, shiftDate, wallClockIn } from './localTime.js';
+import { endOfDay, instantOf, plusDays, wallClockIn } from './localTime.js';
 
 test('an instant reads as the zone’s own date and time', () => {
   assert.deepEqual(wallClockIn('2027-03-31T23:30:00Z', 'Asia/Jakarta'), {
@@ -18,6 +18,6 @@ test('the day on which summer time starts has 23 hours', () => {
 });
 
 test('dates shift across months and leap days', () => {
-  assert.equal(shiftDate('2028-03-01', -1), '2028-02-29');
-  assert.equal(shiftDate('2027-12-31', 1), '2028-01-01');
+  assert.equal(plusDays('2028-03-01', -1), '2028-02-29');
+  assert.equal(plusDays('2027-12-31', 1), '2028-01-01');
 });

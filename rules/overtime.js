@@ -1,4 +1,4 @@
-import { shiftDate } from './localTime.js';
+import { plusDays } from './localTime.js';
 
 export const LEAST_OVERTIME_HOURS = 0.5;
 export const MOST_OVERTIME_HOURS = 6;
@@ -10,7 +10,7 @@ const minuteOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(
 /** An end time before the start time is on the next day. */
 export const endsNextDay = ({ startTime, endTime }) => endTime < startTime;
 
-export const overtimeEndDate = (overtime) => shiftDate(overtime.startDate, endsNextDay(overtime) ? 1 : 0);
+export const overtimeEndDate = (overtime) => plusDays(overtime.startDate, endsNextDay(overtime) ? 1 : 0);
 
 /** Hours by the wall clock, to two decimals, which keeps every minute distinct. */
 export function overtimeHours({ startTime, endTime }) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eachDayOfInterval, getISODay, lightFormat, parseISO } from 'date-fns';
 import fc from 'fast-check';
-import { shiftDate } from './localTime.js';
+import { plusDays } from './localTime.js';
 import { measureRequest, overlaps } from './requestChecks.js';
 import { requestForm } from './requestForms.js';
 import { DEFAULT_WORK_WEEK, listWorkingDays, WEEKDAYS } from './workingDays.js';
@@ -68,7 +68,7 @@ test('leave passes unmeasured when the calendar is not known', () => {
   assert.ok(form.isValidSync({ startDate: '2027-03-06', endDate: '2027-03-08' }));
 });
 
-const dates = fc.nat(500).map((offset) => shiftDate('2027-01-01', offset));
+const dates = fc.nat(500).map((offset) => plusDays('2027-01-01', offset));
 const ranges = fc.tuple(dates, dates).map((pair) => pair.sort());
 const datesIn = ([first, last]) => eachDayOfInterval({ start: parseISO(first), end: parseISO(last) });
 const toText = (day) => lightFormat(day, 'yyyy-MM-dd');

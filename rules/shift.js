@@ -1,5 +1,5 @@
 // How punches make shifts. The server stores the result; the phone runs the same rule over what still waits.
-import { DAY_MS, HOUR_MS, MINUTE_MS, minuteOfDay, shiftDate, wallClock } from './localTime.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, minuteOfDay, plusDays, wallClock } from './localTime.js';
 
 /**
  * An accepted or flagged punch. On the phone its status can also be 'waiting'.
@@ -70,7 +70,7 @@ export const clockOutDueAt = (shift) =>
 /** The date of the shift that a clock-in begins. Where nights are worked, 00:10 is late for yesterday's 22:00. */
 export function dateOfShift({ date, time }, { overnight, startsAt } = {}) {
   const sinceLastNightsStart = DAY_MS + (minuteOfDay(time) - minuteOfDay(startsAt ?? time)) * MINUTE_MS;
-  return overnight && sinceLastNightsStart <= SMALL_HOURS_MS ? shiftDate(date, -1) : date;
+  return overnight && sinceLastNightsStart <= SMALL_HOURS_MS ? plusDays(date, -1) : date;
 }
 
 function placeClockIn({ date, overnight }, at, shifts) {

@@ -1,4 +1,4 @@
-import { DAY_MS, shiftDate } from './localTime.js';
+import { DAY_MS, plusDays } from './localTime.js';
 
 /** ISO numbers: Monday is 1 and Sunday is 7. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -10,9 +10,7 @@ export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
 export const countCalendarDays = (first, last) => (Date.parse(last) - Date.parse(first)) / DAY_MS + 1;
 
 export const listDates = (first, last) =>
-  Array.from({ length: Math.max(0, countCalendarDays(first, last)) }, (_, offset) =>
-    shiftDate(first, offset),
-  );
+  Array.from({ length: Math.max(0, countCalendarDays(first, last)) }, (_, offset) => plusDays(first, offset));
 
 /**
  * @typedef {object} Calendar

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 /** "5 Mar 2027", from a day or an instant. */
-export const formatDate = (day) => format(parseISO(day), 'd MMM yyyy');
+export const formatFullDay = (day) => format(parseISO(day), 'd MMM yyyy');
 
 const dayWriter =
   (pattern) =>
@@ -20,7 +20,7 @@ export const formatInstant = (instant) => format(parseISO(instant), 'd MMM yyyy,
 
 /** "5 Mar 2027" or "5 Mar – 10 Mar 2027" */
 export function formatDateRange(first, last) {
-  if (first === last) return formatDate(first);
+  if (first === last) return formatFullDay(first);
   const sameYear = first.slice(0, 4) === last.slice(0, 4);
-  return `${sameYear ? format(parseISO(first), 'd MMM') : formatDate(first)} – ${formatDate(last)}`;
+  return `${sameYear ? format(parseISO(first), 'd MMM') : formatFullDay(first)} – ${formatFullDay(last)}`;
 }

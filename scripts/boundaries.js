@@ -76,7 +76,7 @@ export const boundaries = [
   })),
   {
     files: ['app/**/*.{js,jsx}'],
-    ignores: [...TESTS, 'app/queries/**', 'app/hooks/use{PagedQuery,MediaUri,SignIn}.js'],
+    ignores: [...TESTS, 'app/queries/**'],
     rules: {
       'no-restricted-syntax': [
         'error',

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { daysOfMonth } from '../utils/attendanceMonth';
-import { shiftMonth } from '../utils/dates';
+import { plusMonths } from '../utils/dates';
 import { formatScore } from '../utils/measures';
-import { press, renderScreen, server } from './support';
+import { press, drawScreen, server } from './support';
 import { OFFICE, punchRecord, scriptToday, todayInJakarta } from './support/attendance';
 
 const DAY = {
@@ -24,7 +24,7 @@ test('a month shows its days and hours, folds attempts away, and steps back to a
   const month = todayInJakarta().slice(0, 7);
   scriptToday();
   server.on('GET /attendance', ({ params }) => ({ items: params.month === month ? [DAY] : [], next: null }));
-  await renderScreen('EmployeeAttendance', { params: { employeeId: 'report-1', name: 'Budi' } });
+  await drawScreen('EmployeeAttendance', { params: { employeeId: 'report-1', name: 'Budi' } });
 
   await screen.findByText('9h 09m worked');
   expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
@@ -35,7 +35,7 @@ test('a month shows its days and hours, folds attempts away, and steps back to a
   await press('Previous month');
   await screen.findByText('No attendance this month');
   expect(server.calls('GET /attendance').at(-1).params).toEqual({
-    month: shiftMonth(month, -1),
+    month: plusMonths(month, -1),
     employeeId: 'report-1',
   });
 });
@@ -59,7 +59,7 @@ test('the detail says why a punch was flagged', async () => {
       location: OFFICE,
     }),
   );
-  await renderScreen('PunchDetail', { params: { id: 'punch-1' } });
+  await drawScreen('PunchDetail', { params: { id: 'punch-1' } });
   for (const words of ['The phone reported a mock location', 'Uncertain · 0.79', 'Mocked', '07:55', '0 m']) {
     expect(await screen.findByText(words)).toBeOnTheScreen();
   }

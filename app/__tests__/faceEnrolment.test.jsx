@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { files, press, renderScreen, reply, server } from './support';
+import { files, press, drawScreen, reply, server } from './support';
 import { scriptVerdict } from './support/attendance';
 
 async function takePhoto(number) {
@@ -9,7 +9,7 @@ async function takePhoto(number) {
 
 async function takeThree() {
   scriptVerdict();
-  await renderScreen('FaceEnrolment', { employee: { faceStatus: 'none' } });
+  await drawScreen('FaceEnrolment', { employee: { faceStatus: 'none' } });
   expect(screen.queryByTestId('camera')).toBeNull();
   await press('I agree, take photos');
   for (const number of [1, 2, 3]) await takePhoto(number);

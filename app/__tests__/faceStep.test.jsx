@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { FaceStep } from '../components/HeadOfficeClock/FaceStep';
-import { appState, camera, files, press, renderScreen } from './support';
+import { appState, camera, files, press, drawScreen } from './support';
 
 const TICK_MS = 100;
 const PROMPTS = { left: 'Turn your head left', right: 'Turn your head right', front: 'Look straight ahead' };
@@ -11,7 +11,7 @@ const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 async function openFaceStep() {
   const captured = [];
   const beginCapture = (start) => start((draft) => captured.push(draft));
-  await renderScreen(() => <FaceStep beginCapture={beginCapture} onBack={() => {}} />);
+  await drawScreen(() => <FaceStep beginCapture={beginCapture} onBack={() => {}} />);
   return captured;
 }
 

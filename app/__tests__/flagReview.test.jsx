@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { shiftMonth, toDay, toMonth } from '../utils/dates';
-import { fileReply, handedOver, press, renderScreen, reply, server, type } from './support';
+import { plusMonths, toDay, toMonth } from '../utils/dates';
+import { fileReply, handedOver, press, drawScreen, reply, server, type } from './support';
 
 const AS_HR = { employee: { role: 'hr_admin' } };
 
@@ -41,7 +41,7 @@ async function openList(...records) {
     server.on(`GET /attendance/${record.id}`, record);
     server.on(`PATCH /attendance/${record.id}`, record);
   }
-  await renderScreen('FlagReview', AS_HR);
+  await drawScreen('FlagReview', AS_HR);
 }
 const bodiesOf = (route) => server.calls(route).map(({ body }) => body);
 
@@ -103,7 +103,7 @@ test('accepting several sends them as they were seen, without one that would rep
 
 test('only HR is offered decisions', async () => {
   server.on('GET /attendance/budi', budi);
-  await renderScreen('PunchDetail', { params: { id: 'budi' }, employee: { role: 'supervisor' } });
+  await drawScreen('PunchDetail', { params: { id: 'budi' }, employee: { role: 'supervisor' } });
   await screen.findByText('00:30');
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
 });
@@ -123,7 +123,7 @@ test('a count of the day opens its people', async () => {
     items: params.state === 'late' ? [late] : [],
     next: null,
   }));
-  await renderScreen('CompanyDay', AS_HR);
+  await drawScreen('CompanyDay', AS_HR);
   await press('Late, 1');
   expect(await screen.findByRole('button', { name: 'Budi, In 08:25, 25 min late' })).toBeTruthy();
 });
@@ -132,7 +132,7 @@ test('a spot check opens its punch', async () => {
   const items = [{ ...budi, photoKey: 'frame', referencePhotoKey: 'face' }];
   server.on('GET /attendance/spot-checks', { date: budi.shiftDate, items, next: null });
   server.on('GET /attendance/budi', { ...budi, status: 'accepted' });
-  await renderScreen('SpotChecks', AS_HR);
+  await drawScreen('SpotChecks', AS_HR);
   await press('Budi Santoso, Clock out 00:30');
   expect(await screen.findByRole('button', { name: 'Reject' })).toBeTruthy();
 });
@@ -140,13 +140,13 @@ test('a spot check opens its punch', async () => {
 test('Export hours says what awaits review, and shares the chosen month as CSV', async () => {
   server.on('GET /attendance/export/readiness', { daysAwaitingReview: 3 });
   server.on('GET /attendance/export', fileReply('rows', 'text/csv; charset=utf-8'));
-  await renderScreen('AttendanceExport', AS_HR);
+  await drawScreen('AttendanceExport', AS_HR);
   await press('Previous month');
   await screen.findByText('3 days still await review');
   await press('Export CSV');
   await waitFor(() => expect(handedOver.shared).toMatchObject([{ contents: 'rows', mimeType: 'text/csv' }]));
   expect(server.calls('GET /attendance/export')[0].params).toEqual({
-    month: shiftMonth(toMonth(), -1),
+    month: plusMonths(toMonth(), -1),
     by: 'day',
     decimalMark: '.',
     keepZeros: true,

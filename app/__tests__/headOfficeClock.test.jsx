@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { isChallenge } from '../../rules/challenge.js';
 import { readDeviceId } from '../services/device/deviceId';
-import { camera, files, location, network, press, pressBackKey, renderScreen, type, server } from './support';
+import { camera, files, location, network, press, pressBackKey, drawScreen, type, server } from './support';
 import { scriptToday, scriptVerdict } from './support/attendance';
 
 const CANNOT = 'Can’t clock here?';
@@ -13,7 +13,7 @@ const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 async function openClock(today) {
   scriptToday(today);
-  const navigation = await renderScreen('HeadOfficeClock', { params: { kind: 'in' } });
+  const navigation = await drawScreen('HeadOfficeClock', { params: { kind: 'in' } });
   await screen.findByText('Continue');
   return navigation;
 }
@@ -240,7 +240,7 @@ describe('the face check', () => {
   test('the third failed head turn is kept for HR, and its retry is still a clock-in', async () => {
     scriptVerdict({ status: 'flagged', reasons: ['liveness_failed'], mayRetry: true });
     scriptToday();
-    await renderScreen('HeadOfficeClock');
+    await drawScreen('HeadOfficeClock');
     await press('Continue');
     await capture();
     await screen.findByText(/kept for HR.*a check that passes replaces it/);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { STACK_SCREENS, TAB_SCREENS } from '../navigation/screens';
 import home from '../locales/en/home';
-import { press, renderScreen, server } from './support';
+import { press, drawScreen, server } from './support';
 import { punchRecord, scriptToday, todayInJakarta } from './support/attendance';
 
 async function openHome(employee, today) {
@@ -9,7 +9,7 @@ async function openHome(employee, today) {
   server.on('GET /requests/counts', { pending: 2, awaitingMyDecision: 3 });
   server.on('GET /slips/latest', { slip: { id: 'slip-1', type: 'pay', period: '2027-02' } });
   server.on('GET /attendance/review/counts', { review: 4, blocked: 1, faceApprovals: 0 });
-  return renderScreen('Home', { employee });
+  return drawScreen('Home', { employee });
 }
 
 const recordAt = (time, fields) =>

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { EMPLOYEE, location, press, renderScreen, reply, server, type } from './support';
+import { EMPLOYEE, location, press, drawScreen, reply, server, type } from './support';
 import { OFFICE } from './support/attendance';
 import { page } from './support/requests';
 
@@ -12,7 +12,7 @@ test('a new employee gets a supervisor found by search, and then a code', async 
   server.on('GET /employees', ({ params }) => (params.q === 'bud' ? page(BUDI) : page()));
   server.on('POST /employees', ({ body }) => reply(201, { ...body, id: 'new' }));
   server.on('POST /employees/new/sign-in-code', reply(201, { code: 'ABCD-EFGH' }));
-  await renderScreen('EditEmployee', { employee: HR });
+  await drawScreen('EditEmployee', { employee: HR });
   await press('Save');
   await screen.findByText('Enter the full name');
 
@@ -37,7 +37,7 @@ test('a new employee gets a supervisor found by search, and then a code', async 
 test('deactivating asks first, and sends only what changed', async () => {
   server.on('GET /employees/employee-1', EMPLOYEE);
   server.on('PATCH /employees/employee-1', EMPLOYEE);
-  await renderScreen('EditEmployee', { employee: HR, params: { id: 'employee-1' } });
+  await drawScreen('EditEmployee', { employee: HR, params: { id: 'employee-1' } });
   await type('Reason for this change (optional)', 'Left the company');
   await act(async () => fireEvent(screen.getByLabelText('Active'), 'valueChange', false));
   await press('Save');
@@ -51,7 +51,7 @@ test('deactivating asks first, and sends only what changed', async () => {
 test('a location takes my position, warns when it is rough, and keeps its radius within limits', async () => {
   location.moveTo({ accuracy: 900 });
   server.on('POST /locations', ({ body }) => reply(201, body));
-  await renderScreen('EditLocation', { employee: HR });
+  await drawScreen('EditLocation', { employee: HR });
   await type('Name', 'Depot');
   await press('Use my position');
   await screen.findByText(/only accurate to ±900 m/);
@@ -78,7 +78,7 @@ test('a look-alike needs a second yes, and a rejection needs a reason', async ()
   };
   server.on('GET /face-references', page(reference));
   server.on('PATCH /face-references/face-1', {});
-  await renderScreen('FaceApproval', { employee: HR });
+  await drawScreen('FaceApproval', { employee: HR });
   await press('Approve');
   await press('Cancel');
   await press('Reject');
@@ -93,7 +93,7 @@ test('a look-alike needs a second yes, and a rejection needs a reason', async ()
 
 test('demoting a supervisor names their reports first', async () => {
   server.on('GET /employees/employee-1', { ...EMPLOYEE, role: 'supervisor', reportCount: 3 });
-  await renderScreen('EditEmployee', { employee: HR, params: { id: 'employee-1' } });
+  await drawScreen('EditEmployee', { employee: HR, params: { id: 'employee-1' } });
   await press(/^Role,/);
   await press(/^Employee, Their own/);
   await press('Save');
@@ -103,14 +103,14 @@ test('demoting a supervisor names their reports first', async () => {
 
 test('another administrator’s record says where their code comes from, and offers none', async () => {
   server.on('GET /employees/employee-1', { ...EMPLOYEE, role: 'hr_admin' });
-  await renderScreen('EditEmployee', { employee: HR, params: { id: 'employee-1' } });
+  await drawScreen('EditEmployee', { employee: HR, params: { id: 'employee-1' } });
   await screen.findByText(/hris admin/);
   expect(screen.queryByRole('button', { name: /^Get a sign-in code/ })).toBeNull();
 });
 
 test('saving a phone number leaves the emergency contact alone', async () => {
   server.on('PATCH /me', EMPLOYEE);
-  await renderScreen('EditContact');
+  await drawScreen('EditContact');
   await type('Phone', '0812 555');
   await press('Save');
   expect(server.calls('PATCH /me').map(({ body }) => body)).toEqual([{ phone: '0812 555' }]);

@@ -11,10 +11,10 @@ import {
   PagedList,
   TextField,
 } from '../components/common';
-import { usePagedQuery } from '../hooks/usePagedQuery';
-import { useScreenForm } from '../hooks/useScreenForm';
+import { usePagedQuery } from '../queries/usePagedQuery';
+import { useScreenForm } from '../hooks/common/useScreenForm';
 import { api } from '../services/api/client';
-import { network, press, renderScreen, reply, server, type } from './support';
+import { network, press, drawScreen, reply, server, type } from './support';
 
 const schema = object({ name: string().trim().required('Enter a name.'), days: number() });
 
@@ -57,7 +57,7 @@ test('a double tap is one press, unless the button repeats', async () => {
   const button = (title, repeats) => (
     <Button title={title} repeats={repeats} onPress={() => pressed.push(title)} />
   );
-  await renderScreen(() => (
+  await drawScreen(() => (
     <>
       {button('Approve')}
       {button('Next', true)}
@@ -78,7 +78,7 @@ test('a double tap is one press, unless the button repeats', async () => {
 describe('a form', () => {
   test('checks its rules, then sends tidy values and leaves without a question', async () => {
     server.on('POST /things', {});
-    const navigation = await renderScreen(SampleForm);
+    const navigation = await drawScreen(SampleForm);
     await press('Save');
     await screen.findByText('Enter a name.');
 
@@ -103,7 +103,7 @@ describe('a form', () => {
       'POST /things',
       reply(409, { code: 'taken', message: 'No.', fields: { name: 'Already used.' } }),
     );
-    await renderScreen(SampleForm);
+    await drawScreen(SampleForm);
     await type('Name', 'Sari');
     await press('Save');
     await screen.findByText('Already used.');
@@ -112,7 +112,7 @@ describe('a form', () => {
   });
 
   test('keeps typed text when the server is down, and asks before it is left', async () => {
-    const navigation = await renderScreen(SampleForm);
+    const navigation = await drawScreen(SampleForm);
     await type('Name', 'Sari');
     await act(async () => network.setOnline(false));
     await press('Save');
@@ -132,14 +132,14 @@ describe('a paged list', () => {
     server.on('GET /things', ({ params }) =>
       params.cursor ? { items: [{ id: 'second' }], next: null } : { items: [{ id: 'first' }], next: 'c' },
     );
-    await renderScreen(SampleList);
+    await drawScreen(SampleList);
     expect(await screen.findByText('second')).toBeOnTheScreen();
     expect(screen.getByText('first')).toBeOnTheScreen();
   });
 
   test('says why it failed, and Retry reaches the empty state', async () => {
     server.on('GET /things', reply(500, { code: 'fault', message: 'The server is unwell.' }));
-    await renderScreen(SampleList);
+    await drawScreen(SampleList);
     await screen.findByText('The server is unwell.');
     server.on('GET /things', { items: [], next: null });
     await press('Retry');

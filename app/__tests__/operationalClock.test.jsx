@@ -11,7 +11,7 @@ import {
   network,
   press,
   pressBackKey,
-  renderScreen,
+  drawScreen,
   reply,
   server,
 } from './support';
@@ -25,7 +25,7 @@ const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const goOffline = () => act(async () => network.setOnline(false));
 
 async function openScanner() {
-  const navigation = await renderScreen('OperationalClock', {
+  const navigation = await drawScreen('OperationalClock', {
     employee: { workMode: 'operational' },
     params: { kind: 'in' },
   });
@@ -174,7 +174,7 @@ describe('the scan', () => {
 
   test('a denied camera blocks attendance, with a way to Settings', async () => {
     camera.permission = 'denied';
-    await renderScreen('OperationalClock');
+    await drawScreen('OperationalClock');
     await screen.findByRole('button', { name: 'Open settings' });
     expect(screen.queryByTestId('camera')).toBeNull();
   });

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { store } from '../redux/store';
 import { punchQueue } from '../services/offline/punchQueue';
-import { EMPLOYEE, files, network, press, renderScreen, reply, server, type } from './support';
+import { EMPLOYEE, files, network, press, drawScreen, reply, server, type } from './support';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('signing out warns of unsent punches, and keeps them', async () => {
-  await renderScreen('Profile');
+  await drawScreen('Profile');
   files.set('file:///cache/selfie.jpg', 'selfie');
   await act(async () => {
     network.setOnline(false);
@@ -31,12 +31,12 @@ test.each([
   [{ faceStatus: 'approved', facePending: true }, /Approved, Your new photos are pending approval/],
   [{ faceStatus: 'rejected', faceRejectionReason: 'Too dark' }, /Rejected, .*Too dark/],
 ])('the face enrolment of %j is described', async (employee, name) => {
-  await renderScreen('Profile', { employee });
+  await drawScreen('Profile', { employee });
   expect(await screen.findByRole('button', { name })).toBeVisible();
 });
 
 test('operational staff are not offered a face enrolment', async () => {
-  await renderScreen('Profile', { employee: { workMode: 'operational' } });
+  await drawScreen('Profile', { employee: { workMode: 'operational' } });
   await screen.findByText('12 days');
   expect(screen.queryByText('Face enrolment')).toBeNull();
 });
@@ -48,7 +48,7 @@ test('the current password is asked for as soon as the server wants it', async (
       ? EMPLOYEE
       : reply(401, { code: 'wrong_password', message, fields: { currentPassword: message } }),
   );
-  await renderScreen('ChangePassword', { employee: { needsCurrentPassword: false } });
+  await drawScreen('ChangePassword', { employee: { needsCurrentPassword: false } });
   expect(screen.queryByLabelText('Current password')).toBeNull();
 
   await type('New password', 'a new password');

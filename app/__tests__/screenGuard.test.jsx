@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AppText } from '../components/common';
 import { guardScreen } from '../navigation/ScreenGuard';
-import { press, renderScreen } from './support';
+import { press, drawScreen } from './support';
 
 test('a screen that throws says so, and Retry draws it again', async () => {
   const reports = jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -10,7 +10,7 @@ test('a screen that throws says so, and Retry draws it again', async () => {
     if (broken) throw new Error('a fault');
     return <AppText>Drawn</AppText>;
   }
-  await renderScreen(() => guardScreen({ children: <Faulty /> }));
+  await drawScreen(() => guardScreen({ children: <Faulty /> }));
   expect(screen.getByText('Something went wrong. Try again.')).toBeTruthy();
 
   broken = false;

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { toMonth } from '../utils/dates';
-import { files, network, pickers, press, renderScreen, reply, server, type } from './support';
+import { files, network, pickers, press, drawScreen, reply, server, type } from './support';
 
 const CLEAN = {
   rows: 2,
@@ -34,7 +34,7 @@ const errors = (...messages) => ({
   errorCount: messages.length,
 });
 
-const open = (name) => renderScreen(name, { employee: { role: 'hr_admin' } });
+const open = (name) => drawScreen(name, { employee: { role: 'hr_admin' } });
 const applied = (route) => server.calls(route).filter(({ params }) => !params.dryRun);
 const fieldsOf = ({ body }) =>
   Object.fromEntries(

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { fileReply, handedOver, press, renderScreen, server, type } from './support';
+import { fileReply, handedOver, press, drawScreen, server, type } from './support';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -14,7 +14,7 @@ test('a site’s sheet is printed or shared, under a name that is safe for a fil
     payload: 'code',
   });
   server.on('GET /sites/site-1/sheet', fileReply('%PDF sheet'));
-  await renderScreen('SiteDetail', { employee: { role: 'hr_admin' }, params: { id: 'site-1' } });
+  await drawScreen('SiteDetail', { employee: { role: 'hr_admin' }, params: { id: 'site-1' } });
 
   await press('Print the sheet');
   await press('Save or share as PDF');
@@ -27,7 +27,7 @@ test('a site’s sheet is printed or shared, under a name that is safe for a fil
 
 test('the directory asks the server once typing pauses', async () => {
   server.on('GET /employees', { items: [], next: null });
-  await renderScreen('Directory');
+  await drawScreen('Directory');
   for (const text of ['f', 'fi', 'fin']) await type('Search by name or department', text);
   await act(() => jest.advanceTimersByTimeAsync(1_000));
 

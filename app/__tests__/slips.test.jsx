@@ -13,7 +13,7 @@ import {
   pickers,
   press,
   privacy,
-  renderScreen,
+  drawScreen,
   reply,
   screenLock,
   server,
@@ -39,7 +39,7 @@ const LINES = [
 const NET = 'USD 1,400.35';
 const LOCKED = 'This slip is locked';
 
-const openSlip = () => renderScreen('SlipDetail', { params: { id: 'slip-1' } });
+const openSlip = () => drawScreen('SlipDetail', { params: { id: 'slip-1' } });
 const moveAppTo = (state) => act(async () => appState.moveTo(state));
 
 function holdThePrompt() {
@@ -65,7 +65,7 @@ afterEach(() => jest.useRealTimers());
 
 test('acceptance check 11: Slip sharing', async () => {
   const answerPrompt = holdThePrompt();
-  const navigation = await renderScreen('Slips');
+  const navigation = await drawScreen('Slips');
   await press(/^February 2027/);
 
   await screen.findByText(LOCKED);
@@ -187,7 +187,7 @@ test('a passcode screen that sends the app to the background still unlocks', asy
 });
 
 test('an open slip is in no cache and no storage', async () => {
-  await renderScreen('Slips');
+  await drawScreen('Slips');
   await press(/^February 2027/);
   await screen.findByText(NET);
   const cached = queryClient.getQueriesData({});
@@ -205,7 +205,7 @@ test('a refusal shows the server’s sentence and no buttons for the PDF', async
 test('HR publishes lines as typed with their own PDF, whose copy is then removed', async () => {
   server.on('POST /media', reply(201, { key: 'own-pdf' }));
   server.on('POST /slips', reply(201, SUMMARY));
-  await renderScreen('EmployeeSlips', {
+  await drawScreen('EmployeeSlips', {
     employee: { role: 'hr_admin' },
     params: { employeeId: 'employee-2', name: 'Budi' },
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Trail } from '../components/Trail';
 import { describeTrailEntry } from '../utils/trailWords';
-import { press, renderScreen, server } from './support';
+import { press, drawScreen, server } from './support';
 
 const ENTRY = {
   id: 'a',
@@ -91,13 +91,13 @@ test('a second reason does not hide the first', async () => {
       ? { items: [{ ...ENTRY, action: 'rejected', reason: 'Not her' }], next: null }
       : { items: [{ ...ENTRY, id: 'b', reason: 'It is her' }], next: 'c' },
   );
-  await renderScreen(Sample, { employee: { role: 'hr_admin' } });
+  await drawScreen(Sample, { employee: { role: 'hr_admin' } });
   await press('Show earlier');
   expect(await screen.findByText('“Not her”')).toBeOnTheScreen();
   expect(screen.getByText('“It is her”')).toBeOnTheScreen();
 });
 
 test('only HR is shown a history', async () => {
-  await renderScreen(Sample);
+  await drawScreen(Sample);
   expect([screen.queryByText('History'), server.calls('GET /audit')]).toEqual([null, []]);
 });

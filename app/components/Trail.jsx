@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '../constants/theme';
-import { useIsHr } from '../hooks/useEmployee';
-import { useTheme } from '../hooks/useTheme';
+import { useIsHr } from '../hooks/common/useEmployee';
+import { useTheme } from '../hooks/common/useTheme';
 import { useTrailEntries } from '../queries/trail';
 import { describeTrailEntry } from '../utils/trailWords';
 import { AppText, Bone, Button, Panel, RetryNotice, Stack } from './common';

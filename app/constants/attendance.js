@@ -1,5 +1,5 @@
 /** The tone of a punch's or a day's status. Their words are under `attendance.status`. */
-export const STATUS_TONES = {
+export const TONE_OF_STATUS = {
   accepted: 'success',
   completed: 'success',
   open: 'info',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmProvider } from '../components/common/ConfirmProvider';
 import { SheetHost } from '../components/common/SheetFrame';
 import { Toasts } from '../components/common/Toasts';
-import { useTheme } from '../hooks/useTheme';
+import { useTheme } from '../hooks/common/useTheme';
 
 /** The navigation container, and what is drawn above every screen: sheets, questions and toasts. */
 export function NavigationRoot({ children, ...container }) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Tappable } from '../components/common';
 import { QueueBanner } from '../components/QueueBanner';
 import { CORNER, READABLE, SPACE } from '../constants/theme';
-import { useTheme } from '../hooks/useTheme';
+import { useTheme } from '../hooks/common/useTheme';
 import { TAB_ICONS } from './screens';
 
 function TabButton({ name, selected, onPress }) {

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { AboveTabs } from '../hooks/useBottomInset';
+import { AboveTabs } from '../hooks/common/useBottomInset';
 import { renderHeader } from './Header';
 import { guardScreen } from './ScreenGuard';
 import { screenProps, TAB_SCREENS } from './screens';

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePagedQuery } from '../hooks/usePagedQuery';
+import { usePagedQuery } from './usePagedQuery';
 import { fetchMonth, fetchServerClock } from '../services/api/attendance';
 import { fetchTodaySnapshot, loadTodaySnapshot } from '../services/offline/todaySnapshot';
 import { queryClient } from '../services/queryClient';

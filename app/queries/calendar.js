@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePagedQuery } from '../hooks/usePagedQuery';
+import { usePagedQuery } from './usePagedQuery';
 import { fetchCalendar, fetchCompany, fetchHolidays } from '../services/api/calendar';
 import { queryClient } from '../services/queryClient';
 import { refreshRequests } from './requests';

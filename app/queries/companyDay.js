@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { usePagedQuery } from '../hooks/usePagedQuery';
-import { useRefetchOnReturn } from '../hooks/useRefetchOnReturn';
+import { usePagedQuery } from './usePagedQuery';
+import { useRefetchOnReturn } from '../hooks/common/useRefetchOnReturn';
 import { fetchCompanyDay, fetchCompanyGroups } from '../services/api/review';
 import { attendanceKey } from './attendance';
 

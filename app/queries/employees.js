@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDispatch } from 'react-redux';
-import { usePagedQuery } from '../hooks/usePagedQuery';
-import { useRefetchOnReturn } from '../hooks/useRefetchOnReturn';
+import { usePagedQuery } from './usePagedQuery';
+import { useRefetchOnReturn } from '../hooks/common/useRefetchOnReturn';
 import { profileUpdated } from '../redux/sessionSlice';
 import { fetchEmployee, fetchEmployees } from '../services/api/employees';
 import { fetchProfile } from '../services/api/profile';

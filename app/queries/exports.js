@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useRefetchOnReturn } from '../hooks/useRefetchOnReturn';
+import { useRefetchOnReturn } from '../hooks/common/useRefetchOnReturn';
 import { fetchExportReadiness, fetchExports } from '../services/api/review';
 import { attendanceKey } from './attendance';
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePagedQuery } from '../hooks/usePagedQuery';
+import { usePagedQuery } from './usePagedQuery';
 import { decideFace, fetchFacesOf, fetchPendingFaces } from '../services/api/faces';
 import { queryClient } from '../services/queryClient';
 import { refreshAttendance } from './attendance';

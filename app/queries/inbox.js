@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { usePagedQuery } from '../hooks/usePagedQuery';
-import { useRefetchOnReturn } from '../hooks/useRefetchOnReturn';
+import { usePagedQuery } from './usePagedQuery';
+import { useRefetchOnReturn } from '../hooks/common/useRefetchOnReturn';
 import { api } from '../services/api/client';
 import { queryClient } from '../services/queryClient';
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePagedQuery } from '../hooks/usePagedQuery';
+import { usePagedQuery } from './usePagedQuery';
 import { fetchAllLocations, fetchLocation, fetchLocations } from '../services/api/locations';
 import { fetchSites, fetchSiteWithCode } from '../services/api/sites';
 import { prepareQrReader } from '../services/device/qrReader';

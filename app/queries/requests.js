@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePagedQuery } from '../hooks/usePagedQuery';
-import { useRefetchOnReturn } from '../hooks/useRefetchOnReturn';
+import { usePagedQuery } from './usePagedQuery';
+import { useRefetchOnReturn } from '../hooks/common/useRefetchOnReturn';
 import {
   fetchAwaitingDecision,
   fetchLeaveBalance,

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { usePagedQuery } from '../hooks/usePagedQuery';
+import { usePagedQuery } from './usePagedQuery';
 import { api } from '../services/api/client';
 
 /** `filters` are `{stage?, locationId?}`. */

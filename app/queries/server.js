@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { useRefetchOnReturn } from '../hooks/useRefetchOnReturn';
+import { useRefetchOnReturn } from '../hooks/common/useRefetchOnReturn';
 import { fetchRestore, fetchServerWarnings } from '../services/api/server';
+import { fetchSignInOptions } from '../services/api/signIn';
 import { queryClient } from '../services/queryClient';
 
 export const refreshServer = () => queryClient.invalidateQueries({ queryKey: ['server'] });
@@ -13,3 +14,6 @@ function useServerQuery(name, queryFn) {
 
 export const useServerWarnings = () => useServerQuery('warnings', fetchServerWarnings);
 export const useRestore = () => useServerQuery('restore', fetchRestore);
+
+export const useSignInOptions = (enabled) =>
+  useQuery({ queryKey: ['sign-in-options'], queryFn: fetchSignInOptions, enabled });

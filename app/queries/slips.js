@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePagedQuery } from '../hooks/usePagedQuery';
+import { usePagedQuery } from './usePagedQuery';
 import { fetchLatestSlip, fetchSlips } from '../services/api/slips';
 import { queryClient } from '../services/queryClient';
 

@@ -1,4 +1,4 @@
-import { usePagedQuery } from '../hooks/usePagedQuery';
+import { usePagedQuery } from './usePagedQuery';
 import { api } from '../services/api/client';
 import { queryClient } from '../services/queryClient';
 

@@ -3,7 +3,7 @@ import { Button, Captioned, MonthStepper, Panel, Screen, Segments, SwitchRow } f
 import { AwaitingReview, SinceLastExport } from '../components/Export/Readiness';
 import { DayRange } from '../components/Filters/DayBoxes';
 import { DecimalMarkChoice } from '../components/Sheets/DecimalMarkChoice';
-import { useAttendanceExport } from '../hooks/useAttendanceExport';
+import { useAttendanceExport } from '../hooks/desk/useAttendanceExport';
 
 export function AttendanceExport() {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DayPanel } from '../components/AttendanceHistory/DayPanel';
 import { MonthTotals } from '../components/AttendanceHistory/MonthTotals';
 import { Button, MonthStepper, PagedList, Screen } from '../components/common';
-import { useAttendanceMonth } from '../hooks/useAttendanceMonth';
+import { useAttendanceMonth } from '../hooks/attendance/useAttendanceMonth';
 
 /** The Attendance tab, and with an `employeeId` a report's attendance. */
 export function AttendanceHistory({ route }) {

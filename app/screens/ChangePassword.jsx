@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FormPage, Panel, TextField } from '../components/common';
-import { usePasswordForm } from '../hooks/useProfileForms';
+import { usePasswordForm } from '../hooks/people/useProfileForms';
 
 export function ChangePassword() {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { StateCounts } from '../components/CompanyDay/StateCounts';
 import { DayStepper } from '../components/Filters/DayBoxes';
 import { Filter } from '../components/Filters/Filter';
 import { PillRow } from '../components/Filters/Pill';
-import { useCompanyDay } from '../hooks/useCompanyDay';
+import { useCompanyDay } from '../hooks/desk/useCompanyDay';
 import { longDayOf } from '../utils/dates';
 import { AttendanceHistory } from './AttendanceHistory';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button, ListAndDetail, Screen } from '../components/common';
 import { PeopleList } from '../components/Directory/PeopleList';
-import { useIsHr } from '../hooks/useEmployee';
-import { usePane } from '../hooks/usePane';
+import { useIsHr } from '../hooks/common/useEmployee';
+import { usePane } from '../hooks/common/usePane';
 import { EditEmployee } from './EditEmployee';
 
 function DirectoryForHr() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FormPage, Panel, TextField } from '../components/common';
-import { useContactForm } from '../hooks/useProfileForms';
+import { useContactForm } from '../hooks/people/useProfileForms';
 
 export function EditContact() {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import {
   SwitchField,
   TextField,
 } from '../components/common';
-import { useEditSite } from '../hooks/useEditSite';
+import { useEditSite } from '../hooks/places/useEditSite';
 
 export function EditSite({ route }) {
   const { t } = useTranslation();

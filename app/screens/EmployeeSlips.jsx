@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '../components/common';
 import { PeopleList } from '../components/Directory/PeopleList';
 import { SlipList } from '../components/Slips/SlipList';
-import { useSlipList } from '../hooks/useSlipList';
+import { useSlipList } from '../hooks/slips/useSlipList';
 
 function SlipsOfOne({ navigation, employeeId, name }) {
   const { t } = useTranslation();

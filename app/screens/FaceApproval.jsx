@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, PagedList, ReasonSheet, Screen } from '../components/common';
 import { EnrolmentPanel } from '../components/FaceApproval/EnrolmentPanel';
-import { useFaceApproval } from '../hooks/useFaceApproval';
+import { useFaceApproval } from '../hooks/people/useFaceApproval';
 
 export function FaceApproval() {
   const { t } = useTranslation();

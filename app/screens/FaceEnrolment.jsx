@@ -3,7 +3,7 @@ import { Button, Outcome, Screen, TitleBar } from '../components/common';
 import { ConsentStep } from '../components/FaceEnrolment/ConsentStep';
 import { PhotoStep } from '../components/FaceEnrolment/PhotoStep';
 import { ReviewStep } from '../components/FaceEnrolment/ReviewStep';
-import { useFaceEnrolment } from '../hooks/useFaceEnrolment';
+import { useFaceEnrolment } from '../hooks/people/useFaceEnrolment';
 
 export function FaceEnrolment() {
   const { t } = useTranslation();

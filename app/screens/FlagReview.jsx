@@ -8,8 +8,8 @@ import { BatchButtons, BatchSheet } from '../components/FlagReview/BatchDecision
 import { CorrectionList } from '../components/FlagReview/CorrectionList';
 import { ReviewList } from '../components/FlagReview/ReviewList';
 import { READABLE, SPACE } from '../constants/theme';
-import { useFlagReview } from '../hooks/useFlagReview';
-import { usePane } from '../hooks/usePane';
+import { useFlagReview } from '../hooks/desk/useFlagReview';
+import { usePane } from '../hooks/common/usePane';
 import { reviewCountsQuery } from '../queries/review';
 import { AttendanceHistory } from './AttendanceHistory';
 import { PunchDetail } from './PunchDetail';

@@ -4,7 +4,7 @@ import { FaceStep } from '../components/HeadOfficeClock/FaceStep';
 import { NoteSheet } from '../components/HeadOfficeClock/NoteSheet';
 import { WhereStep } from '../components/HeadOfficeClock/WhereStep';
 import { PunchResult } from '../components/Punch/PunchResult';
-import { useHeadOfficeClock } from '../hooks/useHeadOfficeClock';
+import { useHeadOfficeClock } from '../hooks/clock/useHeadOfficeClock';
 
 export function HeadOfficeClock({ route }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { HrNotices } from '../components/Home/HrNotices';
 import { SummaryPanel } from '../components/Home/SummaryPanel';
 import { TilePanel } from '../components/Home/TilePanel';
 import { TodayPanel } from '../components/Home/TodayPanel';
-import { useHome } from '../hooks/useHome';
+import { useHome } from '../hooks/attendance/useHome';
 
 const workplaceTiles = ({ leadsTeam, byFace }) =>
   [

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, GroupTitle, PagedList, Screen, Stack } from '../components/common';
 import { MessageCard } from '../components/Inbox/MessageCard';
 import { TOUCH_TARGET } from '../constants/theme';
-import { useInbox } from '../hooks/useInbox';
+import { useInbox } from '../hooks/people/useInbox';
 
 export function Inbox() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { FileSlot, FormPage, Notice, Panel } from '../components/common';
 import { AmountLine } from '../components/Slips/AmountLine';
 import { SlipLineFields } from '../components/Slips/SlipLineFields';
 import { SlipPeriodFields } from '../components/Slips/SlipPeriodFields';
-import { useNewSlip } from '../hooks/useNewSlip';
+import { useNewSlip } from '../hooks/slips/useNewSlip';
 
 export function NewSlip({ route }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { ConfirmStep } from '../components/OperationalClock/ConfirmStep';
 import { ScanStep } from '../components/OperationalClock/ScanStep';
 import { SelfieStep } from '../components/OperationalClock/SelfieStep';
 import { PunchResult } from '../components/Punch/PunchResult';
-import { useOperationalClock } from '../hooks/useOperationalClock';
+import { useOperationalClock } from '../hooks/clock/useOperationalClock';
 
 const STEPS = { scan: ScanStep, selfie: SelfieStep, confirm: ConfirmStep };
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Panel, Row, Screen, Segments } from '../components/common';
 import { FaceRow } from '../components/Profile/FaceRow';
 import { ProfileHero } from '../components/Profile/ProfileHero';
-import { useProfile } from '../hooks/useProfile';
+import { useProfile } from '../hooks/people/useProfile';
 import { APPEARANCES } from '../redux/preferencesSlice';
 
 export function Profile({ navigation }) {

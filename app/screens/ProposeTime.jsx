@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, FormPage, Notice, Panel, TextField, TimeField } from '../components/common';
-import { useProposeTime } from '../hooks/useProposeTime';
+import { useProposeTime } from '../hooks/attendance/useProposeTime';
 
 export function ProposeTime({ route }) {
   const { t } = useTranslation();

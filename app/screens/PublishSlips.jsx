@@ -5,7 +5,7 @@ import { ImportPage } from '../components/Sheets/ImportPage';
 import { PayrollPreview } from '../components/Sheets/PayrollPreview';
 import { SheetSlot } from '../components/Sheets/SheetSlot';
 import { SlipPeriodFields } from '../components/Slips/SlipPeriodFields';
-import { usePublishSlips } from '../hooks/usePublishSlips';
+import { usePublishSlips } from '../hooks/slips/usePublishSlips';
 
 export function PublishSlips({ navigation }) {
   const { t } = useTranslation();

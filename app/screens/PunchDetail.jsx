@@ -4,7 +4,7 @@ import { PunchDecisions } from '../components/FlagReview/PunchDecisions';
 import { PunchEvidence } from '../components/Punch/PunchEvidence';
 import { PunchHeading } from '../components/Punch/PunchHeading';
 import { Trail } from '../components/Trail';
-import { useIsHr } from '../hooks/useEmployee';
+import { useIsHr } from '../hooks/common/useEmployee';
 import { usePunchRecord } from '../queries/review';
 import { isAboutTheDay } from '../utils/reviewEntries';
 

@@ -12,7 +12,7 @@ import {
 } from '../components/common';
 import { ExportedNotice } from '../components/Export/ExportedNotice';
 import { ReadyReasons } from '../components/FlagReview/ReadyReasons';
-import { usePunchEntry } from '../hooks/usePunchEntry';
+import { usePunchEntry } from '../hooks/desk/usePunchEntry';
 
 export function PunchEntry({ route: { params } }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { ExportedNotice } from '../components/Export/ExportedNotice';
 import { DecisionButtons } from '../components/Requests/DecisionButtons';
 import { LeaveDaysPanel } from '../components/Requests/LeaveDaysPanel';
 import { RequestFacts } from '../components/Requests/RequestFacts';
-import { useRequestActions } from '../hooks/useRequestActions';
+import { useRequestActions } from '../hooks/requests/useRequestActions';
 import { useRequest } from '../queries/requests';
 
 function Cancellation({ request, actions }) {

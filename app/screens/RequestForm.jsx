@@ -4,8 +4,8 @@ import { DetailsPanel } from '../components/RequestForm/DetailsPanel';
 import { PeriodPanel } from '../components/RequestForm/PeriodPanel';
 import { Summary } from '../components/RequestForm/Summary';
 import { BalancePanel } from '../components/Requests/BalancePanel';
-import { useDraft } from '../hooks/useRequestDrafts';
-import { useRequestForm } from '../hooks/useRequestForm';
+import { useDraft } from '../hooks/requests/useRequestDrafts';
+import { useRequestForm } from '../hooks/requests/useRequestForm';
 
 const HALF = { flexGrow: 1, flexBasis: 110 };
 

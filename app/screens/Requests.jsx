@@ -4,8 +4,8 @@ import { REQUEST_TYPES } from '../../rules/requestForms.js';
 import { Button, ChoiceSheet, PagedList, Screen } from '../components/common';
 import { BalancePanel } from '../components/Requests/BalancePanel';
 import { RequestCard } from '../components/Requests/RequestCard';
-import { useEmployee } from '../hooks/useEmployee';
-import { useDraftList } from '../hooks/useRequestDrafts';
+import { useEmployee } from '../hooks/common/useEmployee';
+import { useDraftList } from '../hooks/requests/useRequestDrafts';
 import { refreshRequests, useLeaveBalance, useRequestsOf } from '../queries/requests';
 import { REQUEST_LOOKS } from '../utils/requestText';
 

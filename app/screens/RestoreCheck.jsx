@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatInstant } from '../../rules/writtenDate.js';
 import { Button, Loaded, Notice, Panel, Placeholder, Row, Screen } from '../components/common';
-import { useRestoreCheck } from '../hooks/useRestoreCheck';
+import { useRestoreCheck } from '../hooks/desk/useRestoreCheck';
 import { messageOf } from '../utils/errors';
 
 const AREAS = [

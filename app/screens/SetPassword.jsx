@@ -10,7 +10,7 @@ import {
   Stack,
   TextField,
 } from '../components/common';
-import { useSetPassword } from '../hooks/useSetPassword';
+import { useSetPassword } from '../hooks/session/useSetPassword';
 
 export function SetPassword() {
   const { t } = useTranslation();

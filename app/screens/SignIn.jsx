@@ -9,7 +9,7 @@ import { CredentialsForm } from '../components/SignIn/CredentialsForm';
 import { ServerAddressForm } from '../components/SignIn/ServerAddressForm';
 import { SPACE } from '../constants/theme';
 import { getServerAddress, serverAddressIsFixed } from '../services/api/client';
-import { greetingKey } from '../utils/greeting';
+import { greetingKey } from '../utils/dates';
 
 export function SignIn() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Chip, Loaded, Notice, Panel, Screen, Stack } from '../components/common';
 import { QrPicture } from '../components/Sites/QrPicture';
-import { useSiteDetail } from '../hooks/useSiteDetail';
+import { useSiteDetail } from '../hooks/places/useSiteDetail';
 import { hasShareSheet } from '../services/device/shareFile';
 
 export function SiteDetail({ navigation, route }) {

@@ -1,7 +1,7 @@
 import { Screen } from '../components/common';
 import { OpenSlip } from '../components/Slips/OpenSlip';
 import { SlipLock } from '../components/Slips/SlipLock';
-import { useSlipLock } from '../hooks/useSlipLock';
+import { useSlipLock } from '../hooks/slips/useSlipLock';
 
 export function SlipDetail({ route }) {
   const lock = useSlipLock();

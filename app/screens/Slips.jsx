@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common';
 import { SlipList } from '../components/Slips/SlipList';
-import { useSlipList } from '../hooks/useSlipList';
+import { useSlipList } from '../hooks/slips/useSlipList';
 
 export function Slips() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { DayStepper } from '../components/Filters/DayBoxes';
 import { Filter } from '../components/Filters/Filter';
 import { LocationPicker } from '../components/Filters/pickers';
 import { PairOfFaces } from '../components/SpotChecks/PairOfFaces';
-import { useSpotCheckWall } from '../hooks/useSpotCheckWall';
+import { useSpotCheckWall } from '../hooks/desk/useSpotCheckWall';
 
 /** A wall of a day's accepted punches, for a person to see what the face check cannot. */
 export function SpotChecks() {

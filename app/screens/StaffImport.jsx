@@ -4,7 +4,7 @@ import { ImportPage } from '../components/Sheets/ImportPage';
 import { SheetPreview } from '../components/Sheets/SheetPreview';
 import { SheetSlot } from '../components/Sheets/SheetSlot';
 import { AmountLine } from '../components/Slips/AmountLine';
-import { useStaffImport } from '../hooks/useStaffImport';
+import { useStaffImport } from '../hooks/slips/useStaffImport';
 
 export function StaffImport({ navigation }) {
   const { t } = useTranslation();

@@ -2,11 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen, Segments } from '../components/common';
+import { PeopleList } from '../components/Directory/PeopleList';
 import { Approvals } from '../components/Team/Approvals';
-import { Everyone } from '../components/Team/Everyone';
+import { PersonCard } from '../components/Team/PersonCard';
 import { Today } from '../components/Team/Today';
 import { READABLE, SPACE } from '../constants/theme';
-import { useIsHr } from '../hooks/useEmployee';
+import { useIsHr } from '../hooks/common/useEmployee';
+
+/** How HR finds anyone's requests, such as approved leave that must be cancelled. */
+const Everyone = () => <PeopleList Card={PersonCard} />;
 
 const PARTS = { approvals: Approvals, today: Today, everyone: Everyone };
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate, formatLongDay } from '../../rules/writtenDate.js';
+import { formatFullDay, formatLongDay } from '../../rules/writtenDate.js';
 import { Button, IconButton, PagedList, Panel, Row, Screen, Stack } from '../components/common';
 import { CompanySheet } from '../components/WorkCalendar/CompanySheet';
 import { HolidaySheet } from '../components/WorkCalendar/HolidaySheet';
 import { WeekSheet } from '../components/WorkCalendar/WeekSheet';
-import { useWorkCalendar } from '../hooks/useWorkCalendar';
+import { useWorkCalendar } from '../hooks/requests/useWorkCalendar';
 import { refreshCalendar } from '../queries/calendar';
 import { toDay } from '../utils/dates';
 
@@ -19,7 +19,7 @@ export function WorkCalendar() {
   const comingWeeks = (calendar?.workWeeks ?? [])
     .filter(({ startsOn }) => startsOn > toDay())
     .map((week) =>
-      t('requests.calendar.weekFrom', { date: formatDate(week.startsOn), days: nameDays(week.workWeek) }),
+      t('requests.calendar.weekFrom', { date: formatFullDay(week.startsOn), days: nameDays(week.workWeek) }),
     );
 
   const yearButtons = (

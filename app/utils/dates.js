@@ -9,7 +9,7 @@ import { formatLongDay, formatShortDay } from '../../rules/writtenDate.js';
 export const toDay = (date = new Date()) => lightFormat(date, 'yyyy-MM-dd');
 export const toMonth = (date = new Date()) => lightFormat(date, 'yyyy-MM');
 export const toTime = (date = new Date()) => lightFormat(date, 'HH:mm');
-export const shiftMonth = (month, by) => toMonth(addMonths(parseISO(month), by));
+export const plusMonths = (month, by) => toMonth(addMonths(parseISO(month), by));
 
 /** "Fri 5 Mar" and "Friday 5 March", each with the year unless it is this one. */
 export const shortDayOf = (day) => formatShortDay(day, toDay());
@@ -19,3 +19,10 @@ export const longDayOf = (day) => formatLongDay(day, toDay());
 export const isWholeDay = (day) => /^[12]\d{3}-\d\d-\d\d$/.test(day ?? '');
 
 export const isRange = ({ from, to }) => isWholeDay(from) && isWholeDay(to) && from <= to;
+
+/** The text key of the greeting for the phone's time of day. */
+export function greetingKey(now = new Date()) {
+  const hour = now.getHours();
+  if (hour >= 4 && hour < 12) return 'home.greeting.morning';
+  return hour >= 12 && hour < 18 ? 'home.greeting.afternoon' : 'home.greeting.evening';
+}

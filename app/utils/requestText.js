@@ -1,6 +1,6 @@
 import { isCalendarDate } from '../../rules/calendarForms.js';
 import { endsNextDay } from '../../rules/overtime.js';
-import { formatDate, formatDateRange } from '../../rules/writtenDate.js';
+import { formatFullDay, formatDateRange } from '../../rules/writtenDate.js';
 import { i18n } from '../locales';
 
 export const REQUEST_LOOKS = {
@@ -23,7 +23,7 @@ export function requestPeriod(request) {
       startTime,
       endTime,
     });
-    return `${formatDate(startDate)}, ${times}`;
+    return `${formatFullDay(startDate)}, ${times}`;
   }
   return formatDateRange(startDate, isCalendarDate(endDate) ? endDate : startDate);
 }

@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 /** A passing message at the top of the screen. `tone` is success, info, warning or error. */
-export function showToast({ tone = 'success', title, message }) {
+export function flashNotice({ tone = 'success', title, message }) {
   Toast.show({
     type: 'notice',
     props: { tone, title, message },

@@ -1,5 +1,5 @@
 import { REASON_MESSAGES } from '../../rules/reasons.js';
-import { formatDate, formatInstant } from '../../rules/writtenDate.js';
+import { formatFullDay, formatInstant } from '../../rules/writtenDate.js';
 import { i18n } from '../locales';
 
 const { t } = i18n;
@@ -29,7 +29,7 @@ function sayValue(field, value, names) {
   if (field === 'reasons') return REASON_MESSAGES[value] ?? asLabel(value);
   if (field in CODE_WORDS) return t(`${CODE_WORDS[field]}.${value}`, asLabel(value));
   if (field.endsWith('Id')) return names?.[value] ?? t('common.unknown');
-  if (DATED_FIELD.test(field) && DAY.test(value)) return formatDate(value);
+  if (DATED_FIELD.test(field) && DAY.test(value)) return formatFullDay(value);
   return DATED_FIELD.test(field) && INSTANT.test(value) ? formatInstant(value) : value;
 }
 

@@ -1,5 +1,5 @@
 import { STRIKES_TO_BLOCK } from '../../rules/verdict.js';
-import { formatDate } from '../../rules/writtenDate.js';
+import { formatFullDay } from '../../rules/writtenDate.js';
 import { activeAdministrators } from '../auth/access.js';
 import { tell } from '../inbox/tell.js';
 import { wallClockOf } from './records.js';
@@ -15,7 +15,7 @@ export async function tellHrOfBlock(trx, now, { fullName, employeeNo }, date) {
     about: 'review',
     tone: 'error',
     title: `Clocking blocked: ${fullName}`,
-    text: `${fullName} (${employeeNo}) was not recognised three times on ${formatDate(date)} and cannot clock for the rest of that day. Open Flag review to see the pictures, unblock them or enter their punch.`,
+    text: `${fullName} (${employeeNo}) was not recognised three times on ${formatFullDay(date)} and cannot clock for the rest of that day. Open Flag review to see the pictures, unblock them or enter their punch.`,
   };
   const administrators = await activeAdministrators(trx);
   await tell(

@@ -3,7 +3,7 @@ import { isHr } from '../../rules/access.js';
 import { punchEntryForm, reasonForm } from '../../rules/decisionForms.js';
 import { END_OF } from '../../rules/shift.js';
 import { clockTimeOf } from '../../rules/workDay.js';
-import { formatDate } from '../../rules/writtenDate.js';
+import { formatFullDay } from '../../rules/writtenDate.js';
 import { recordAudit } from '../audit/audit.js';
 import { lockEmployee } from '../db/locks.js';
 import { readPage } from '../db/paging.js';
@@ -149,7 +149,7 @@ async function recordDecision(trx, change, correction, status, punch) {
   await recordAudit(trx, change, { ...entry, before: { status: 'pending' }, after: { status } });
   // An approval is told as the punch that it made.
   if (punch) return;
-  const title = `Your proposed clock-${kind} at ${time} on ${formatDate(date)} was rejected`;
+  const title = `Your proposed clock-${kind} at ${time} on ${formatFullDay(date)} was rejected`;
   await tell(trx, change.now, {
     to: employeeId,
     about: 'correction',

@@ -4,7 +4,7 @@ import { instantOf } from '../../rules/localTime.js';
 import { REASON_MESSAGES } from '../../rules/reasons.js';
 import { END_OF, instantOfEnd } from '../../rules/shift.js';
 import { clockTimeOf, minutesBetween } from '../../rules/workDay.js';
-import { formatDate } from '../../rules/writtenDate.js';
+import { formatFullDay } from '../../rules/writtenDate.js';
 import { recordAudit } from '../audit/audit.js';
 import { assertNotOwnCase } from '../auth/access.js';
 import { lockEmployee } from '../db/locks.js';
@@ -82,7 +82,7 @@ function tellOwner(trx, { actor, now, reason }, punch, outcome) {
     about: 'attendance',
     aboutId: punch.id,
     tone: stands(punch) ? 'success' : 'error',
-    title: `Your clock-${punch.kind} at ${time} on ${formatDate(date)} was ${outcome}`,
+    title: `Your clock-${punch.kind} at ${time} on ${formatFullDay(date)} was ${outcome}`,
     text: reason,
   });
 }

@@ -1,5 +1,5 @@
 import { isHr } from '../../rules/access.js';
-import { shiftDate, wallClockIn } from '../../rules/localTime.js';
+import { plusDays, wallClockIn } from '../../rules/localTime.js';
 import { absenceOn, clockTimeOf, describeDay } from '../../rules/workDay.js';
 import { listDates, listWorkingDays } from '../../rules/workingDays.js';
 import { readCalendar } from '../calendar/calendar.js';
@@ -28,7 +28,7 @@ const dayOf = (date, shifts, punches, now) => ({
   records: on(date, punches).map(presentPunch),
 });
 
-export const lastDateOf = (month) => shiftDate(`${shiftDate(`${month}-28`, 4).slice(0, 7)}-01`, -1);
+export const lastDateOf = (month) => plusDays(`${plusDays(`${month}-28`, 4).slice(0, 7)}-01`, -1);
 
 async function listAbsences(db, employee, [first, last], { today, shifts }) {
   const workingDays = listWorkingDays(first, last, await readCalendar(db, first, last));
@@ -73,11 +73,11 @@ export async function describeToday({ db, clock }, employee) {
   const now = clock.now();
   const usual = await usualWorkplaceOf(db, employee);
   const usualDate = wallClockIn(now, usual.timeZone).date;
-  const range = [shiftDate(usualDate, -REMINDED_FOR_DAYS), shiftDate(usualDate, 1)];
+  const range = [plusDays(usualDate, -REMINDED_FOR_DAYS), plusDays(usualDate, 1)];
   const shifts = await shiftsBetween(db, employee.id, ...range);
   const standing = standingIn(usual.timeZone, shifts, now);
   const { date } = standing;
-  const punches = await punchesBetween(db, employee.id, shiftDate(date, -1), date);
+  const punches = await punchesBetween(db, employee.id, plusDays(date, -1), date);
   return {
     ...standing,
     shifts,

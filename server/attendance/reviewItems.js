@@ -1,4 +1,4 @@
-import { endOfDay, MINUTE_MS, shiftDate } from '../../rules/localTime.js';
+import { endOfDay, MINUTE_MS, plusDays } from '../../rules/localTime.js';
 import { clockOutDueAt, instantOfEnd } from '../../rules/shift.js';
 import { insertAll } from '../db/batches.js';
 import { iso } from '../db/values.js';
@@ -58,7 +58,7 @@ function* doubtsOn(date, nearby, shifts) {
 /** Derives the entries of some dates in HR's review list again, from their punches and the employee's `shifts`. */
 export async function rebuildReviewItems(trx, employeeId, dates, shifts) {
   if (!dates.length) return;
-  const withNeighbours = new Set(dates.flatMap((date) => [shiftDate(date, -1), date, shiftDate(date, 1)]));
+  const withNeighbours = new Set(dates.flatMap((date) => [plusDays(date, -1), date, plusDays(date, 1)]));
   const nearby = await briefPunchesOn(trx, employeeId, [...withNeighbours]);
   const items = dates.flatMap((date) =>
     [...doubtsOn(date, nearby, shifts)].map(

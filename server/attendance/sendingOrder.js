@@ -1,4 +1,4 @@
-import { MINUTE_MS, shiftDate } from '../../rules/localTime.js';
+import { MINUTE_MS, plusDays } from '../../rules/localTime.js';
 import { iso } from '../db/values.js';
 
 /** Two verified times can each be half a minute out. */
@@ -15,7 +15,7 @@ export async function isOutOfOrder(trx, { row, reasons }) {
     .selectFrom('attendance')
     .select('id')
     .where('employeeId', '=', row.employeeId)
-    .where('date', '>=', shiftDate(row.date, -2))
+    .where('date', '>=', plusDays(row.date, -2))
     .where('deviceHash', '=', row.deviceHash)
     .where(madeAt, '>', iso(Date.parse(row.timestamp) + MARGIN_MS))
     .where(madeAt, '<=', row.receivedAt)

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { shiftDate } from '../../rules/localTime.js';
+import { plusDays } from '../../rules/localTime.js';
 import { inTimeOrder } from '../../rules/shift.js';
 import { describeDay, minutesLate } from '../../rules/workDay.js';
 import { insertAll } from '../db/batches.js';
@@ -83,7 +83,7 @@ export const describeShifts = async ({ db, clock }, employeeId, first, last) =>
 
 /** Every shift that a punch on one of these dates could touch. */
 export async function shiftsAround(db, employeeId, ...dates) {
-  const around = new Set(dates.flatMap((date) => NEIGHBOURING_DAYS.map((days) => shiftDate(date, days))));
+  const around = new Set(dates.flatMap((date) => NEIGHBOURING_DAYS.map((days) => plusDays(date, days))));
   return inTimeOrder(
     await read(
       db

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { describeToday } from '../../app/services/offline/describeToday.js';
-import { HOUR_MS, MINUTE_MS, shiftDate, wallClockIn } from '../../rules/localTime.js';
+import { HOUR_MS, MINUTE_MS, plusDays, wallClockIn } from '../../rules/localTime.js';
 import { expectSuccess } from '../testing/apiClient.js';
 import { exportOf, headOfficeFor } from '../testing/punching.js';
 import { honestPunch, uploadCapture } from '../testing/samples.js';
@@ -71,13 +71,13 @@ const ACTIONS = {
     hr.patch(`/locations/${office.id}`, { timeZone, overnight, startsAt: '08:00' }),
   week: ({ hr }, seen, { workWeek }) => hr.patch('/calendar', { workWeek }),
   holiday: ({ hr }, { home }, { days }) =>
-    hr.post('/holidays', { date: shiftDate(home.date, days), name: 'Feast' }),
+    hr.post('/holidays', { date: plusDays(home.date, days), name: 'Feast' }),
   async leave({ hr, worker }, { home }, { days }) {
-    const startDate = shiftDate(home.date, days);
+    const startDate = plusDays(home.date, days);
     const { body } = await worker.post('/requests', {
       type: 'leave',
       startDate,
-      endDate: shiftDate(startDate, 1),
+      endDate: plusDays(startDate, 1),
     });
     return hr.patch(`/requests/${body.id}`, { status: 'approved' });
   },

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { shiftDate, wallClockIn } from '../../rules/localTime.js';
+import { plusDays, wallClockIn } from '../../rules/localTime.js';
 import { decideVerdict } from '../../rules/verdict.js';
 import { lockEmployee } from '../db/locks.js';
 import { fromJson, iso, toFlag, toJson } from '../db/values.js';
@@ -35,7 +35,7 @@ const punchesNear = (db, { employeeId, date }) =>
   briefPunchesOn(
     db,
     employeeId,
-    [-1, 0, 1].map((days) => shiftDate(date, days)),
+    [-1, 0, 1].map((days) => plusDays(date, days)),
   );
 
 async function judgeAndStore(trx, employee, examined, now) {

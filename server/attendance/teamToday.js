@@ -1,4 +1,4 @@
-import { shiftDate } from '../../rules/localTime.js';
+import { plusDays } from '../../rules/localTime.js';
 import { describeDay } from '../../rules/workDay.js';
 import { mapPage, readPage } from '../db/paging.js';
 import { iso } from '../db/values.js';
@@ -44,7 +44,7 @@ export async function listTeamToday({ db, clock }, viewer, page) {
 
   const now = clock.now();
   const utcDate = iso(now).slice(0, 10);
-  const scope = [members.items.map(({ id }) => id), shiftDate(utcDate, -2), shiftDate(utcDate, 1)];
+  const scope = [members.items.map(({ id }) => id), plusDays(utcDate, -2), plusDays(utcDate, 1)];
   const [zoneOf, shifts, rejections, requests, approvedDays] = await Promise.all([
     readZones(db),
     ...[shiftsByEmployee, rejectionDatesBetween, readAbsences, approvedTimeBetween].map((read) =>

@@ -1,5 +1,5 @@
 import { clockTimeOf } from '../../rules/workDay.js';
-import { formatDate } from '../../rules/writtenDate.js';
+import { formatFullDay } from '../../rules/writtenDate.js';
 import { decidePunch, inDecision, lockForDecision } from '../attendance/decisions.js';
 import { conflict, notFound, Refusal } from '../http/refusal.js';
 
@@ -33,7 +33,7 @@ async function forEachPunch(punches, step) {
       await step(punch);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      const which = `${punch.fullName}, clock-${punch.kind} at ${clockTimeOf(punch)} on ${formatDate(punch.date)}`;
+      const which = `${punch.fullName}, clock-${punch.kind} at ${clockTimeOf(punch)} on ${formatFullDay(punch.date)}`;
       throw new Refusal(error.status, error.code, `Nothing was decided. ${which}: ${error.message}`, {
         id: punch.id,
       });

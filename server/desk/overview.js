@@ -2,7 +2,7 @@
 // rows into memory. They follow `absenceOn` in rules/workDay.js, and a test holds the two together.
 import { sql } from 'kysely';
 import { isHr } from '../../rules/access.js';
-import { shiftDate, wallClockIn } from '../../rules/localTime.js';
+import { plusDays, wallClockIn } from '../../rules/localTime.js';
 import { isRunning } from '../../rules/shift.js';
 import { describeDay } from '../../rules/workDay.js';
 import { countWorkingDays } from '../../rules/workingDays.js';
@@ -27,7 +27,7 @@ async function assertLeads(db, viewer) {
 
 /** Whose shift of the day before `date` has passed its midnight and is running now. */
 async function findStillIn(db, date, now) {
-  const eve = shiftDate(date, -1);
+  const eve = plusDays(date, -1);
   const open = await db
     .selectFrom('shifts')
     .select('employeeId')

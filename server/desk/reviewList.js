@@ -1,21 +1,15 @@
 import { countPendingCorrections } from '../attendance/corrections.js';
 import { presentPunch, selectPunches } from '../attendance/records.js';
+import { selectShownItems } from '../attendance/reviewItems.js';
 import { isOnlyAdministrator } from '../auth/access.js';
 import { mapPage, readPage } from '../db/paging.js';
-import { fromJson, iso } from '../db/values.js';
+import { fromJson } from '../db/values.js';
 import { countPendingReferences } from '../faces/references.js';
 
 /** An entry of these types is in the list for that alone, whatever its punch's own reasons are. */
 export const TYPES_THAT_ARE_REASONS = ['missing_clock_out', 'blocked'];
 
-export const selectShown = ({ db, clock }) =>
-  db.selectFrom('reviewItems').where(({ and, or, eb }) => {
-    const now = iso(clock.now());
-    return and([
-      or([eb('shownFrom', 'is', null), eb('shownFrom', '<=', now)]),
-      or([eb('shownUntil', 'is', null), eb('shownUntil', '>', now)]),
-    ]);
-  });
+export const selectShown = ({ db, clock }) => selectShownItems(db, clock.now());
 
 /** Looked up for each entry: given a join, PostgreSQL may start from the years of punches. */
 const ofPunch = (column) => (entry) =>
@@ -23,7 +17,8 @@ const ofPunch = (column) => (entry) =>
 
 function hasReason(reason) {
   if (TYPES_THAT_ARE_REASONS.includes(reason)) return (eb) => eb('type', '=', reason);
-  return (eb) => eb('type', 'not in', TYPES_THAT_ARE_REASONS).and(ofPunch('reasons'), 'like', `%"${reason}"%`);
+  return (eb) =>
+    eb('type', 'not in', TYPES_THAT_ARE_REASONS).and(ofPunch('reasons'), 'like', `%"${reason}"%`);
 }
 
 /** The location is where the punch was made. */
@@ -63,7 +58,11 @@ export async function listReview(parts, viewer, { cursor, limit, ...filters }) {
 /** How many entries have each reason, commonest first. An entry may have several. */
 export async function countReasons(parts, filters) {
   const groups = await selectMatching(parts, filters)
-    .select(['type', (entry) => ofPunch('reasons')(entry).as('reasons'), ({ fn }) => fn.countAll().as('count')])
+    .select([
+      'type',
+      (entry) => ofPunch('reasons')(entry).as('reasons'),
+      ({ fn }) => fn.countAll().as('count'),
+    ])
     .groupBy(['type', 'reasons'])
     .execute();
   const counts = new Map();

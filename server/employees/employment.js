@@ -1,6 +1,6 @@
-import { shiftDate, wallClockIn } from '../../rules/localTime.js';
+import { plusDays, wallClockIn } from '../../rules/localTime.js';
 import { listWorkingDays } from '../../rules/workingDays.js';
-import { formatDate } from '../../rules/writtenDate.js';
+import { formatFullDay } from '../../rules/writtenDate.js';
 import { readCalendar } from '../calendar/calendar.js';
 import { readCompany } from '../calendar/company.js';
 import { insertAll } from '../db/batches.js';
@@ -10,7 +10,7 @@ import { refusedField } from '../http/refusal.js';
 /** Why a record's dates cannot both hold, or null. */
 export const employmentProblem = ({ joinedOn, leftOn }) =>
   leftOn && leftOn < joinedOn
-    ? `The last day cannot be before the first, which is ${formatDate(joinedOn)}.`
+    ? `The last day cannot be before the first, which is ${formatFullDay(joinedOn)}.`
     : null;
 
 function employmentDates(before, after, today) {
@@ -26,7 +26,7 @@ function employmentDates(before, after, today) {
 /** The days between someone's leaving and their reactivation today, if there are any. */
 function breakEndingToday(before, after, today) {
   if (!before || before.active || !after.active || !before.leftOn) return null;
-  const [firstDate, lastDate] = [shiftDate(before.leftOn, 1), shiftDate(today, -1)];
+  const [firstDate, lastDate] = [plusDays(before.leftOn, 1), plusDays(today, -1)];
   return firstDate <= lastDate ? { firstDate, lastDate } : null;
 }
 

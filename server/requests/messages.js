@@ -1,5 +1,5 @@
 import { dayCount } from '../../rules/requestChecks.js';
-import { formatDate } from '../../rules/writtenDate.js';
+import { formatFullDay } from '../../rules/writtenDate.js';
 import { activeAdministrators } from '../auth/access.js';
 import { tell } from '../inbox/tell.js';
 import { hasActiveSupervisor } from './authority.js';
@@ -10,8 +10,10 @@ const ASKING = { sick: 'reports sickness', leave: 'asks for leave', overtime: 'c
 const TONES = { approved: 'success', rejected: 'error', cancelled: 'warning' };
 
 export function describePeriod({ startDate, endDate, startTime, endTime }) {
-  if (startTime) return `${formatDate(startDate)}, ${startTime} to ${endTime}`;
-  return startDate === endDate ? formatDate(startDate) : `${formatDate(startDate)} to ${formatDate(endDate)}`;
+  if (startTime) return `${formatFullDay(startDate)}, ${startTime} to ${endTime}`;
+  return startDate === endDate
+    ? formatFullDay(startDate)
+    : `${formatFullDay(startDate)} to ${formatFullDay(endDate)}`;
 }
 
 export async function tellApprovers(trx, now, request, employee) {
@@ -50,7 +52,7 @@ export const tellOfDecision = (trx, change, request, status) =>
 export const tellOfLeaveDays = (trx, change, leaves, charged) =>
   tellOwners(trx, change, leaves, ({ dates }) => ({
     title: `${dayCount(dates.length)} ${charged ? 'taken from' : 'returned to'} your leave balance`,
-    text: dates.map((date) => formatDate(date)).join(', '),
+    text: dates.map((date) => formatFullDay(date)).join(', '),
   }));
 
 export const tellOfUnchargedLeave = (trx, { actor, now, reason }, leaves) =>

@@ -1,4 +1,4 @@
-import { shiftDate } from '../../rules/localTime.js';
+import { plusDays } from '../../rules/localTime.js';
 import { overlaps } from '../../rules/requestChecks.js';
 import { countWorkingDays, listDates, listWorkingDays } from '../../rules/workingDays.js';
 import { readCalendar } from '../calendar/calendar.js';
@@ -11,7 +11,7 @@ const NEARBY_DAYS = 21;
 /** The sick requests that make one absence with `request`: no working day lies between one and the next. */
 function adjoiningSickness(request, others, calendar) {
   const adjoin = (earlier, later) =>
-    !countWorkingDays(shiftDate(earlier.endDate, 1), shiftDate(later.startDate, -1), calendar);
+    !countWorkingDays(plusDays(earlier.endDate, 1), plusDays(later.startDate, -1), calendar);
   const spells = [request, ...others.filter(({ type }) => type === 'sick')].sort((one, other) =>
     one.startDate.localeCompare(other.startDate),
   );
@@ -48,7 +48,7 @@ function describeLeaveDays(leave, stored, { calendar, others, shifts }) {
 
 /** Overtime in the small hours may lie in the shift of the day before. */
 async function shiftsDuring(parts, { employeeId, type, startDate, endDate }) {
-  const shifts = await parts.describeShifts(parts, employeeId, shiftDate(startDate, -1), endDate);
+  const shifts = await parts.describeShifts(parts, employeeId, plusDays(startDate, -1), endDate);
   const runsInto = (shift) => type === 'overtime' && shift.in && shift.out && shift.out < shift.in;
   return shifts.filter(
     (shift) =>
@@ -61,7 +61,7 @@ export async function viewWithSurroundings(parts, viewer, id) {
   const { db } = parts;
   const request = await viewRequest(db, viewer, id);
   const { type, status, employeeId, startDate, endDate } = request;
-  const [first, last] = [shiftDate(startDate, -NEARBY_DAYS), shiftDate(endDate, NEARBY_DAYS)];
+  const [first, last] = [plusDays(startDate, -NEARBY_DAYS), plusDays(endDate, NEARBY_DAYS)];
   const calendar = await readCalendar(db, first, last);
   const others = (await standingRequestsBetween(db, employeeId, first, last)).filter(
     (other) => other.id !== id,

@@ -1,6 +1,6 @@
 import { wallClockIn } from '../../rules/localTime.js';
 import { formatAmount, formatMoney } from '../../rules/money.js';
-import { formatDate, formatPeriod } from '../../rules/writtenDate.js';
+import { formatFullDay, formatPeriod } from '../../rules/writtenDate.js';
 import { INK, MUTED, printableWidth, renderPdf, RULE } from '../pdf/renderPdf.js';
 
 const TITLES = { pay: 'Pay slip', holiday_bonus: 'Holiday bonus slip' };
@@ -35,7 +35,7 @@ function drawTable(doc, { lines, currency }, kind, title, total) {
 
 /** The PDF of a presented slip. A withdrawn one says so, and carries as an attachment any `original` file. */
 export function renderSlip(slip, company, original) {
-  const dayOf = (instant) => formatDate(wallClockIn(instant, company.timeZone).date);
+  const dayOf = (instant) => formatFullDay(wallClockIn(instant, company.timeZone).date);
   const companyName = slip.companyName || company.name;
   return renderPdf(`${TITLES[slip.type]}, ${formatPeriod(slip.period)}`, (doc) => {
     if (slip.withdrawn) {

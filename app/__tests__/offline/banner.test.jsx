@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { QueueBanner } from '../../components/QueueBanner';
 import { punchQueue } from '../../services/offline/punchQueue';
-import { files, network, press, renderScreen, reply, server } from '../support';
+import { files, network, press, drawScreen, reply, server } from '../support';
 import { scriptVerdict } from '../support/attendance';
 
 const OFFLINE = 'You are offline';
@@ -17,7 +17,7 @@ async function punchInBackground() {
 
 test('Android’s "no internet" is offline only if our server does not answer either', async () => {
   server.on('GET /health', reply(204));
-  await renderScreen(QueueBanner);
+  await drawScreen(QueueBanner);
   await act(async () => network.setInternet(false));
   expect(screen.queryByText(OFFLINE)).toBeNull();
 
@@ -35,7 +35,7 @@ test('Android’s "no internet" is offline only if our server does not answer ei
 
 test('a late duplicate is not called a lost punch', async () => {
   scriptVerdict({ status: 'rejected', reasons: ['already_clocked_in'] });
-  await renderScreen(QueueBanner);
+  await drawScreen(QueueBanner);
   await punchInBackground();
   await press(/^1 punch was already recorded/);
   await press('Got it');
@@ -51,7 +51,7 @@ describe('a deactivated colleague’s unsent punch', () => {
   beforeEach(() => AsyncStorage.setItem(KEY, JSON.stringify(entry)));
 
   test('is hidden from an employee; at Sign-in it shows the name, and cannot be removed', async () => {
-    await renderScreen(QueueBanner);
+    await drawScreen(QueueBanner);
     expect(screen.queryByText(/punch was/)).toBeNull();
 
     await act(() => punchQueue.open(null));
@@ -63,7 +63,7 @@ describe('a deactivated colleague’s unsent punch', () => {
   });
 
   test('is removed by HR, signed in on that phone', async () => {
-    await renderScreen(QueueBanner, { employee: { role: 'hr_admin' } });
+    await drawScreen(QueueBanner, { employee: { role: 'hr_admin' } });
     await press(/^1 punch was not recorded/);
     await press('Remove from this phone');
     await press('Remove');

@@ -1,5 +1,5 @@
 import { api, setServerAddress, startSession, uploadFile } from '../../services/api/client';
-import { fetchMediaUri } from '../../services/api/media';
+import { fetchMediaUri } from '../../queries/media';
 import { files } from '../support/fakes/files';
 import { network } from '../support/fakes/network';
 import { fileReply, reply, server } from '../support/fakes/server';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { teamMarks } from '../../utils/teamMarks';
-import { fileReply, handedOver, press, renderScreen, reply, server, type } from '../support';
+import { fileReply, handedOver, press, drawScreen, reply, server, type } from '../support';
 import { LEAVE, page } from '../support/requests';
 
 const changes = () => server.calls('PATCH /requests/r1').map(({ body }) => body);
@@ -19,7 +19,7 @@ function serve(fields) {
 
 test('a pending request is cancelled after a question, and the list shows it', async () => {
   serve({ mayCancel: true });
-  await renderScreen('Requests');
+  await drawScreen('Requests');
   await press('Annual leave, 1 Mar – 2 Mar 2027, 2 working days, Pending');
   await press('Cancel request');
   expect(changes()).toEqual([]);
@@ -32,7 +32,7 @@ test('a pending request is cancelled after a question, and the list shows it', a
 test('a supervisor opens a sick note and approves', async () => {
   serve({ type: 'sick', leaveType: null, attachmentKey: 'k', attachmentType: 'application/pdf' });
   server.on('GET /media/k', fileReply('%PDF', 'application/pdf'));
-  await renderScreen('Team');
+  await drawScreen('Team');
   expect(screen.queryByRole('tab', { name: 'Everyone' })).toBeNull();
   await press(/^Open medical document/);
   await waitFor(() => expect(handedOver.shared).toMatchObject([{ mimeType: 'application/pdf' }]));
@@ -44,7 +44,7 @@ test('a supervisor opens a sick note and approves', async () => {
 
 test('the approver is asked about the count as it stands, with the balance and what clashes', async () => {
   serve();
-  await renderScreen('Team');
+  await drawScreen('Team');
   await screen.findByText('Annual leave · 2 working days');
   const clashing = [{ ...LEAVE, id: 'r2', type: 'sick', leaveType: null, status: 'approved' }];
   server.on('GET /requests/r1', { ...LEAVE, days: 3, clashing });
@@ -58,7 +58,7 @@ test('the approver is asked about the count as it stands, with the balance and w
 
 test('a rejection is not sent without a reason', async () => {
   serve();
-  await renderScreen('Team');
+  await drawScreen('Team');
   await press('Reject');
   await press('Reject request');
   expect(await screen.findByText('Give a reason')).toBeOnTheScreen();
@@ -71,7 +71,7 @@ test('a rejection is not sent without a reason', async () => {
 test('a refused approval shows the server’s reason and leaves the request waiting', async () => {
   serve();
   server.on('PATCH /requests/r1', reply(422, { code: 'over_balance', message: 'The balance is 1 day' }));
-  await renderScreen('Team');
+  await drawScreen('Team');
   await press('Approve');
   await press('Approve request');
   expect(await screen.findByText('The balance is 1 day')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ test('a refused approval shows the server’s reason and leaves the request wait
 test('HR finds approved leave and cancels it with a reason', async () => {
   serve({ status: 'approved', mayCancel: true });
   server.on('GET /employees', page({ id: 'e2', fullName: 'Ayu Lestari', position: 'Clerk' }));
-  await renderScreen('Team', { employee: { role: 'hr_admin' } });
+  await drawScreen('Team', { employee: { role: 'hr_admin' } });
   await press('Everyone', 'tab');
   await press('Ayu Lestari, Clerk');
   await press('Requests');
@@ -99,7 +99,7 @@ test('today leads to each report’s attendance history', async () => {
   serve();
   const employee = { id: 'e2', fullName: 'Ayu Lestari', position: '' };
   server.on('GET /team/today', page({ employee, date: '2027-03-01', day: { in: '08:02', status: 'open' } }));
-  const navigation = await renderScreen('Team');
+  const navigation = await drawScreen('Team');
   await press('Today', 'tab');
   await press('Ayu Lestari, Clocked in at 08:02');
   await press('Attendance history');

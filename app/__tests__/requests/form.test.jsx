@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { files, network, pickers, press, renderScreen, reply, server, type } from '../support';
+import { files, network, pickers, press, drawScreen, reply, server, type } from '../support';
 import { attach, choose, chooseDates, openRequests, sentRequests, startRequest } from '../support/requests';
 
 const leavesForm = (navigation) => waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Requests'));
@@ -30,7 +30,7 @@ test('leave over the balance is stopped on the phone, and holidays are not count
 test('leave can be sent when the balance did not load, and the server’s refusal shows at its field', async () => {
   const message = 'This is 1 working day, but the leave balance is 0 days';
   server.on('POST /requests', reply(422, { code: 'over_balance', message, fields: { endDate: message } }));
-  await renderScreen('RequestForm', { params: { type: 'leave' } });
+  await drawScreen('RequestForm', { params: { type: 'leave' } });
   expect(await screen.findByText(/balance did not load/)).toBeOnTheScreen();
   await choose('Start date', '2027-03-05');
   await press('Submit');

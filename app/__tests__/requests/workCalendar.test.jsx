@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { press, renderScreen, server, type } from '../support';
+import { press, drawScreen, server, type } from '../support';
 import { choose, page } from '../support/requests';
 
 beforeEach(async () => {
@@ -12,7 +12,7 @@ beforeEach(async () => {
   );
   server.on('POST /holidays', ({ body }) => (holidays = [{ id: 'h1', ...body }])[0]);
   server.on('PATCH /holidays/h1', () => (holidays = []));
-  await renderScreen('WorkCalendar', { employee: { role: 'hr_admin' } });
+  await drawScreen('WorkCalendar', { employee: { role: 'hr_admin' } });
 });
 
 const setDay = (name, works) => act(async () => fireEvent(screen.getByLabelText(name), 'valueChange', works));

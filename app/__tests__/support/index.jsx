@@ -2,7 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppProviders } from '../../components/AppProviders';
-import { useQueueRunner } from '../../hooks/useQueueRunner';
+import { useQueueRunner } from '../../hooks/attendance/useQueueRunner';
 import { i18n } from '../../locales';
 import { renderHeader } from '../../navigation/Header';
 import { NavigationRoot } from '../../navigation/NavigationRoot';
@@ -66,7 +66,7 @@ function Harness({ employeeId, navigation, routes, component }) {
  * Draws a screen (by name) or any component, signed in, above a blank "Tabs" route and with every other screen
  * reachable. Script `server` first. Gives the navigation ref.
  */
-export async function renderScreen(target, { employee: overrides, params } = {}) {
+export async function drawScreen(target, { employee: overrides, params } = {}) {
   const employee = { ...EMPLOYEE, ...overrides };
   if (!server.routes.has('GET /me')) server.on('GET /me', employee);
   await storeRestored;

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
-import { EMPLOYEE, pickers, press, renderScreen, server } from './index';
+import { EMPLOYEE, pickers, press, drawScreen, server } from './index';
 
 export const page = (...items) => ({ items, next: null });
 
@@ -33,7 +33,7 @@ export function openRequests({ availableDays = 12, employee } = {}) {
   server.on('GET /calendar', { workWeek: [1, 2, 3, 4, 5], holidays: ['2027-03-09'] });
   server.on('POST /media', { key: 'key-1' });
   server.on('POST /requests', LEAVE);
-  return renderScreen('Requests', { employee });
+  return drawScreen('Requests', { employee });
 }
 
 export async function startRequest(type) {

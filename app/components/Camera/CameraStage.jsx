@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, ON_DARK, READABLE, SPACE } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { CameraPreview, pictureSizeFor } from '../../services/device/camera';
 import { AppText, Screen, TitleBar } from '../common';
 import { CameraMask } from './CameraMask';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SPACE } from '../../constants/theme';
-import { useIsHr } from '../../hooks/useEmployee';
+import { useIsHr } from '../../hooks/common/useEmployee';
 import { useCompanyCounts } from '../../queries/companyDay';
 import { Bone, IconButton, Panel, Row, Stack } from '../common';
 import { StateCounts } from './StateCounts';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { READABLE, SPACE } from '../../constants/theme';
-import { useSearch } from '../../hooks/useSearch';
+import { useSearch } from '../../hooks/common/useSearch';
 import { useEmployeePages } from '../../queries/employees';
 import { PagedList, SearchBox } from '../common';
 import { DirectoryCard } from './DirectoryCard';

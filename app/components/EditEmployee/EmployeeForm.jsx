@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useEmployeeForm } from '../../hooks/useEmployeeForm';
+import { useEmployeeForm } from '../../hooks/people/useEmployeeForm';
 import { Button, Chip, FormPage, Monogram, Outcome, Panel, Row, Screen, Sheet, Stack } from '../common';
 import { FaceRecord } from '../FaceApproval/FaceRecord';
 import { Trail } from '../Trail';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormField } from '../../hooks/useFormField';
-import { useSearch } from '../../hooks/useSearch';
+import { useFormField } from '../../hooks/common/useFormField';
+import { useSearch } from '../../hooks/common/useSearch';
 import { useEmployeeMatches } from '../../queries/employees';
 import { AppText, Captioned, ChoiceSheet, Notice, OpenerBox, SearchBox } from '../common';
 

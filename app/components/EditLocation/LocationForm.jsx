@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useLocationForm } from '../../hooks/useLocationForm';
+import { useLocationForm } from '../../hooks/places/useLocationForm';
 import { useCompany } from '../../queries/calendar';
 import { platformMap } from '../../services/device/map';
 import { formatAccuracy } from '../../utils/measures';

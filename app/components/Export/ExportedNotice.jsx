@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatInstant } from '../../../rules/writtenDate.js';
-import { useIsHr } from '../../hooks/useEmployee';
+import { useIsHr } from '../../hooks/common/useEmployee';
 import { useLastExport } from '../../queries/exports';
 import { isRange } from '../../utils/dates';
 import { Notice } from '../common';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../../rules/writtenDate.js';
+import { formatFullDay } from '../../../rules/writtenDate.js';
 import { settleFace, useFacesOf } from '../../queries/faces';
-import { showToast } from '../../utils/toast';
+import { flashNotice } from '../../utils/toast';
 import { AppText, Bone, Button, Chip, Notice, Panel, ReasonSheet, RetryNotice } from '../common';
 import { Trail } from '../Trail';
 import { EnrolledPhotos } from './EnrolmentPanel';
@@ -13,7 +13,7 @@ function Withdrawal({ reference: { id, employeeName: name } }) {
 
   async function withdraw(reason) {
     await settleFace(id, { status: 'rejected', reason });
-    showToast({ title: t('faces.record.withdrawn', { name }) });
+    flashNotice({ title: t('faces.record.withdrawn', { name }) });
   }
 
   return (
@@ -50,7 +50,7 @@ export function FaceRecord({ employee }) {
       <Panel
         title={t('faces.record.title')}
         icon="happy-outline"
-        subtitle={approved && t('faces.record.taken', { when: formatDate(approved.createdAt) })}
+        subtitle={approved && t('faces.record.taken', { when: formatFullDay(approved.createdAt) })}
         right={approved && <Chip tone="success" label={t('faces.record.approved')} />}
       >
         {query.isPending && <Bone width="70%" />}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useCamera } from '../../hooks/useCamera';
-import { ENROLMENT_POSES } from '../../hooks/useFaceEnrolment';
+import { useCamera } from '../../hooks/clock/useCamera';
+import { ENROLMENT_POSES } from '../../hooks/people/useFaceEnrolment';
 import { buzz } from '../../services/device/feedback';
 import { CameraStage } from '../Camera/CameraStage';
 import { PromptWords } from '../Camera/PromptWords';

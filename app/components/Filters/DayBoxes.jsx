@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shiftDate } from '../../../rules/localTime.js';
+import { plusDays } from '../../../rules/localTime.js';
 import { isWholeDay } from '../../utils/dates';
 import { Captioned, IconButton, MomentInput, Stack } from '../common';
 
@@ -15,7 +15,7 @@ export function DayStepper({ day, onChange }) {
     if (isWholeDay(typed)) onChange(typed);
   };
   const arrow = (icon, name, days) => (
-    <IconButton repeats icon={icon} label={t(name)} onPress={() => change(shiftDate(day, days))} />
+    <IconButton repeats icon={icon} label={t(name)} onPress={() => change(plusDays(day, days))} />
   );
   return (
     <Stack row gap="xs">

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE, TOUCH_TARGET } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { AppText, Icon, Tappable } from '../common';
 
 /** A small round button inside a full-size touch target. `chosen` tints it. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDateRange } from '../../../rules/writtenDate.js';
-import { useSearch } from '../../hooks/useSearch';
+import { useSearch } from '../../hooks/common/useSearch';
 import { useEmployeeMatches } from '../../queries/employees';
 import { useLocationOptions } from '../../queries/places';
 import { isRange, toDay } from '../../utils/dates';

@@ -7,7 +7,7 @@ import { usePendingCorrections } from '../../queries/review';
 import { decideCorrection } from '../../services/api/review';
 import { shortDayOf } from '../../utils/dates';
 import { messageOf } from '../../utils/errors';
-import { showToast } from '../../utils/toast';
+import { flashNotice } from '../../utils/toast';
 import { AppText, Button, Monogram, Notice, PagedList, Panel, Row, Stack } from '../common';
 import { ExportedNotice } from '../Export/ExportedNotice';
 import { DecisionSheet } from './DecisionSheet';
@@ -18,7 +18,7 @@ function useCorrectionDecision({ id }) {
   const { t } = useTranslation();
   return useMutation({
     mutationFn: (decision) => decideCorrection(id, decision),
-    onSuccess: (reply, { status }) => showToast({ title: t(`review.corrections.${status}`) }),
+    onSuccess: (reply, { status }) => flashNotice({ title: t(`review.corrections.${status}`) }),
     onSettled: refreshAttendance,
   });
 }

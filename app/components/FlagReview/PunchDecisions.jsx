@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePunchDecisions } from '../../hooks/usePunchDecisions';
+import { usePunchDecisions } from '../../hooks/desk/usePunchDecisions';
 import { Button, Notice, Stack, SwitchRow } from '../common';
 import { ExportedNotice } from '../Export/ExportedNotice';
 import { DecisionSheet } from './DecisionSheet';

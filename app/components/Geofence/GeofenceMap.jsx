@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER } from '../../constants/theme';
-import { useQueueState } from '../../hooks/useQueueState';
-import { useTheme } from '../../hooks/useTheme';
+import { useQueueState } from '../../hooks/attendance/useQueueState';
+import { useTheme } from '../../hooks/common/useTheme';
 import { platformMap } from '../../services/device/map';
 import { regionAround } from '../../utils/geofenceSketch';
 import { GeofenceDiagram } from './GeofenceDiagram';

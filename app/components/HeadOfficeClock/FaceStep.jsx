@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ON_DARK } from '../../constants/theme';
-import { useLivenessCapture } from '../../hooks/useLivenessCapture';
+import { useLivenessCapture } from '../../hooks/clock/useLivenessCapture';
 import { CameraStage } from '../Camera/CameraStage';
 import { PromptProgress } from '../Camera/PromptProgress';
 import { PromptWords } from '../Camera/PromptWords';

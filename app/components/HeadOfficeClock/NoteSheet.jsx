@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { requiredText } from '../../../rules/formFields.js';
-import { useForm } from '../../hooks/useForm';
+import { useForm } from '../../hooks/common/useForm';
 import { Button, Form, Sheet, TextField } from '../common';
 
 const noteForm = object({ note: requiredText(500, 'Say where you are') });

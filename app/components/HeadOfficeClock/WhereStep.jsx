@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useInk } from '../../hooks/useInk';
+import { useInk } from '../../hooks/common/useTheme';
 import { formatAccuracy, formatMetres } from '../../utils/measures';
 import { AppText, Button, Chip, LoadingRows, Notice, Panel, Row, Screen } from '../common';
 import { GeofenceMap } from '../Geofence/GeofenceMap';

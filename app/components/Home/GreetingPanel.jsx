@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { greetingKey } from '../../utils/greeting';
+import { greetingKey } from '../../utils/dates';
 import { AppText, Monogram, Panel, Stack } from '../common';
 import { InboxButton } from '../Inbox/InboxButton';
 

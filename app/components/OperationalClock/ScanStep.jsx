@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSiteScanner } from '../../hooks/useSiteScanner';
+import { useSiteScanner } from '../../hooks/clock/useSiteScanner';
 import { CameraStage } from '../Camera/CameraStage';
 import { PromptWords } from '../Camera/PromptWords';
 import { StepDots } from '../Camera/StepDots';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ON_DARK } from '../../constants/theme';
-import { useSiteSelfie } from '../../hooks/useSiteSelfie';
+import { useSiteSelfie } from '../../hooks/clock/useSiteSelfie';
 import { CameraStage } from '../Camera/CameraStage';
 import { StepDots } from '../Camera/StepDots';
 import { AppText, Button, Chip, IconButton, IconTile, Notice, Stack } from '../common';

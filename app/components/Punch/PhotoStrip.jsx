@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CORNER } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { AppText, Icon, MediaPhoto, Sheet, Stack, Tappable } from '../common';
 
 /** Captioned pictures side by side, `{mediaKey | uri, caption}`. Tapping one enlarges it. */

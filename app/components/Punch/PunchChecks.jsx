@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { wallClock } from '../../../rules/localTime.js';
-import { formatDate } from '../../../rules/writtenDate.js';
+import { formatFullDay } from '../../../rules/writtenDate.js';
 import { formatHours, formatScore } from '../../utils/measures';
 import { AppText, Chip, Panel, Row } from '../common';
 
@@ -23,7 +23,7 @@ export function PunchChecks({ record }) {
   const { faceScore, livenessPassed, originalStatus, originalTimestamp, deviceTimestamp, reasons } = record;
   const officeTime = (instant) => {
     const { date, time } = wallClock(instant, record.utcOffsetMinutes);
-    return date === record.date ? time : `${formatDate(date)}, ${time}`;
+    return date === record.date ? time : `${formatFullDay(date)}, ${time}`;
   };
   const timeInDoubt = reasons.includes('clock_drift') || reasons.includes('time_unverified');
   const byFace = record.mode === 'head_office' && !record.enteredByHr;

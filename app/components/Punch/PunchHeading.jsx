@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../../rules/writtenDate.js';
+import { formatFullDay } from '../../../rules/writtenDate.js';
 import { KIND_LOOKS } from '../../constants/attendance';
-import { useEmployee } from '../../hooks/useEmployee';
+import { useEmployee } from '../../hooks/common/useEmployee';
 import { AppText, IconTile, Panel, Stack } from '../common';
 import { StatusChip } from './StatusChip';
 
@@ -21,7 +21,7 @@ export function PunchHeading({ record }) {
             <StatusChip status={record.status} />
           </Stack>
           <AppText variant="detail" color="muted">
-            {`${t(`attendance.kind.${record.kind}`)} · ${formatDate(record.date)}`}
+            {`${t(`attendance.kind.${record.kind}`)} · ${formatFullDay(record.date)}`}
           </AppText>
           {!isOwn && <AppText variant="label">{record.employeeName}</AppText>}
         </Stack>

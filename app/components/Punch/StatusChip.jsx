@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { STATUS_TONES } from '../../constants/attendance';
+import { TONE_OF_STATUS } from '../../constants/attendance';
 import { Chip } from '../common';
 
 /** The status of a punch or a day. */
@@ -8,7 +8,7 @@ export function StatusChip({ status }) {
   return (
     <Chip
       label={t(`attendance.status.${status}`)}
-      tone={STATUS_TONES[status]}
+      tone={TONE_OF_STATUS[status]}
       icon={status === 'waiting' ? 'cloud-upload-outline' : undefined}
     />
   );

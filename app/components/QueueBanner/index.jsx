@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
-import { useQueueBanner } from '../../hooks/useQueueBanner';
+import { useQueueBanner } from '../../hooks/attendance/useQueueBanner';
 import { Notice } from '../common';
 import { QueueSheet } from './QueueSheet';
 
@@ -18,7 +18,7 @@ const LOOKS = {
 /** A strip about unsent punches and late verdicts, which opens their sheet. Takes no room otherwise. */
 export function QueueBanner() {
   const { t } = useTranslation();
-  const { summary, openSheet, sheetOpen, closeSheet, ...queue } = useQueueBanner();
+  const { summary, showQueue, sheetOpen, closeSheet, ...queue } = useQueueBanner();
   if (!summary) return null;
 
   const { topic, count } = summary;
@@ -28,7 +28,7 @@ export function QueueBanner() {
         {...LOOKS[topic]}
         title={t(`offline.banner.${topic}.title`, { count })}
         message={t(`offline.banner.${topic}.message`, { count })}
-        onPress={count > 0 ? openSheet : undefined}
+        onPress={count > 0 ? showQueue : undefined}
       />
       <QueueSheet visible={sheetOpen} onClose={closeSheet} {...queue} />
     </View>

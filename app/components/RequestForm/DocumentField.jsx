@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDocumentField } from '../../hooks/useDocumentField';
+import { useDocumentField } from '../../hooks/requests/useDocumentField';
 import { openAppSettings } from '../../services/device/systemSettings';
 import { ChoiceSheet, FileSlot, Notice } from '../common';
 

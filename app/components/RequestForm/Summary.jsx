@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { adjustBalance } from '../../../rules/workingDays.js';
 import { CORNER, SPACE } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { formatDays, requestAmount } from '../../utils/requestText';
 import { AppText, Stack } from '../common';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useFileAction } from '../../hooks/useFileAction';
+import { useFileAction } from '../../hooks/common/useFileAction';
 import { Row } from '../common';
 
 /** Opens a request's medical document, through the share sheet or as a download. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { addressForm, isLoopback, tidyAddress } from '../../../rules/serverAddress.js';
-import { useFileAction } from '../../hooks/useFileAction';
-import { useForm } from '../../hooks/useForm';
+import { useFileAction } from '../../hooks/common/useFileAction';
+import { useForm } from '../../hooks/common/useForm';
 import { getServerAddress } from '../../services/api/client';
 import { SHEET_TIMEOUT_MS } from '../../services/api/sheets';
 import { Button, Form, Notice, Sheet, TextField } from '../common';

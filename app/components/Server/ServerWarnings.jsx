@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatDate, formatInstant } from '../../../rules/writtenDate.js';
+import { formatFullDay, formatInstant } from '../../../rules/writtenDate.js';
 import { useServerWarnings } from '../../queries/server';
 import { Notice } from '../common';
 
@@ -20,7 +20,7 @@ function ServerWarning({ warning: { code, at, freeBytes = 0, count } }) {
   const { navigate } = useNavigation();
   const { screen, ...look } = APPEARANCE[code];
   const facts = {
-    day: at && formatDate(at),
+    day: at && formatFullDay(at),
     moment: at && formatInstant(at),
     gigabytes: (freeBytes / 1e9).toFixed(1),
     count,

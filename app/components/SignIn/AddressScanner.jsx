@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addressProblem } from '../../../rules/serverAddress.js';
-import { useCamera } from '../../hooks/useCamera';
+import { useCamera } from '../../hooks/clock/useCamera';
 import { onBackKey } from '../../services/device/backKey';
 import { CameraStage } from '../Camera/CameraStage';
 import { PromptWords } from '../Camera/PromptWords';

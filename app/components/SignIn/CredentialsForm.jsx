@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSignIn } from '../../hooks/session/useSignIn';
 import { Button, Form, FormError, Notice, Stack, TextField } from '../common';
 
 export function CredentialsForm({ method, setMethod }) {

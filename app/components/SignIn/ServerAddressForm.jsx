@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useServerAddressForm } from '../../hooks/useServerAddressForm';
+import { useServerAddressForm } from '../../hooks/session/useServerAddressForm';
 import { Button, Form, FormError, TextField } from '../common';
 
 export function ServerAddressForm({ scanned, onScan, onConnected }) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../../rules/writtenDate.js';
-import { useIsHr } from '../../hooks/useEmployee';
-import { useOpenSlip } from '../../hooks/useOpenSlip';
+import { formatFullDay } from '../../../rules/writtenDate.js';
+import { useIsHr } from '../../hooks/common/useEmployee';
+import { useOpenSlip } from '../../hooks/slips/useOpenSlip';
 import { hasShareSheet } from '../../services/device/shareFile';
 import { Button, Loaded, Notice, ReasonSheet, Screen, Stack } from '../common';
 import { SlipFigures } from './SlipFigures';
@@ -62,7 +62,7 @@ export function OpenSlip({ id }) {
             {slip.withdrawn && (
               <Notice
                 tone="error"
-                title={t('slips.withdrawnOn', { date: formatDate(slip.withdrawnAt) })}
+                title={t('slips.withdrawnOn', { date: formatFullDay(slip.withdrawnAt) })}
                 message={slip.withdrawalReason}
               />
             )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatAmount, formatMoney } from '../../../rules/money.js';
-import { formatDate, formatPeriod } from '../../../rules/writtenDate.js';
+import { formatFullDay, formatPeriod } from '../../../rules/writtenDate.js';
 import { SPACE } from '../../constants/theme';
 import { AppText, Chip, Divider, Panel, Stack } from '../common';
 import { AmountLine } from './AmountLine';
@@ -51,7 +51,7 @@ export function SlipFigures({ slip }) {
           <AppText variant="detail" color="muted" center>
             {[
               [slip.employeeName, slip.employeeNo, slip.position],
-              [slip.companyName, t('slips.published', { date: formatDate(slip.publishedAt) })],
+              [slip.companyName, t('slips.published', { date: formatFullDay(slip.publishedAt) })],
             ]
               .map((parts) => parts.filter(Boolean).join(' · '))
               .join('\n')}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatDate, formatPeriod } from '../../../rules/writtenDate.js';
+import { formatFullDay, formatPeriod } from '../../../rules/writtenDate.js';
 import { Chip, PagedList, Panel, Row } from '../common';
 import { SlipTypeSegments } from './SlipPeriodFields';
 
@@ -10,7 +10,7 @@ function SlipCard({ slip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = formatPeriod(slip.period);
-  const subtitle = t('slips.published', { date: formatDate(slip.publishedAt) });
+  const subtitle = t('slips.published', { date: formatFullDay(slip.publishedAt) });
 
   return (
     <Panel rows>

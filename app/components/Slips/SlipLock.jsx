@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { passwordSignInForm } from '../../../rules/signInForms.js';
-import { useEmployee } from '../../hooks/useEmployee';
-import { useForm } from '../../hooks/useForm';
+import { useEmployee } from '../../hooks/common/useEmployee';
+import { useForm } from '../../hooks/common/useForm';
 import { confirmPassword } from '../../services/api/profile';
 import { Button, Form, FormError, Placeholder, Stack, TextField } from '../common';
 

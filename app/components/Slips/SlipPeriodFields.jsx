@@ -1,8 +1,8 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { SLIP_TYPES } from '../../../rules/slipForm.js';
-import { useFormField } from '../../hooks/useFormField';
-import { currentPeriodOf } from '../../hooks/useNewSlip';
+import { useFormField } from '../../hooks/common/useFormField';
+import { currentPeriodOf } from '../../hooks/slips/useNewSlip';
 import { Captioned, MonthStepper, Segments, TextField } from '../common';
 
 export function SlipTypeSegments({ value, onChange }) {

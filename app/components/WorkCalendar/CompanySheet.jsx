@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { companyForm, isServerZone } from '../../../rules/calendarForms.js';
-import { useForm } from '../../hooks/useForm';
+import { useForm } from '../../hooks/common/useForm';
 import { refreshCalendar } from '../../queries/calendar';
 import { changeCompany } from '../../services/api/calendar';
-import { showToast } from '../../utils/toast';
+import { flashNotice } from '../../utils/toast';
 import { Button, Form, FormError, Sheet, TextField } from '../common';
 
 function suggestedZone({ timeZone, needsTimeZone }) {
@@ -19,7 +19,7 @@ export function CompanySheet({ company, onClose }) {
     schema: companyForm,
     async onSubmit(fields) {
       await changeCompany(fields);
-      showToast({ title: t('requests.company.saved') });
+      flashNotice({ title: t('requests.company.saved') });
       onClose();
       refreshCalendar();
     },

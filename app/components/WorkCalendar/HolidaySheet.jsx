@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { holidayForm } from '../../../rules/calendarForms.js';
-import { useForm } from '../../hooks/useForm';
+import { useForm } from '../../hooks/common/useForm';
 import { Button, DateField, Form, FormError, Sheet, TextField } from '../common';
 import { ExportedNotice } from '../Export/ExportedNotice';
 

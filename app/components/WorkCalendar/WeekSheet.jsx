@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { workWeekForm } from '../../../rules/calendarForms.js';
 import { WEEKDAYS } from '../../../rules/workingDays.js';
-import { useForm } from '../../hooks/useForm';
+import { useForm } from '../../hooks/common/useForm';
 import { toDay } from '../../utils/dates';
 import { Button, Captioned, DateField, Form, FormError, Sheet, SwitchRow } from '../common';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import { TYPE } from '../../constants/theme';
-import { useInk } from '../../hooks/useInk';
+import { useInk } from '../../hooks/common/useTheme';
 
 /** All text. `variant` is a key of TYPE; `color` is a theme colour, a tone or a literal. */
 export function AppText({ variant = 'body', color = 'text', center, tabular, style, ...rest }) {

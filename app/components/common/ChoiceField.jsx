@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useFormField } from '../../hooks/useFormField';
+import { useFormField } from '../../hooks/common/useFormField';
 import { Captioned } from './Captioned';
 import { ChoiceSheet } from './ChoiceSheet';
 import { OpenerBox } from './OpenerBox';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormField } from '../../hooks/useFormField';
+import { useFormField } from '../../hooks/common/useFormField';
 import { Button } from './Button';
 
 /** Empties an optional date or time field of a Form, which a phone's picker cannot do. */

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmContext } from '../../hooks/useConfirm';
+import { ConfirmContext } from '../../hooks/common/useConfirm';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { CORNER } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { AppText } from './AppText';
 
 /** A red number on its parent's top corner, or nothing for none. The parent's label must say it too. */

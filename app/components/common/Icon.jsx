@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { CORNER, ICON_SIZE } from '../../constants/theme';
-import { useInk } from '../../hooks/useInk';
-import { useTheme } from '../../hooks/useTheme';
+import { useInk, useTheme } from '../../hooks/common/useTheme';
 import { Glyph } from './Glyph';
 
 /** Icons are decoration: what they mean is always also in words. */

@@ -1,7 +1,7 @@
 import { createContext, useContext, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { CORNER, ROW_HEIGHT, SPACE, TYPE } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { Icon } from './Icon';
 import { SheetTextInput } from './SheetFrame';
 

@@ -2,9 +2,9 @@ import { NavigationContext, NavigationRouteContext, useNavigation, useRoute } fr
 import { isValidElement, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DESK } from '../../constants/theme';
-import { UnsavedListener } from '../../hooks/useScreenForm';
-import { useSettling } from '../../hooks/useSettling';
-import { useTheme } from '../../hooks/useTheme';
+import { UnsavedListener } from '../../hooks/common/useScreenForm';
+import { useSettling } from '../../hooks/common/useSettling';
+import { useTheme } from '../../hooks/common/useTheme';
 import { Placeholder } from './Placeholder';
 import { Screen } from './Screen';
 

@@ -1,4 +1,4 @@
-import { useFormField } from '../../hooks/useFormField';
+import { useFormField } from '../../hooks/common/useFormField';
 import { Captioned } from './Captioned';
 import { MomentInput } from './MomentInput';
 

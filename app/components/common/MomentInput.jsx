@@ -3,15 +3,15 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { formatDate } from '../../../rules/writtenDate.js';
-import { useTheme } from '../../hooks/useTheme';
+import { formatFullDay } from '../../../rules/writtenDate.js';
+import { useTheme } from '../../hooks/common/useTheme';
 import { toDay, toTime } from '../../utils/dates';
 import { Button } from './Button';
 import { OpenerBox } from './OpenerBox';
 import { Sheet } from './Sheet';
 
 const MODES = {
-  date: { read: parseISO, write: toDay, show: formatDate, wheel: 'inline' },
+  date: { read: parseISO, write: toDay, show: formatFullDay, wheel: 'inline' },
   time: { read: (time) => parseISO(`2000-01-01T${time}`), write: toTime, show: String, wheel: 'spinner' },
 };
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { useBoxStyle } from './Input';
 
 export function MomentInput({ mode, label, value, min, max, invalid, onChange }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { formatPeriod } from '../../../rules/writtenDate.js';
 import { CORNER, SPACE } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
-import { shiftMonth } from '../../utils/dates';
+import { useTheme } from '../../hooks/common/useTheme';
+import { plusMonths } from '../../utils/dates';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Stack } from './Stack';
@@ -18,7 +18,7 @@ export function MonthStepper({ month, max, onChange }) {
         repeats
         icon="chevron-back"
         label={t('common.previousMonth')}
-        onPress={() => onChange(shiftMonth(month, -1))}
+        onPress={() => onChange(plusMonths(month, -1))}
       />
       <AppText variant="heading" center aria-live="polite" style={{ flex: 1 }}>
         {formatPeriod(month)}
@@ -28,7 +28,7 @@ export function MonthStepper({ month, max, onChange }) {
         icon="chevron-forward"
         label={t('common.nextMonth')}
         disabled={max != null && month >= max}
-        onPress={() => onChange(shiftMonth(month, 1))}
+        onPress={() => onChange(plusMonths(month, 1))}
       />
     </Stack>
   );

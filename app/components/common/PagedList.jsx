@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { DESK, READABLE, SPACE } from '../../constants/theme';
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useSettling } from '../../hooks/useSettling';
+import { useBottomInset } from '../../hooks/common/useBottomInset';
+import { usePullToRefresh } from '../../hooks/common/usePullToRefresh';
+import { useSettling } from '../../hooks/common/useSettling';
 import { LoadFailure } from './Loaded';
 import { LongList } from './LongList';
 import { Placeholder } from './Placeholder';
@@ -40,7 +40,7 @@ export function PagedList({
   const whileSettling = useSettling(items.map(keyOf));
   const slot = [styles.slot, wide && styles.wide];
 
-  const loadMore = () => {
+  const askForNextPage = () => {
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
   };
   const retry = () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
@@ -64,7 +64,7 @@ export function PagedList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
-      onEndReached={loadMore}
+      onEndReached={askForNextPage}
       onEndReachedThreshold={0.5}
       ListHeaderComponent={
         <View style={[slot, styles.header, !header && !failure && styles.bare]}>

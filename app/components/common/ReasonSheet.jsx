@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { reasonForm } from '../../../rules/decisionForms.js';
-import { useForm } from '../../hooks/useForm';
+import { useForm } from '../../hooks/common/useForm';
 import { Button } from './Button';
 import { Form, FormError } from './Form';
 import { Sheet } from './Sheet';

@@ -1,9 +1,9 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_HEIGHT, READABLE, SPACE } from '../../constants/theme';
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useTheme } from '../../hooks/useTheme';
+import { useBottomInset } from '../../hooks/common/useBottomInset';
+import { usePullToRefresh } from '../../hooks/common/usePullToRefresh';
+import { useTheme } from '../../hooks/common/useTheme';
 
 /**
  * A page: it scrolls, stays above the keyboard and clear of the system bars, and keeps a readable width.

@@ -2,7 +2,7 @@
 import { Portal } from '@gorhom/portal';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CORNER, DESK, ON_DARK, READABLE, SPACE } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { prefersStillness } from './YieldingPressable.web';
 
 export { PortalProvider as SheetHost } from '@gorhom/portal';

@@ -1,7 +1,7 @@
 import { Platform, Switch } from 'react-native';
 import { ON_DARK, TOUCH_TARGET } from '../../constants/theme';
-import { useFormField } from '../../hooks/useFormField';
-import { useTheme } from '../../hooks/useTheme';
+import { useFormField } from '../../hooks/common/useFormField';
+import { useTheme } from '../../hooks/common/useTheme';
 import { AppText } from './AppText';
 import { Captioned } from './Captioned';
 import { Stack } from './Stack';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormField } from '../../hooks/useFormField';
+import { useFormField } from '../../hooks/common/useFormField';
 import { IconButton } from './Button';
 import { Captioned } from './Captioned';
 import { Input } from './Input';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { READABLE, SPACE, TOUCH_TARGET } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { Notice } from './Notice';
 
 function ToastNotice(props) {
@@ -15,7 +15,7 @@ function ToastNotice(props) {
 
 const KINDS = { notice: ({ props, isVisible }) => isVisible && <ToastNotice {...props} /> };
 
-/** Where `showToast` draws. */
+/** Where `flashNotice` draws. */
 export function Toasts() {
   return <Toast type="notice" config={KINDS} topOffset={useSafeAreaInsets().top + SPACE.sm} />;
 }

@@ -1,11 +1,8 @@
 import attendance from './attendance';
 import desk from './desk';
-import inbox from './inbox';
 import people from './people';
 import places from './places';
 import requests from './requests';
-import server from './server';
-import sheets from './sheets';
 import slips from './slips';
 
 // Each subject lists its screens as `{name, component, title, ownHeader?}`. `title` is a text key, or a function
@@ -18,7 +15,7 @@ export const TAB_ICONS = {
   Profile: 'person',
 };
 
-const SCREENS = [attendance, desk, inbox, people, places, requests, server, sheets, slips].flat();
+const SCREENS = [attendance, desk, people, places, requests, slips].flat();
 
 export const TAB_SCREENS = Object.keys(TAB_ICONS).flatMap((tab) =>
   SCREENS.filter(({ name }) => name === tab),

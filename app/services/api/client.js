@@ -4,6 +4,7 @@ import { setTimer } from '../offline/setTimer';
 import { timekeeper } from '../offline/timekeeper';
 import { createClient } from './createClient';
 import { getServerAddress, loadServerAddress } from './serverAddress';
+import { LARGEST_PAGE_SIZE } from '../../../rules/paging.js';
 
 export { ApiError } from './ApiError';
 export { getServerAddress, serverAddressIsFixed, setServerAddress } from './serverAddress';
@@ -27,4 +28,10 @@ export const onSessionEnded = client.session.onEnded;
 export async function restoreSession() {
   await Promise.all([loadServerAddress(), timekeeper.restore()]);
   return client.session.restore();
+}
+
+/** Every item of a short list, such as the company's locations. */
+export async function fetchAllPages(url, cursor) {
+  const { items, next } = (await api.get(url, { params: { cursor, limit: LARGEST_PAGE_SIZE } })).data;
+  return next ? [...items, ...(await fetchAllPages(url, next))] : items;
 }

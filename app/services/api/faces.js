@@ -1,6 +1,5 @@
 import { readDeviceId } from '../device/deviceId';
-import { fetchAllPages } from './allPages';
-import { api, uploadFile } from './client';
+import { api, fetchAllPages, uploadFile } from './client';
 
 export const uploadFacePhoto = (uri) => uploadFile({ uri, name: 'face.jpg', type: 'image/jpeg' });
 export const enrolFace = async (photoKeys) =>

@@ -1,5 +1,4 @@
-import { fetchAllPages } from './allPages';
-import { api } from './client';
+import { api, fetchAllPages } from './client';
 
 export const fetchLocations = async (cursor) => (await api.get('/locations', { params: { cursor } })).data;
 export const fetchLocation = async (id) => (await api.get(`/locations/${id}`)).data;

@@ -1,5 +1,4 @@
-import { fetchAllPages } from './allPages';
-import { api } from './client';
+import { api, fetchAllPages } from './client';
 
 export const fetchSites = async (cursor) => (await api.get('/sites', { params: { cursor } })).data;
 

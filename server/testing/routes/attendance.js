@@ -1,8 +1,8 @@
-import { shiftDate } from '../../../rules/localTime.js';
+import { plusDays } from '../../../rules/localTime.js';
 import { HR, made, OWNER_AND_SUPERIORS, reason, sequence, SIGNED_IN } from '../sampleKit.js';
 import { honestPunch } from '../samples.js';
 
-const pastDate = sequence((count) => shiftDate('2020-01-01', -count));
+const pastDate = sequence((count) => plusDays('2020-01-01', -count));
 const newEntry = ({ owner }) => ({
   employeeId: owner.id,
   kind: 'in',

@@ -1,7 +1,7 @@
-import { shiftDate } from '../../../rules/localTime.js';
+import { plusDays } from '../../../rules/localTime.js';
 import { HR, made, sequence, SIGNED_IN } from '../sampleKit.js';
 
-const comingSunday = sequence((count) => shiftDate('2028-01-02', 7 * count));
+const comingSunday = sequence((count) => plusDays('2028-01-02', 7 * count));
 const newHoliday = () => ({ date: comingSunday(), name: 'Founding day' });
 
 export const SAMPLES = {

@@ -1,4 +1,4 @@
-import { shiftDate } from '../../../rules/localTime.js';
+import { plusDays } from '../../../rules/localTime.js';
 import { weekdayOf } from '../../../rules/workingDays.js';
 import { HR, reason, SUPERIORS } from '../sampleKit.js';
 import { addPunch } from './attendance.js';
@@ -6,7 +6,7 @@ import { addPunch } from './attendance.js';
 const LEADERS = [...SUPERIORS, 'otherSupervisor'];
 
 /** A Wednesday, so that in a seeded company everyone has a shift. */
-const fullDay = ({ month }) => shiftDate(`${month}-15`, 3 - weekdayOf(`${month}-15`));
+const fullDay = ({ month }) => plusDays(`${month}-15`, 3 - weekdayOf(`${month}-15`));
 const range = ({ month }) => ({ query: { from: `${month}-01`, to: `${month}-28` } });
 
 export const SAMPLES = {

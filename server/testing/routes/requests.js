@@ -1,4 +1,4 @@
-import { shiftDate } from '../../../rules/localTime.js';
+import { plusDays } from '../../../rules/localTime.js';
 import {
   HR,
   made,
@@ -11,7 +11,7 @@ import {
 } from '../sampleKit.js';
 import { samplePdf } from '../samples.js';
 
-const comingWeekday = sequence((count) => shiftDate('2028-01-03', 7 * Math.floor(count / 5) + (count % 5)));
+const comingWeekday = sequence((count) => plusDays('2028-01-03', 7 * Math.floor(count / 5) + (count % 5)));
 const newLeave = (date = comingWeekday()) => ({
   type: 'leave',
   startDate: date,

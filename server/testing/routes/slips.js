@@ -1,9 +1,9 @@
-import { shiftDate } from '../../../rules/localTime.js';
+import { plusDays } from '../../../rules/localTime.js';
 import { formWithFile } from '../apiClient.js';
 import { HR, made, OWNER_AND_HR, reason, sequence, SIGNED_IN } from '../sampleKit.js';
 import { csv } from '../sheets.js';
 
-const newPeriod = sequence((count) => shiftDate('2028-01-01', 31 * count).slice(0, 7));
+const newPeriod = sequence((count) => plusDays('2028-01-01', 31 * count).slice(0, 7));
 const newSlip = ({ owner }) => ({
   employeeId: owner.id,
   type: 'pay',
