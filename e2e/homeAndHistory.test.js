@@ -142,7 +142,7 @@ test('Home and history', { skip: skipWithoutBrowser }, async (t) => {
       await fits('clock', 'Inside');
       company.faceCheck.answer({ faceScore: 0.7 });
       await phone.press('Continue');
-      await fits('prompt', /^Step \d of \d$/);
+      await fits('prompt', /^Turn your head/);
       await fits('result', 'The face match is uncertain');
       await phone.press('Done');
       await phone.openTab('Attendance');

@@ -17,7 +17,7 @@ const DAY = {
     punchRecord({ id: 'try', status: 'rejected', localTime: '08:01', message: 'Face not recognised' }),
     punchRecord(),
     punchRecord({ id: 'out', kind: 'out', localTime: '17:11' }),
-  ],
+  ].map((record) => ({ ...record, date: '2027-03-01' })),
 };
 
 test('a month shows its days and hours, folds attempts away, and steps back to an empty one', async () => {
