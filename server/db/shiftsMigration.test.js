@@ -83,7 +83,7 @@ const PUNCHES = [
 
 test('0.1.0’s days become shifts, and those with two zones or an overlap go before HR', async (t) => {
   const { url, drop } = await createTestDatabase();
-  const db = new Kysely({ dialect: url ? postgresDialect(url) : sqliteDialect(':memory:') });
+  const db = new Kysely({ dialect: url ? postgresDialect(url, {}) : sqliteDialect(':memory:') });
   t.after(() => db.destroy().then(drop));
   const migrations = Object.entries(MIGRATIONS).map(([name, up]) => [
     name,
