@@ -45,7 +45,10 @@ const finishOf = (shift) => (shift.clockOut ? instantOfEnd(shift.clockOut) : Num
 const midnightOf = (shift) => Date.parse(shift.dayEndsAt);
 
 export const inTimeOrder = (shifts) =>
-  [...shifts].sort((a, b) => startOf(a) - startOf(b) || finishOf(a) - finishOf(b));
+  shifts
+    .map((shift) => ({ shift, start: startOf(shift) }))
+    .sort((a, b) => a.start - b.start || finishOf(a.shift) - finishOf(b.shift))
+    .map(({ shift }) => shift);
 
 /** Until then, someone who has not clocked out is probably still at work. After it, they probably forgot. */
 function likelyEndOf(shift) {

@@ -30,10 +30,21 @@ const dayOf = (date, shifts, punches, now) => ({
 
 export const lastDateOf = (month) => plusDays(`${plusDays(`${month}-28`, 4).slice(0, 7)}-01`, -1);
 
-async function listAbsences(db, employee, [first, last], { today, shifts }) {
-  const workingDays = listWorkingDays(first, last, await readCalendar(db, first, last));
-  const approved = await approvedTimeBetween(db, [employee.id], first, last);
-  const employment = { ...employee, breaks: (await breaksOf(db, [employee.id])).get(employee.id) };
+async function readEmployment(db, employee, range) {
+  const [calendar, approved, breaks] = await Promise.all([
+    readCalendar(db, ...range),
+    approvedTimeBetween(db, [employee.id], ...range),
+    breaksOf(db, [employee.id]),
+  ]);
+  return {
+    ...employee,
+    breaks: breaks.get(employee.id),
+    approved,
+    workingDays: listWorkingDays(...range, calendar),
+  };
+}
+
+function listAbsences({ approved, workingDays, ...employment }, [first, last], { today, shifts }) {
   return listDates(first, last)
     .filter((date) => !on(date, shifts).length)
     .map((date) => {
@@ -51,14 +62,18 @@ export async function listMonth({ db, clock }, viewer, { month, employeeId = vie
   const today = wallClockIn(now, (await usualWorkplaceOf(db, employee)).timeZone).date;
   month ??= today.slice(0, 7);
   const range = [`${month}-01`, lastDateOf(month)];
-  const shifts = await shiftsBetween(db, employeeId, ...range);
-  const punches = await punchesBetween(db, employeeId, ...range);
+  const [shifts, punches, corrections, employment] = await Promise.all([
+    shiftsBetween(db, employeeId, ...range),
+    punchesBetween(db, employeeId, ...range),
+    correctionsBetween(db, employeeId, ...range),
+    readEmployment(db, employee, range),
+  ]);
   const dates = [...new Set(punches.map(({ date }) => date))].sort().reverse();
   return {
     items: dates.map((date) => dayOf(date, shifts, punches, now)),
     next: null,
-    absences: await listAbsences(db, employee, range, { today, shifts }),
-    corrections: await correctionsBetween(db, employeeId, ...range),
+    absences: listAbsences(employment, range, { today, shifts }),
+    corrections,
   };
 }
 

@@ -59,7 +59,7 @@ export const briefPunchesOn = (db, employeeId, dates) =>
     db
       .selectFrom('attendance')
       .select(['id', 'date', 'kind', 'timestamp', 'timeZone', 'utcOffsetMinutes', 'receivedAt'])
-      .select(['status', 'reasons', 'strike', 'decidedBy'])
+      .select(['status', 'reasons', 'strike', 'decidedBy', 'locationId'])
       .where('employeeId', '=', employeeId)
       .where('date', 'in', dates),
   );

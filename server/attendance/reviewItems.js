@@ -63,7 +63,18 @@ export async function rebuildReviewItems(trx, employeeId, dates, shifts) {
   const items = dates.flatMap((date) =>
     [...doubtsOn(date, nearby, shifts)].map(
       ({ type, punch, idSuffix = '', shownFrom = null, shownUntil = null }) => {
-        return { id: punch.id + idSuffix, type, employeeId, date, recordId: punch.id, shownFrom, shownUntil };
+        const { id: recordId, reasons, locationId } = nearby.find(({ id }) => id === punch.id);
+        return {
+          id: recordId + idSuffix,
+          type,
+          employeeId,
+          date,
+          recordId,
+          reasons,
+          locationId,
+          shownFrom,
+          shownUntil,
+        };
       },
     ),
   );

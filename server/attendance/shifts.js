@@ -15,7 +15,8 @@ import { noteChangedDays } from '../exportLog/exportLog.js';
 /** A day for the longest shift, and another for the zones of the world. */
 const NEIGHBOURING_DAYS = [-2, -1, 0, 1, 2];
 
-const endOf = (id, timestamp, utcOffsetMinutes, status) => id && { id, timestamp, utcOffsetMinutes, status };
+const endOf = (id, timestamp, utcOffsetMinutes, status) =>
+  timestamp && { id, timestamp, utcOffsetMinutes, status };
 
 const fromRow = (row) => ({
   id: row.id,
@@ -56,17 +57,34 @@ function toRows(shifts) {
   });
 }
 
-const read = async (query) => (await query.selectAll().execute()).map(fromRow);
+/** What a shift's line in the export needs. */
+export const PAYROLL_COLUMNS = [
+  'employeeId',
+  'date',
+  'dayEndsAt',
+  'workingDay',
+  'overnight',
+  'lateMinutes',
+  'inAt',
+  'inOffset',
+  'inStatus',
+  'outAt',
+  'outOffset',
+  'outStatus',
+];
+
+const read = async (query, columns) =>
+  (await (columns ? query.select(columns) : query.selectAll()).execute()).map(fromRow);
 
 /** @returns {Promise<Map<string, StoredShift[]>>} Each employee's shifts from `first` to `last`. */
-export async function shiftsByEmployee(db, employeeIds, first, last) {
+export async function shiftsByEmployee(db, employeeIds, first, last, columns) {
   const byEmployee = new Map(employeeIds.map((id) => [id, []]));
   const shifts = db
     .selectFrom('shifts')
     .where('employeeId', 'in', employeeIds)
     .where('date', '>=', first)
     .where('date', '<=', last);
-  for (const shift of await read(shifts)) byEmployee.get(shift.employeeId).push(shift);
+  for (const shift of await read(shifts, columns)) byEmployee.get(shift.employeeId).push(shift);
   return new Map(employeeIds.map((id) => [id, inTimeOrder(byEmployee.get(id))]));
 }
 

@@ -88,6 +88,8 @@ export function sqliteDialect(file) {
   // An acknowledged punch must survive a power cut. On macOS a plain fsync stops at the drive's cache.
   database.pragma('synchronous = FULL');
   database.pragma('fullfsync = ON');
+  // A large company's month of shifts, which the default 16 MB would read from the disk again and again.
+  database.pragma('cache_size = -49152');
   database.pragma('foreign_keys = ON');
   database.pragma('busy_timeout = 0');
   return Object.assign(new SqliteDialect({ database }), {

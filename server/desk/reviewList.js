@@ -11,21 +11,16 @@ export const TYPES_THAT_ARE_REASONS = ['missing_clock_out', 'blocked'];
 
 export const selectShown = ({ db, clock }) => selectShownItems(db, clock.now());
 
-/** Looked up for each entry: given a join, PostgreSQL may start from the years of punches. */
-const ofPunch = (column) => (entry) =>
-  entry.selectFrom('attendance').select(column).whereRef('attendance.id', '=', 'reviewItems.recordId');
-
 function hasReason(reason) {
   if (TYPES_THAT_ARE_REASONS.includes(reason)) return (eb) => eb('type', '=', reason);
-  return (eb) =>
-    eb('type', 'not in', TYPES_THAT_ARE_REASONS).and(ofPunch('reasons'), 'like', `%"${reason}"%`);
+  return (eb) => eb('type', 'not in', TYPES_THAT_ARE_REASONS).and('reasons', 'like', `%"${reason}"%`);
 }
 
 /** The location is where the punch was made. */
 function selectMatching(parts, { reason, locationId, employeeId, from, to }) {
   return selectShown(parts)
     .$if(Boolean(reason), (entries) => entries.where(hasReason(reason)))
-    .$if(Boolean(locationId), (entries) => entries.where(ofPunch('locationId'), '=', locationId))
+    .$if(Boolean(locationId), (entries) => entries.where('reviewItems.locationId', '=', locationId))
     .$if(Boolean(employeeId), (entries) => entries.where('reviewItems.employeeId', '=', employeeId))
     .$if(Boolean(from), (entries) => entries.where('reviewItems.date', '>=', from))
     .$if(Boolean(to), (entries) => entries.where('reviewItems.date', '<=', to));
@@ -58,11 +53,7 @@ export async function listReview(parts, viewer, { cursor, limit, ...filters }) {
 /** How many entries have each reason, commonest first. An entry may have several. */
 export async function countReasons(parts, filters) {
   const groups = await selectMatching(parts, filters)
-    .select([
-      'type',
-      (entry) => ofPunch('reasons')(entry).as('reasons'),
-      ({ fn }) => fn.countAll().as('count'),
-    ])
+    .select(['type', 'reasons', ({ fn }) => fn.countAll().as('count')])
     .groupBy(['type', 'reasons'])
     .execute();
   const counts = new Map();

@@ -7,7 +7,7 @@ import { breaksOf } from '../../employees/employment.js';
 import { approvedTimeBetween } from '../../requests/approvedTime.js';
 import { rejectionDatesBetween } from '../records.js';
 import { datesInReview } from '../reviewItems.js';
-import { shiftsByEmployee } from '../shifts.js';
+import { PAYROLL_COLUMNS, shiftsByEmployee } from '../shifts.js';
 import { readZones, selectWithUsualLocation } from '../workplace.js';
 
 /**
@@ -77,17 +77,22 @@ export async function* readPayrollDays(db, first, last, now) {
     .orderBy('employeeNo')
     .execute();
 
+  const locationIds = new Set(everyone.map(({ usualLocationId }) => usualLocationId));
+  const todayAt = new Map([...locationIds].map((id) => [id, wallClockIn(now, zoneOf(id)).date]));
+
   for (const employees of batches(everyone, EMPLOYEES_AT_A_TIME)) {
     const ids = employees.map(({ id }) => id);
-    const [shifts, ...others] = await Promise.all(
-      [shiftsByEmployee, approvedTimeBetween, rejectionDatesBetween, datesInReview].map((read) =>
-        read(db, ids, first, last, now),
-      ),
-    );
+    const scope = [db, ids, first, last];
+    const [shifts, ...others] = await Promise.all([
+      shiftsByEmployee(...scope, PAYROLL_COLUMNS),
+      approvedTimeBetween(...scope),
+      rejectionDatesBetween(...scope),
+      datesInReview(...scope, now),
+    ]);
     const byEmployee = [shifts, ...others.map((rows) => groupBy(rows, 'employeeId'))];
     yield employees.map((row) => {
       const employee = { ...row, breaks: breaks.get(row.id) };
-      const today = wallClockIn(now, zoneOf(employee.usualLocationId)).date;
+      const today = todayAt.get(employee.usualLocationId);
       const records = byEmployee.map((groups) => groups.get(employee.id));
       return { employee, lines: [...linesOf(employee, records, { ...range, today })] };
     });

@@ -195,6 +195,14 @@ export async function createShifts({ db, createTable, addColumns, createIndex, d
   });
   await storeOldShifts(db);
   await storeOldCircles(db);
+  // Copied from the punch, so that filtering the list reads nothing else.
+  await addColumns('reviewItems', { reasons: 'text', locationId: 'text' });
+  const ofPunch = (column) => (item) =>
+    item.selectFrom('attendance').select(column).whereRef('attendance.id', '=', 'reviewItems.recordId');
+  await db
+    .updateTable('reviewItems')
+    .set({ reasons: ofPunch('reasons'), locationId: ofPunch('locationId') })
+    .execute();
   await createIndex('shifts', ['employeeId', 'date']);
   await createIndex('shifts', ['date', 'employeeId', 'lateMinutes']);
 
