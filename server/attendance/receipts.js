@@ -5,13 +5,17 @@ const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
+// The key is made by a migration and never changes.
+const keys = new WeakMap();
+
 async function readKey(db) {
+  if (keys.has(db)) return keys.get(db);
   const { value } = await db
     .selectFrom('settings')
     .select('value')
     .where('key', '=', 'receiptKey')
     .executeTakeFirstOrThrow();
-  return Buffer.from(value, 'base64');
+  return keys.set(db, Buffer.from(value, 'base64')).get(db);
 }
 
 /** Ties a receipt to its punch and its owner. */

@@ -17,13 +17,15 @@ async function checkSelfie({ files, faceCheck, log }, photo) {
 
 /** The scanned code and the selfie after it, and the site's location. No face is matched. */
 export async function checkSiteProof(parts, { punch, pictures, time }) {
-  const { problem, site, qrVersion, retiredAt } = await checkSiteCode(parts.db, punch.qrPayload ?? '');
+  const [selfie, { problem, site, qrVersion, retiredAt }] = await Promise.all([
+    checkSelfie(parts, pictures.photo),
+    checkSiteCode(parts.db, punch.qrPayload ?? ''),
+  ]);
   const { scanned, captured } = punch.clock ?? {};
   const timed = scanned && captured;
   const scannedAt = timed ? time - (captured.elapsedMs - scanned.elapsedMs) : time;
   const contradictsCode =
     (punch.siteId ?? site?.id) !== site?.id || (punch.qrVersion ?? qrVersion) !== qrVersion;
-  const selfie = await checkSelfie(parts, pictures.photo);
 
   return {
     site,
