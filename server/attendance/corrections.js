@@ -11,7 +11,7 @@ import { fromJson, iso, newId } from '../db/values.js';
 import { checkForm } from '../http/checkForm.js';
 import { conflict, found, refused } from '../http/refusal.js';
 import { tell } from '../inbox/tell.js';
-import { assertPast, decidePunch, enterPunch, locateNamedTime, lockForDecision } from './decisions.js';
+import { assertPast, decidePunch, enterLocated, locateNamedTime, lockForDecision } from './decisions.js';
 import { getPunch, wallClockOf } from './records.js';
 
 const MOST_PENDING = 20;
@@ -64,7 +64,8 @@ const pendingOf = (db, employee) =>
 
 /** The instant of a proposal, and the punch that it would move: none where it fills a gap or begins another shift. */
 async function targetOf(trx, employee, { kind, date, time }, pending) {
-  const { punch, place } = await locateNamedTime(trx, employee, { kind, date, time });
+  const located = await locateNamedTime(trx, employee, { kind, date, time });
+  const { punch, place } = located;
   const standing = place.rival?.[END_OF[kind]];
   const wallOf = (at) => `${at.date} ${at.time}`;
   const endsFirst = (other) =>
@@ -72,7 +73,7 @@ async function targetOf(trx, employee, { kind, date, time }, pending) {
     wallOf({ date, time }) < wallOf(other) &&
     wallOf(other) <= wallOf(wallClockOf(standing));
   const moved = kind === 'in' && standing && pending.some(endsFirst) ? null : standing;
-  return { timestamp: punch.timestamp, movedId: moved?.id, replacesTime: clockTimeOf(moved) };
+  return { located, timestamp: punch.timestamp, movedId: moved?.id, replacesTime: clockTimeOf(moved) };
 }
 
 /** HR decides on what each proposal would replace, so that is kept current. */
@@ -127,12 +128,12 @@ export function proposeCorrection({ db, clock }, caller, fields) {
 }
 
 /** Moves the punch in the proposed one's place, or enters one. A doubt about more than its time stays for review. */
-async function applyCorrection(trx, change, { employeeId, kind, reason }, { timestamp, movedId }) {
+async function applyCorrection(trx, change, employee, { reason }, { located, timestamp, movedId }) {
   const edit = {
     ...change,
     reason: [`At the employee’s request: ${reason}`, change.reason].filter(Boolean).join('. '),
   };
-  if (!movedId) return enterPunch(trx, edit, { employeeId, kind, timestamp });
+  if (!movedId) return enterLocated(trx, edit, employee, located);
   const { reasons } = await getPunch(trx, movedId);
   const settlesAll = fromJson(reasons).every((code) => TIME_REASONS.includes(code));
   return decidePunch(trx, edit, movedId, { timestamp, ...(settlesAll && { status: 'accepted' }) });
@@ -165,11 +166,12 @@ export async function decideCorrection({ db, clock }, actor, id, { status, reaso
   const outcome = await db.transaction().execute(async (trx) => {
     const change = { actor, now: clock.now(), reason };
     const employee = await lockForDecision(trx, change, (await getCorrection(trx, id)).employeeId);
-    const correction = await getCorrection(trx, id);
+    const pending = await pendingOf(trx, employee);
+    const correction = pending.find((each) => each.id === id) ?? (await getCorrection(trx, id));
     if (correction.status !== 'pending')
       throw conflict('already_decided', `This correction is already ${correction.status}.`);
 
-    const target = await targetOf(trx, employee, correction, await pendingOf(trx, employee));
+    const target = await targetOf(trx, employee, correction, pending);
     if (status === 'rejected') await recordDecision(trx, change, correction, status, null);
     else if (target.replacesTime === correction.replacesTime)
       await recordDecision(
@@ -177,7 +179,7 @@ export async function decideCorrection({ db, clock }, actor, id, { status, reaso
         change,
         correction,
         status,
-        await applyCorrection(trx, change, correction, target),
+        await applyCorrection(trx, change, employee, correction, target),
       );
     await refreshTargets(trx, employee);
     return getCorrection(trx, id);

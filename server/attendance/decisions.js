@@ -160,7 +160,12 @@ export async function decidePunch(trx, change, id, decision) {
 export async function enterPunch(trx, change, entry) {
   const employee = await lockForDecision(trx, change, entry.employeeId);
   if (!hasTime(entry)) throw malformed('Give a timestamp, or a date and a time.');
-  const { sheet, punch, place } = await locateNamedTime(trx, employee, entry);
+  const row = await enterLocated(trx, change, employee, await locateNamedTime(trx, employee, entry));
+  return presentPunch(await getPunch(trx, row.id));
+}
+
+/** The same for a locked employee and a punch that `locateNamedTime` has placed. Gives its row. */
+export async function enterLocated(trx, change, employee, { sheet, punch, place }) {
   assertPast(punch, change.now);
   assertFits(punch, place);
   const row = {
@@ -178,7 +183,7 @@ export async function enterPunch(trx, change, entry) {
   await sheet.add(row, change, 'entered');
   await sheet.save();
   await tellOwner(trx, change, row, 'entered by HR');
-  return presentPunch(await getPunch(trx, row.id));
+  return row;
 }
 
 export async function unblockEmployee(trx, change, employeeId) {

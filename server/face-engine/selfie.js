@@ -1,13 +1,16 @@
 // A site selfie shows the surroundings too, so its face may be small and anywhere. Nobody is recognised.
 import { measureBrightness } from './clarity.js';
+import { cropSquare } from './crop.js';
 import { portraitOf } from './describe.js';
 import { detectWithin } from './detector.js';
+import { placeSquare } from './geometry.js';
 import { findLandmarks } from './landmarks.js';
 import { decodePicture } from './picture.js';
 
 // The detector sees a face of about a fifth of its square, and the squares overlap so that one holds it whole.
 const TILE = { ofShortSide: 0.45, ofLongSide: 0.25, step: 0.65 };
 const BLOCKS_ACROSS = 16;
+const FIRST_LOOK = { longSide: 160, leastConfidence: 0.85, cropSide: 32 };
 
 /** The whole picture, then tiles that cover it, nearest the middle first, as `[side, centre]`. */
 function squaresOver({ width, height }) {
@@ -23,6 +26,19 @@ function squaresOver({ width, height }) {
     .flatMap((y) => centresAlong(width).map((x) => [x, y]))
     .sort((a, b) => offCentre(a) - offCentre(b));
   return [[longSide, [width / 2, height / 2]], ...centres.map((centre) => [side, centre])];
+}
+
+/** Most selfies show a plain, near face, which a thumbnail settles at a third of the cost. Gives its crop, or null. */
+async function findPlainFace(bytes) {
+  const { longSide, leastConfidence, cropSide } = FIRST_LOOK;
+  const thumbnail = await decodePicture(bytes, longSide);
+  const [face] = thumbnail ? await detectWithin(thumbnail, Math.max(thumbnail.width, thumbnail.height)) : [];
+  if (!(face?.confidence >= leastConfidence)) return null;
+  return {
+    pixels: cropSquare(thumbnail, placeSquare(face, cropSide), cropSide),
+    width: cropSide,
+    height: cropSide,
+  };
 }
 
 /** The points of the first face that both the detector and the mesh see, or null. */
@@ -55,6 +71,9 @@ function blockLevels({ pixels, width, height }) {
  * face at night is not dark. With no face it is the scene's, and `contrast` is given.
  */
 export async function surveySelfie({ bytes }) {
+  const plainFace = await findPlainFace(bytes);
+  if (plainFace) return { found: true, brightness: measureBrightness(plainFace) };
+
   const picture = await decodePicture(bytes);
   if (!picture) return { found: false, brightness: null, contrast: 0 };
   const points = await findAnyFace(picture);
