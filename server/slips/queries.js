@@ -64,17 +64,15 @@ export async function listSlips({ db }, viewer, { type, period, employeeId, all,
 
 /** The newer of the latest pay slip and the latest bonus slip, so that correcting an old month changes nothing. */
 export async function findLatestSlip({ db }, employee) {
-  const latestOf = (type) =>
-    db
-      .selectFrom('slips')
-      .select(['id', 'type', 'period'])
-      .where('employeeId', '=', employee.id)
-      .where('type', '=', type)
-      .where('withdrawnAt', 'is', null)
-      .orderBy('period', 'desc')
-      .limit(1)
-      .executeTakeFirst();
-  const [pay, bonus] = [await latestOf('pay'), await latestOf('holiday_bonus')];
+  // Asked for by type, SQLite would walk the whole company's slips of that type.
+  const slips = await db
+    .selectFrom('slips')
+    .select(['id', 'type', 'period'])
+    .where('employeeId', '=', employee.id)
+    .where('withdrawnAt', 'is', null)
+    .orderBy('period', 'desc')
+    .execute();
+  const [pay, bonus] = ['pay', 'holiday_bonus'].map((type) => slips.find((slip) => slip.type === type));
   if (!pay || !bonus) return pay ?? bonus ?? null;
   // Ids sort by when they were made.
   return bonus.id > pay.id && bonus.period >= pay.period.slice(0, 4) ? bonus : pay;
